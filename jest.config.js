@@ -1,0 +1,37 @@
+const ESM_PACKAGES = 'lucide-react-native|@shopify/flash-list|react-error-boundary'
+
+function createAppProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`)
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/app/setup.js'],
+    moduleNameMapper: { '\\.css$': '<rootDir>/test/app/empty-module.js' },
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+    ),
+  }
+}
+
+const nodeProject = {
+  displayName: 'node',
+  testMatch: ['<rootDir>/{core,server,src,dev,scripts,test}/**/*.test.ts'],
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+      },
+    ],
+  },
+}
+
+module.exports = {
+  projects: [nodeProject, createAppProject('ios'), createAppProject('android')],
+  testTimeout: 60_000,
+}
