@@ -1,0 +1,6 @@
+export * from './enums'
+export * from './ids'
+export * from './labels'
+export type * from './types/equipment'
+export type * from './types/monsters'
+export type * from './types/rules'
