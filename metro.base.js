@@ -1,0 +1,17 @@
+const { getDefaultConfig } = require('expo/metro-config')
+const { withNativeWind } = require('nativewind/metro')
+
+/** Builds the Metro configuration shared by the release root and the dev root. */
+module.exports = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot)
+  config.watchFolders = [__dirname]
+  // Inline requires defer each screen and catalog table until its first use.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  })
+  return withNativeWind(config, {
+    input: `${__dirname}/global.css`,
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  })
+}

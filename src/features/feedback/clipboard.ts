@@ -1,0 +1,13 @@
+import { setStringAsync } from 'expo-clipboard'
+
+import { showToast } from './toasts'
+
+/** Copies `text` and reports the outcome in a toast. `subject` names it, as in "Build code". */
+export async function copyText(text: string, subject: string): Promise<void> {
+  const isCopied = await setStringAsync(text).catch(() => false)
+  showToast(
+    isCopied
+      ? { tone: 'success', message: `${subject} copied` }
+      : { tone: 'error', message: `${subject} could not be copied. Try again.` },
+  )
+}

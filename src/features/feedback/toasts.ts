@@ -1,0 +1,29 @@
+import { create } from 'zustand'
+
+export interface ToastRequest {
+  tone: 'success' | 'info' | 'error'
+  message: string
+  action?: { label: string; onPress: () => void }
+}
+
+interface ToastState {
+  toasts: (ToastRequest & { id: number })[]
+}
+
+export const useToastStore = create<ToastState>(() => ({ toasts: [] }))
+
+let nextToastId = 0
+
+/** Queues a toast, replacing one that has the same message. */
+export function showToast(request: ToastRequest): void {
+  useToastStore.setState(({ toasts }) => ({
+    toasts: [
+      ...toasts.filter((toast) => toast.message !== request.message),
+      { ...request, id: nextToastId++ },
+    ],
+  }))
+}
+
+export function dismissToast(id: number): void {
+  useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }))
+}

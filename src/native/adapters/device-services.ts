@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import NetInfo from '@react-native-community/netinfo'
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
+import { AppState } from 'react-native'
+
+import type { AppStateMonitor, DeviceServices, NetworkMonitor } from '../ports'
+import { imageExporter } from './image-exporter'
+
+function createNetworkMonitor(): NetworkMonitor {
+  // The default reachability check polls a third-party host on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false })
+  return {
+    subscribe: (listener) =>
+      NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+  }
+}
+
+const appState: AppStateMonitor = {
+  isForeground: () => AppState.currentState === 'active',
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (state) =>
+      listener(state === 'active'),
+    )
+    return () => subscription.remove()
+  },
+}
+
+export function createDeviceServices(): DeviceServices {
+  return {
+    keyValueStore: AsyncStorage,
+    secureStore: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    network: createNetworkMonitor(),
+    appState,
+    imageExporter,
+  }
+}

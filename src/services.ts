@@ -1,0 +1,20 @@
+import type { BillingService } from './native/billing-service'
+import type { DeviceServices } from './native/ports'
+
+/** Everything the app needs from outside. An entry point supplies it to `createApp`. */
+export interface Services extends DeviceServices {
+  /** The community server for support and the roadmap; Settings omits the link without one. */
+  communityUrl?: string
+  billing?: BillingService
+}
+
+let registeredServices: Services | null = null
+
+export function registerServices(services: Services): void {
+  registeredServices = services
+}
+
+export function getServices(): Services {
+  if (!registeredServices) throw new Error('getServices() was called before registerServices()')
+  return registeredServices
+}

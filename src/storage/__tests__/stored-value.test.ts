@@ -1,0 +1,32 @@
+import { string } from 'yup'
+
+import { createMemoryKeyValueStore } from '../../../test/app/memory-key-value-store'
+import { registerServices } from '../../services'
+import { defineStoredValue } from '../stored-value'
+
+const storedName = defineStoredValue({
+  key: 'name',
+  version: 1,
+  schema: string().strict().required(),
+})
+let keyValueStore
+
+beforeEach(() => {
+  keyValueStore = createMemoryKeyValueStore()
+  registerServices({ keyValueStore })
+})
+
+test('read returns the written value', async () => {
+  await storedName.write('Agitator')
+  expect(await storedName.read()).toBe('Agitator')
+})
+
+test.each([
+  ['invalid JSON', '{"version":1,'],
+  ['an unknown version', '{"version":2,"value":"Agitator"}'],
+  ['a value of the wrong type', '{"version":1,"value":5}'],
+])('a record with %s is copied before it can be replaced', async (_description, text) => {
+  await keyValueStore.setItem('name', text)
+  expect(await storedName.read()).toBeNull()
+  expect(await keyValueStore.getItem('unreadable:name')).toBe(text)
+})

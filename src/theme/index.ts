@@ -1,0 +1,3 @@
+export type { ColorMode, ColorRole, Palette } from './palette'
+export { DEFAULT_THEME_ID, getPalette, useTheme, type Theme, type ThemeId } from './theme'
+export { ThemeScope } from './ThemeScope'

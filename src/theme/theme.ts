@@ -1,0 +1,30 @@
+import { createContext, useContext, type ComponentType } from 'react'
+
+import type { ColorMode, Palette } from './palette'
+import palettes from './palettes.json'
+
+export type ThemeId = keyof typeof palettes
+
+export interface Theme {
+  id: ThemeId
+  mode: ColorMode
+  colors: Palette
+  /** Drawn behind the content of every page. */
+  Backdrop?: ComponentType
+}
+
+export const DEFAULT_THEME_ID: ThemeId = 'whetstone'
+
+export function getPalette(themeId: ThemeId, mode: ColorMode): Palette {
+  return palettes[themeId][mode]
+}
+
+export const ThemeContext = createContext<Theme>({
+  id: DEFAULT_THEME_ID,
+  mode: 'light',
+  colors: getPalette(DEFAULT_THEME_ID, 'light'),
+})
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext)
+}
