@@ -1,0 +1,4 @@
+export * from './guards'
+export * from './loadout'
+export * from './schema'
+export * from './types'
