@@ -99,6 +99,7 @@ export interface Weapon extends Equipment {
   /** Null for ordinary weapons. `elementValue` applies once the parts give the weapon an element. */
   artian: { gogmaFocus: GogmaFocus | null; elementValue: number } | null
   treeName: string | null
+  /** The large or small monster whose materials make it. */
   monsterId: string | null
   /** The weapon that this one is upgraded from. */
   parentId: string | null
@@ -126,6 +127,7 @@ export interface ArmorSet extends CatalogRecord {
   rarity: number
   rank: Rank
   armorIds: string[]
+  /** The large or small monster whose materials make it. */
   monsterId: string | null
 }
 
@@ -139,4 +141,10 @@ export interface CraftedTalisman extends Equipment {
   /** The name without its numeral; the tiers of one upgrade line share it. */
   family: string
   tier: number
+}
+
+export interface SkillTranslation {
+  skillId: string
+  /** The distinct names of the skill in the game's 15 languages, English included. */
+  names: string[]
 }
