@@ -23,3 +23,7 @@ export function createCraftedTalisman(crafted: CraftedTalisman): Talisman {
 export function sortDecorations(decorations: readonly PlacedDecoration[]): PlacedDecoration[] {
   return [...decorations].sort((a, b) => a.pieceIndex - b.pieceIndex || a.slot - b.slot)
 }
+
+export function countDecoration(loadout: Loadout, decorationId: string): number {
+  return loadout.decorations.filter((placed) => placed.decorationId === decorationId).length
+}

@@ -1,0 +1,82 @@
+import { findRecipe, findTalisman, getMaterial, getWeapon, listTalismans } from '../catalog'
+import type { Material } from '../catalog'
+import { resolveLoadout } from './resolve'
+import type { ResolvedPiece } from './resolve'
+import type { Loadout } from './types'
+
+export interface MaterialTotal {
+  material: Material
+  amount: number
+  /** The names of the equipped pieces that need it. */
+  pieceNames: string[]
+}
+
+export interface CraftingCost {
+  zenny: number
+  /** Rarest first. */
+  materials: MaterialTotal[]
+  /** Equipment and decorations that have no recipe. */
+  uncraftable: { name: string; count: number }[]
+}
+
+function listWeaponAncestorIds(weaponId: string): string[] {
+  const { parentId } = getWeapon(weaponId)
+  return parentId === null ? [] : [parentId, ...listWeaponAncestorIds(parentId)]
+}
+
+function listEarlierStepIds(kind: ResolvedPiece['kind'], itemId: string): string[] {
+  if (kind === 'weapon') return listWeaponAncestorIds(itemId)
+  const talisman = findTalisman(itemId)
+  if (!talisman) return []
+  return listTalismans()
+    .filter(({ family, tier }) => family === talisman.family && tier < talisman.tier)
+    .map(({ id }) => id)
+}
+
+/** With `includesEarlierSteps`, the weapon and talisman cost every upgrade that leads to them. */
+export function computeCraftingCost(loadout: Loadout, includesEarlierSteps: boolean): CraftingCost {
+  let zenny = 0
+  const totals = new Map<string, MaterialTotal>()
+  const uncraftableCounts = new Map<string, number>()
+
+  function addUncraftable(name: string): void {
+    uncraftableCounts.set(name, (uncraftableCounts.get(name) ?? 0) + 1)
+  }
+
+  function addRecipe(itemId: string, pieceName: string): void {
+    const recipe = findRecipe(itemId)
+    zenny += recipe?.zenny ?? 0
+    for (const { materialId, amount } of recipe?.materials ?? []) {
+      const total = totals.get(materialId) ?? {
+        material: getMaterial(materialId),
+        amount: 0,
+        pieceNames: [],
+      }
+      total.amount += amount
+      if (!total.pieceNames.includes(pieceName)) total.pieceNames.push(pieceName)
+      totals.set(materialId, total)
+    }
+  }
+
+  const { pieces } = resolveLoadout(loadout)
+  for (const { kind, itemId, name } of pieces) {
+    if (name === null) continue
+    if (itemId === null || !findRecipe(itemId)) {
+      addUncraftable(name)
+      continue
+    }
+    addRecipe(itemId, name)
+    if (includesEarlierSteps) listEarlierStepIds(kind, itemId).forEach((id) => addRecipe(id, name))
+  }
+  for (const { decoration } of pieces.flatMap((piece) => piece.sockets)) {
+    if (decoration) addUncraftable(decoration.name)
+  }
+
+  return {
+    zenny,
+    materials: [...totals.values()].sort(
+      (a, b) => b.material.rarity - a.material.rarity || b.amount - a.amount,
+    ),
+    uncraftable: [...uncraftableCounts].map(([name, count]) => ({ name, count })),
+  }
+}
