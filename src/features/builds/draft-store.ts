@@ -1,0 +1,165 @@
+import { dequal } from 'dequal'
+import { randomUUID } from 'expo-crypto'
+import { create } from 'zustand'
+
+import { EMPTY_LOADOUT, equipCatalogItem, extractLoadout } from '../../../core/builds'
+import type { Build, Loadout } from '../../../core/builds'
+import { storedDrafts } from '../../storage/builds-drafts'
+import type { Draft } from '../../storage/builds-drafts'
+import { showToast } from '../feedback/toasts'
+import { useBuildsStore } from './builds-store'
+
+export type { Draft }
+
+const MAX_UNDO_STEPS = 100
+
+interface DraftState {
+  /** The draft in the editor. */
+  draft: Draft | null
+  /** Earlier loadouts of `draft`, oldest first. */
+  undoStack: Loadout[]
+  /** Every owner's drafts that differ from their saved builds, most recently edited first. */
+  unsavedDrafts: Draft[]
+  loadDrafts(): Promise<void>
+  /** Opens the unsaved draft of `buildId` if there is one, and otherwise the saved build. */
+  openBuild(buildId: string): void
+  openNewBuild(): void
+  /** One undo step. This and `equipItem` start a new build if none is open. */
+  applyLoadout(loadout: Loadout): void
+  /** Returns false, and changes nothing, for a decoration that fits no free socket. */
+  equipItem(itemId: string): boolean
+  renameDraft(name: string): void
+  undoEdit(): void
+  /** Rejects, and keeps the draft, if storage fails. */
+  saveDraft(): Promise<Build>
+  discardDraft(buildId: string): void
+}
+
+function createUneditedDraft(buildId: string): Draft {
+  const { ownerId, records } = useBuildsStore.getState()
+  const build = records.get(buildId)?.build
+  return {
+    buildId,
+    ownerId,
+    name: build?.name ?? '',
+    loadout: extractLoadout(build ?? EMPTY_LOADOUT),
+  }
+}
+
+export const useDraftStore = create<DraftState>((set, get) => {
+  function setUnsavedDrafts(unsavedDrafts: Draft[]): void {
+    set({ unsavedDrafts })
+    storedDrafts.write(unsavedDrafts).catch(() =>
+      showToast({
+        tone: 'error',
+        message: 'Your draft could not be stored, so it lasts only until the app closes.',
+      }),
+    )
+  }
+
+  function listOtherDrafts(buildId: string): Draft[] {
+    return get().unsavedDrafts.filter((draft) => draft.buildId !== buildId)
+  }
+
+  function setDraft(draft: Draft, previousBuildId = draft.buildId): void {
+    set({ draft })
+    const others = listOtherDrafts(previousBuildId)
+    setUnsavedDrafts(
+      dequal(draft, createUneditedDraft(draft.buildId)) ? others : [draft, ...others],
+    )
+  }
+
+  function getOrCreateDraft(): Draft {
+    return get().draft ?? createUneditedDraft(randomUUID())
+  }
+
+  /** An account takes over the guest's drafts, as it does the guest's builds. */
+  function switchOwner(ownerId: string | null): void {
+    const { unsavedDrafts } = get()
+    if (ownerId !== null && unsavedDrafts.some((draft) => draft.ownerId === null)) {
+      setUnsavedDrafts(
+        unsavedDrafts.map((draft) => ({ ...draft, ownerId: draft.ownerId ?? ownerId })),
+      )
+    }
+    set({
+      draft: get().unsavedDrafts.find((draft) => draft.ownerId === ownerId) ?? null,
+      undoStack: [],
+    })
+  }
+
+  /** An open build without edits follows its saved version, which sync can change. */
+  function refreshUneditedDraft(): void {
+    const { draft, unsavedDrafts } = get()
+    if (!draft || unsavedDrafts.some(({ buildId }) => buildId === draft.buildId)) return
+    const refreshed = createUneditedDraft(draft.buildId)
+    if (!dequal(draft, refreshed)) set({ draft: refreshed })
+  }
+
+  useBuildsStore.subscribe((state, previous) => {
+    if (state.ownerId !== previous.ownerId) switchOwner(state.ownerId)
+    else if (state.status === 'ready') refreshUneditedDraft()
+  })
+
+  return {
+    draft: null,
+    undoStack: [],
+    unsavedDrafts: [],
+
+    async loadDrafts() {
+      set({ unsavedDrafts: (await storedDrafts.read()) ?? [] })
+      switchOwner(useBuildsStore.getState().ownerId)
+    },
+
+    openBuild(buildId) {
+      if (get().draft?.buildId === buildId) return
+      const unsaved = get().unsavedDrafts.find((draft) => draft.buildId === buildId)
+      set({ draft: unsaved ?? createUneditedDraft(buildId), undoStack: [] })
+    },
+
+    openNewBuild: () => get().openBuild(randomUUID()),
+
+    applyLoadout(source) {
+      const draft = getOrCreateDraft()
+      const loadout = extractLoadout(source)
+      if (dequal(loadout, draft.loadout)) return
+      set({ undoStack: [...get().undoStack, draft.loadout].slice(-MAX_UNDO_STEPS) })
+      setDraft({ ...draft, loadout })
+    },
+
+    equipItem(itemId) {
+      const loadout = equipCatalogItem(get().draft?.loadout ?? EMPTY_LOADOUT, itemId)
+      if (loadout) get().applyLoadout(loadout)
+      return loadout !== null
+    },
+
+    renameDraft: (name) => setDraft({ ...getOrCreateDraft(), name }),
+
+    undoEdit() {
+      const { draft, undoStack } = get()
+      const loadout = undoStack.at(-1)
+      if (!draft || !loadout) return
+      set({ undoStack: undoStack.slice(0, -1) })
+      setDraft({ ...draft, loadout })
+    },
+
+    async saveDraft() {
+      const { buildId, name, loadout } = getOrCreateDraft()
+      const build = await useBuildsStore.getState().saveBuild(buildId, { ...loadout, name })
+      // The hunter may have edited the draft, or opened another, during the write.
+      const { draft } = get()
+      if (draft?.buildId === buildId) setDraft({ ...draft, buildId: build.id }, buildId)
+      else setUnsavedDrafts(listOtherDrafts(buildId))
+      return build
+    },
+
+    discardDraft(buildId) {
+      setUnsavedDrafts(listOtherDrafts(buildId))
+      if (get().draft?.buildId === buildId)
+        set({ draft: createUneditedDraft(buildId), undoStack: [] })
+    },
+  }
+})
+
+export function useDraftLoadout(): Loadout {
+  return useDraftStore((state) => state.draft?.loadout ?? EMPTY_LOADOUT)
+}
