@@ -198,3 +198,18 @@ export const MATERIAL_ICONS = [
   'wing',
 ] as const
 export type MaterialIcon = (typeof MATERIAL_ICONS)[number]
+
+/** In the order that equally good search results are listed. */
+export const CATALOG_KINDS = [
+  'monster',
+  'skill',
+  'small-monster',
+  'armor-set',
+  'weapon',
+  'decoration',
+  'talisman',
+  'armor',
+  'material',
+  'quest',
+] as const
+export type CatalogKind = (typeof CATALOG_KINDS)[number]

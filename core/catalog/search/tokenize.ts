@@ -1,0 +1,24 @@
+const REPLACEMENTS: Record<string, string> = {
+  α: ' alpha ',
+  β: ' beta ',
+  γ: ' gamma ',
+  '+': ' plus ',
+  "'": '',
+  '’': '',
+  '‘': '',
+  '`': '',
+}
+
+const COMBINING_MARKS = /[\u0300-\u036f]/g
+
+/** Splits `text` into lower-case ASCII words, with accents and apostrophes removed and Greek letters spelled out. */
+export function tokenize(text: string): string[] {
+  const folded = text
+    .toLowerCase()
+    .replace(
+      /['`+\u0080-\uffff]/g,
+      (character) =>
+        REPLACEMENTS[character] ?? character.normalize('NFKD').replace(COMBINING_MARKS, ''),
+    )
+  return folded.match(/[a-z0-9]+/g) ?? []
+}
