@@ -1,0 +1,157 @@
+// Stage 7: the depth-first search over undominated armor, for one kit.
+import { createBounds } from './bounds'
+import type { BoundNode, Gain } from './bounds'
+import { addToFrontier, createCandidate } from './candidates'
+import type { Candidate, Goal } from './candidates'
+import type { Gear } from './gear'
+import type { Kit } from './kits'
+import type { Pool } from './pool'
+import type { Ranking } from './ranking'
+import type { RequirementMap } from './requirements'
+import { FREE_SIZE_WEIGHT, getFreeSize } from './sockets'
+import { createTally, EQUIP, scoreTally, UNEQUIP, updateTally } from './tally'
+import type { Tally } from './tally'
+import type { Steps } from './types'
+
+export interface ArmorSide {
+  requirements: RequirementMap
+  getRootNode: () => BoundNode | null
+}
+
+interface Search {
+  tally: Tally
+  minFreeCount: number
+  /** Only sets that score above this are of interest. */
+  cutoff: number
+  /** The piece equipped at each depth. */
+  pieces: Candidate[]
+}
+
+/** The position of the search within one part. An explicit stack lets the search pause anywhere. */
+interface Frame {
+  parent: Frame | null
+  depth: number
+  node: BoundNode
+  branchIndex: number
+  choiceIndex: number
+  equipped: Candidate | null
+}
+
+const NODES_PER_STEP = 128
+
+export function selectPieces(
+  pieces: readonly Gear[],
+  requirements: RequirementMap,
+  goal: Goal,
+): Candidate[] {
+  const frontier: Candidate[] = []
+  pieces.forEach((piece) => {
+    const baseScore = goal === 'best' ? piece.baseScore : 0
+    addToFrontier(
+      frontier,
+      createCandidate(piece, piece.skills, requirements, piece.armorCounts, baseScore),
+    )
+  })
+  return frontier
+}
+
+export function* prepareArmorSide(
+  pool: Pool,
+  requirements: RequirementMap,
+  goal: Goal,
+): Steps<ArmorSide> {
+  const parts: Candidate[][] = []
+  for (const pieces of pool.armor) {
+    parts.push(selectPieces(pieces, requirements, goal))
+    yield
+  }
+  return { requirements, getRootNode: createBounds(parts, requirements) }
+}
+
+/**
+ * Whether the tally, with the most that `first` and `second` can add, is valid and above the cutoff.
+ * Validity and score only improve with each field, so no completion succeeds where this fails.
+ */
+function canSucceed(search: Search, first: Gain, second: Gain): boolean {
+  const { tally } = search
+  const slack3 = tally.slack3 + first.slack3 + second.slack3
+  if (slack3 < 0) return false
+  const slack2 = tally.slack2 + first.slack2 + second.slack2
+  if (slack2 < 0) return false
+  const slack1 = tally.slack1 + first.slack1 + second.slack1
+  if (slack1 < search.minFreeCount) return false
+  if (tally.shortfall > first.shortfall + second.shortfall) return false
+  const baseScore = tally.baseScore + first.baseScore + second.baseScore
+  return getFreeSize(slack1, slack2, slack3) * FREE_SIZE_WEIGHT + baseScore > search.cutoff
+}
+
+/** The `Gain.score` that the remaining parts must exceed. Free size is at most the slacks' sum. */
+function getScoreDeficit({ tally, cutoff }: Search): number {
+  return cutoff - (tally.slack1 + tally.slack2 + tally.slack3) * FREE_SIZE_WEIGHT - tally.baseScore
+}
+
+const NO_GAIN: Gain = { slack1: 0, slack2: 0, slack3: 0, shortfall: 0, baseScore: 0, score: 0 }
+
+/** Equips the frame's next piece that survives the bounds, and returns the node that follows it. */
+function equipNextPiece(search: Search, frame: Frame): BoundNode | null {
+  if (frame.equipped) updateTally(search.tally, frame.equipped, UNEQUIP)
+  const deficit = getScoreDeficit(search)
+  let { choiceIndex } = frame
+  for (let branch; (branch = frame.node.branches[frame.branchIndex]); frame.branchIndex++) {
+    // Branches and choices are sorted by score, so the first that falls short rules out the rest.
+    if (branch.score <= deficit) break
+    const { choices, next } = branch
+    const rest = next.gain
+    for (let choice; (choice = choices[choiceIndex++]);) {
+      if (choice.gain.score + rest.score <= deficit) break
+      if (!canSucceed(search, choice.gain, rest)) continue
+      // Equipping replaces the piece's optimistic gain with its exact one.
+      updateTally(search.tally, choice.piece, EQUIP)
+      if (rest.score > getScoreDeficit(search) && canSucceed(search, NO_GAIN, rest)) {
+        frame.choiceIndex = choiceIndex
+        frame.equipped = search.pieces[frame.depth] = choice.piece
+        return next
+      }
+      updateTally(search.tally, choice.piece, UNEQUIP)
+    }
+    choiceIndex = 0
+  }
+  return null
+}
+
+function createFrame(parent: Frame | null, node: BoundNode): Frame {
+  const depth = parent ? parent.depth + 1 : 0
+  return { parent, depth, node, branchIndex: 0, choiceIndex: 0, equipped: null }
+}
+
+/** Offers `ranking` every combination of undominated pieces that, with `kit`, beats its cutoff. */
+export function* searchArmor(side: ArmorSide, kit: Kit, ranking: Ranking): Steps {
+  const tally = createTally(side.requirements)
+  updateTally(tally, kit, EQUIP)
+  const root = side.getRootNode()
+  const { minFreeCount } = kit.source
+  // Each required empty socket has size 1 or more, so every valid set scores above this.
+  const validityCutoff = kit.baseScore + minFreeCount * FREE_SIZE_WEIGHT - 1
+  const cutoff = Math.max(validityCutoff, ranking.getCutoff())
+  const search: Search = { tally, minFreeCount, cutoff, pieces: [] }
+
+  function visitNodes(start: Frame): Frame | null {
+    let frame: Frame | null = start
+    for (let count = 0; frame !== null && count < NODES_PER_STEP; count++) {
+      const next = equipNextPiece(search, frame)
+      if (next === null) frame = frame.parent
+      else if (next.branches.length > 0) frame = createFrame(frame, next)
+      else {
+        ranking.offer(kit, search.pieces, scoreTally(tally, minFreeCount))
+        search.cutoff = Math.max(validityCutoff, ranking.getCutoff())
+      }
+    }
+    return frame
+  }
+
+  let frame = root && createFrame(null, root)
+  while (frame) {
+    frame = visitNodes(frame)
+    yield
+  }
+}

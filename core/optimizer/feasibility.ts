@@ -1,0 +1,52 @@
+// Answers "is there any valid set?" for many small variations of one query.
+import { prepareArmorSide, searchArmor, selectPieces } from './armor-search'
+import type { ArmorSide } from './armor-search'
+import { createKits, prepareWeaponSide, selectTalismans } from './kits'
+import type { Kit, WeaponSide } from './kits'
+import type { Pool } from './pool'
+import { createFirstSetRanking } from './ranking'
+import type { RankedSet } from './ranking'
+import { createArmorRequirements, createWeaponRequirements, hasTargetOverCap } from './requirements'
+import type { Steps, Targets } from './types'
+import { selectWeapons } from './weapon-side'
+
+/**
+ * Drops the gear that is dominated under `targets`. It stays dominated when a target is lowered, and
+ * when a skill that it lacks is added.
+ */
+export function* narrowPool(pool: Pool, targets: Targets): Steps<Pool> {
+  const weaponRequirements = createWeaponRequirements(pool, targets)
+  const armorRequirements = createArmorRequirements(pool, targets)
+  return {
+    ...pool,
+    talismans: yield* selectTalismans(pool, weaponRequirements, armorRequirements),
+    weapons: selectWeapons(pool, weaponRequirements, 'any').map(({ source }) => source),
+    armor: pool.armor.map((pieces) =>
+      selectPieces(pieces, armorRequirements, 'any').map(({ source }) => source),
+    ),
+  }
+}
+
+export function* findArmor(armorSide: ArmorSide, kit: Kit): Steps<RankedSet | null> {
+  const ranking = createFirstSetRanking()
+  yield* searchArmor(armorSide, kit, ranking)
+  return ranking.sets[0] ?? null
+}
+
+/** Pass `weaponSide` to reuse it between calls whose weapon skills and free slots are the same. */
+export function* findAnySet(
+  pool: Pool,
+  targets: Targets,
+  weaponSide: WeaponSide = prepareWeaponSide(pool, targets, 'any'),
+): Steps<RankedSet | null> {
+  if (hasTargetOverCap(pool, targets)) return null
+  const requirements = createArmorRequirements(pool, targets)
+  const kits = yield* createKits(pool, weaponSide, requirements, targets.minFreeSlots)
+  if (kits.length === 0) return null
+  const armorSide = yield* prepareArmorSide(pool, requirements, 'any')
+  for (const kit of kits) {
+    const set = yield* findArmor(armorSide, kit)
+    if (set) return set
+  }
+  return null
+}

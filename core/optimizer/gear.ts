@@ -1,0 +1,125 @@
+import { ARMOR_PARTS } from '../catalog'
+import type { Armor, Decoration, Skill, SkillLevel, Weapon, WeaponType } from '../catalog'
+import { countSockets, DEFENSE_WEIGHT, FREE_SIZE_WEIGHT } from './sockets'
+import type { SocketCounts } from './sockets'
+import type { OwnedTalisman, SearchCatalog } from './types'
+
+/** A weapon, armor piece or talisman, reduced to what a search reads. */
+export interface Gear {
+  id: string
+  /** A set bonus or group skill appears here at level 1 per piece. */
+  skills: readonly SkillLevel[]
+  armorSockets: readonly number[]
+  weaponSockets: readonly number[]
+  armorCounts: SocketCounts
+  weaponCounts: SocketCounts
+  /** The part of the score that no decoration changes: defense and weapon strength. */
+  baseScore: number
+  isLowRank: boolean
+}
+
+export interface GearIndex {
+  skills: readonly Skill[]
+  getSkill: (skillId: string) => Skill
+  listDecorations: (skillId: string) => readonly Decoration[]
+  listWeapons: (type: WeaponType) => readonly Gear[]
+  /** One list per entry of `ARMOR_PARTS`. */
+  listArmor: (isTranscended: boolean) => readonly (readonly Gear[])[]
+}
+
+const CRITICAL_BONUS_PER_AFFINITY_POINT = 0.0025
+
+export function createGear(item: OwnedTalisman, baseScore = 0, isLowRank = true): Gear {
+  return {
+    id: item.id,
+    skills: item.skills,
+    armorSockets: item.armorSockets,
+    weaponSockets: item.weaponSockets,
+    armorCounts: countSockets(item.armorSockets),
+    weaponCounts: countSockets(item.weaponSockets),
+    baseScore,
+    isLowRank,
+  }
+}
+
+export const NO_TALISMAN = createGear({ id: '', skills: [], armorSockets: [], weaponSockets: [] })
+
+export function appendBonuses(
+  skills: readonly SkillLevel[],
+  bonusIds: readonly string[],
+): SkillLevel[] {
+  return skills.concat(bonusIds.map((skillId) => ({ skillId, level: 1 })))
+}
+
+function createArmorGear(piece: Armor, isTranscended: boolean): Gear {
+  const skills = appendBonuses(piece.skills, piece.bonusIds)
+  const armorSockets = isTranscended ? piece.transcendedSockets : piece.sockets
+  return createGear(
+    { id: piece.id, skills, armorSockets, weaponSockets: [] },
+    (isTranscended ? piece.defense.transcended : piece.defense.max) * DEFENSE_WEIGHT,
+    piece.rank === 'low',
+  )
+}
+
+function createWeaponGear(weapon: Weapon): Gear {
+  const strength = weapon.attack * (1 + weapon.affinity * CRITICAL_BONUS_PER_AFFINITY_POINT)
+  return createGear(
+    { id: weapon.id, skills: weapon.skills, armorSockets: [], weaponSockets: weapon.sockets },
+    weapon.defense * DEFENSE_WEIGHT + Math.round(strength),
+    weapon.rank === 'low',
+  )
+}
+
+/** Gear that tends to dominate comes first, which shortens every later dominance scan. */
+function sortBestFirst(gear: Gear[]): Gear[] {
+  const scored = gear.map((item) => {
+    const size = item.armorSockets.concat(item.weaponSockets).reduce((sum, next) => sum + next, 0)
+    return { item, score: size * FREE_SIZE_WEIGHT + item.baseScore }
+  })
+  return scored.sort((left, right) => right.score - left.score).map(({ item }) => item)
+}
+
+export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const values = new Map<Key, Value>()
+  return (key) => {
+    let value = values.get(key)
+    if (value === undefined) {
+      value = compute(key)
+      values.set(key, value)
+    }
+    return value
+  }
+}
+
+export function indexBySkill<Item extends { skills: readonly SkillLevel[] }>(
+  items: readonly Item[],
+): (skillId: string) => Item[] {
+  const listItems = memoize<string, Item[]>(() => [])
+  items.forEach((item) => item.skills.forEach(({ skillId }) => listItems(skillId).push(item)))
+  return listItems
+}
+
+export function createGearIndex(catalog: SearchCatalog): GearIndex {
+  const skillsById = new Map(catalog.skills.map((skill) => [skill.id, skill]))
+  return {
+    skills: catalog.skills,
+    getSkill(skillId) {
+      const skill = skillsById.get(skillId)
+      if (!skill) throw new Error(`Unknown skillId=${skillId}`)
+      return skill
+    },
+    listDecorations: indexBySkill(catalog.decorations),
+    listWeapons: memoize((type) =>
+      sortBestFirst(catalog.weapons.filter((weapon) => weapon.type === type).map(createWeaponGear)),
+    ),
+    listArmor: memoize((isTranscended) =>
+      ARMOR_PARTS.map((part) =>
+        sortBestFirst(
+          catalog.armor
+            .filter((piece) => piece.part === part && !piece.isFullSetOnly)
+            .map((piece) => createArmorGear(piece, isTranscended)),
+        ),
+      ),
+    ),
+  }
+}

@@ -1,0 +1,40 @@
+import { prepareArmorSide, searchArmor } from './armor-search'
+import { assembleSet } from './assembly'
+import type { GearIndex } from './gear'
+import { createKits, prepareWeaponSide } from './kits'
+import { createPool } from './pool'
+import { createRanking } from './ranking'
+import { createArmorRequirements, hasTargetOverCap } from './requirements'
+import type { RequirementMap } from './requirements'
+import { substitutePieces } from './substitution'
+import type { FoundSet, Query, Steps, Task } from './types'
+
+export const MAX_RESULT_COUNT = 20
+
+/** Finds the best distinct armor combinations for `query`, best first; none if it has no solution. */
+export function createSetSearch(index: GearIndex, query: Query): Task<FoundSet[]> {
+  const ranking = createRanking(MAX_RESULT_COUNT)
+  let requirements: RequirementMap = new Map()
+  let progress = 0
+
+  function* runStages(): Steps {
+    const pool = yield* createPool(index, query)
+    if (hasTargetOverCap(pool, query)) return
+    requirements = createArmorRequirements(pool, query)
+    const weaponSide = prepareWeaponSide(pool, query, 'best')
+    const kits = yield* createKits(pool, weaponSide, requirements, query.minFreeSlots)
+    if (kits.length === 0) return
+    const armorSide = yield* prepareArmorSide(pool, requirements, 'best')
+    for (const kit of kits) {
+      yield* searchArmor(armorSide, kit, ranking)
+      progress += 1 / (kits.length + 1)
+    }
+    yield* substitutePieces(requirements, kits, ranking)
+  }
+
+  return {
+    steps: runStages(),
+    getResult: () => ranking.sets.map((set) => assembleSet(set, requirements)),
+    getProgress: () => progress,
+  }
+}

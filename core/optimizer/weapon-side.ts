@@ -1,0 +1,188 @@
+// Stage 4: the best weapon and weapon decorations for what a talisman contributes to them.
+import type { Decoration } from '../catalog'
+import { addToFrontier, coversGrants, createCandidate, getSignature } from './candidates'
+import type { Candidate, Goal } from './candidates'
+import type { Gear } from './gear'
+import type { Pool } from './pool'
+import type { Requirement, RequirementMap } from './requirements'
+import { FREE_SIZE_WEIGHT, getFreeSize } from './sockets'
+import { createTally, EQUIP, UNEQUIP, updateTally } from './tally'
+import type { Tally } from './tally'
+
+export interface WeaponFill {
+  weapon: Gear
+  decorations: Decoration[]
+  /** Empty weapon sockets, counted up to the query's minimum. */
+  freeCount: number
+  score: number
+}
+
+interface DecorationStock {
+  decoration: Decoration
+  count: number
+}
+
+interface FillSearch {
+  tally: Tally
+  /** For each requirement, the decorations that supply it. */
+  suppliers: { requirement: Requirement; decorations: Candidate<DecorationStock>[] }[]
+  maxLevelsPerDecoration: number
+  minFreeSlots: number
+  goal: Goal
+  placed: Decoration[]
+  fills: WeaponFill[]
+}
+
+/** Three on a weapon and three on a talisman. */
+const MAX_WEAPON_SOCKETS = 6
+
+function sumLevels(candidate: Candidate<unknown>): number {
+  let sum = 0
+  for (let grant = candidate.grants; grant !== null; grant = grant.next) sum += grant.level
+  return sum
+}
+
+/**
+ * Drops a decoration when those that are no larger and grant no less are owned in numbers that could
+ * fill every socket: in any fill that uses it, one of those is still spare to replace it.
+ */
+function selectDecorations(pool: Pool, requirements: RequirementMap): Candidate<DecorationStock>[] {
+  const owned = new Map<Decoration, Candidate<DecorationStock>>()
+  requirements.forEach(({ skillId }) =>
+    pool.index.listDecorations(skillId).forEach((decoration) => {
+      const { id, size, skills } = decoration
+      const stock = { decoration, count: pool.getOwnedCount(id) }
+      if (stock.count === 0) return
+      const used = {
+        atLeast1: -1,
+        atLeast2: size >= 2 ? -1 : 0,
+        atLeast3: size >= 3 ? -1 : 0,
+        mask: 0,
+      }
+      owned.set(decoration, createCandidate(stock, skills, requirements, used, 0))
+    }),
+  )
+  const isReplaceable = (candidate: Candidate<DecorationStock>): boolean => {
+    let replacementCount = 0
+    for (let index = 0, other; (other = kept[index]); index++) {
+      if (other === candidate || (other.mask & candidate.mask) !== candidate.mask) continue
+      const isNoLarger = other.source.decoration.size <= candidate.source.decoration.size
+      if (isNoLarger && coversGrants(other, candidate)) replacementCount += other.source.count
+    }
+    return replacementCount >= MAX_WEAPON_SOCKETS
+  }
+  const kept: Candidate<DecorationStock>[] = []
+  owned.forEach((candidate) => isReplaceable(candidate) || kept.push(candidate))
+  kept.slice().forEach((candidate) => {
+    if (isReplaceable(candidate)) kept.splice(kept.indexOf(candidate), 1)
+  })
+  return kept.sort((left, right) => sumLevels(right) - sumLevels(left))
+}
+
+function isOutclassed(fills: WeaponFill[], freeCount: number, score: number): boolean {
+  for (let index = 0, fill; (fill = fills[index]); index++) {
+    if (fill.freeCount >= freeCount && fill.score >= score) return true
+  }
+  return false
+}
+
+/** Meets the requirements in order. `firstIndex` keeps one multiset from being tried in two orders. */
+function fillSockets(search: FillSearch, weapon: Gear, position: number, firstIndex: number): void {
+  const { tally } = search
+  // Every further decoration takes a socket, so these are upper bounds, and exact once none is needed.
+  const slack1 = tally.slack1 - Math.ceil(tally.shortfall / search.maxLevelsPerDecoration)
+  if (slack1 < 0 || tally.slack2 < 0 || tally.slack3 < 0) return
+  const freeCount = slack1 < search.minFreeSlots ? slack1 : search.minFreeSlots
+  const score =
+    search.goal === 'best'
+      ? getFreeSize(slack1, tally.slack2, tally.slack3) * FREE_SIZE_WEIGHT + tally.baseScore
+      : 0
+  if (isOutclassed(search.fills, freeCount, score)) return
+
+  let supplier = search.suppliers[position]
+  while (supplier && supplier.requirement.missing <= 0) {
+    supplier = search.suppliers[++position]
+    firstIndex = 0
+  }
+  if (!supplier) {
+    search.fills = search.fills.filter((fill) => fill.freeCount > freeCount || fill.score > score)
+    search.fills.push({ weapon, decorations: search.placed.slice(), freeCount, score })
+    return
+  }
+  for (let index = firstIndex, candidate; (candidate = supplier.decorations[index]); index++) {
+    const stock = candidate.source
+    if (stock.count === 0) continue
+    stock.count--
+    search.placed.push(stock.decoration)
+    updateTally(tally, candidate, EQUIP)
+    fillSockets(search, weapon, position, index)
+    updateTally(tally, candidate, UNEQUIP)
+    search.placed.pop()
+    stock.count++
+  }
+}
+
+export function selectWeapons(pool: Pool, requirements: RequirementMap, goal: Goal): Candidate[] {
+  const frontier: Candidate[] = []
+  pool.weapons.forEach((weapon) => {
+    const baseScore = goal === 'best' ? weapon.baseScore : 0
+    addToFrontier(
+      frontier,
+      createCandidate(weapon, weapon.skills, requirements, weapon.weaponCounts, baseScore),
+    )
+  })
+  return frontier
+}
+
+/**
+ * Returns a function from a talisman to its best fills. There can be several, because a fill with a
+ * lower score is still useful if it leaves more sockets empty toward the free-slot minimum.
+ */
+export function createWeaponSolver(
+  pool: Pool,
+  requirements: RequirementMap,
+  minFreeSlots: number,
+  goal: Goal,
+): (talisman: Gear) => WeaponFill[] {
+  const weapons = selectWeapons(pool, requirements, goal)
+  const decorations = selectDecorations(pool, requirements)
+  const search: FillSearch = {
+    tally: createTally(requirements),
+    suppliers: Array.from(requirements.values(), (requirement) => ({
+      requirement,
+      decorations: decorations.filter(({ source }) =>
+        source.decoration.skills.some(({ skillId }) => skillId === requirement.skillId),
+      ),
+    })).sort((left, right) => left.decorations.length - right.decorations.length),
+    maxLevelsPerDecoration: Math.max(1, ...decorations.map(sumLevels)),
+    minFreeSlots,
+    goal,
+    placed: [],
+    fills: [],
+  }
+  const fillsBySignature = new Map<string, WeaponFill[]>()
+
+  return (talisman) => {
+    const contribution = createCandidate(
+      talisman,
+      talisman.skills,
+      requirements,
+      talisman.weaponCounts,
+      0,
+    )
+    const signature = getSignature(contribution)
+    const knownFills = fillsBySignature.get(signature)
+    if (knownFills) return knownFills
+
+    search.fills = []
+    updateTally(search.tally, contribution, EQUIP)
+    weapons.forEach((weapon) => {
+      updateTally(search.tally, weapon, EQUIP)
+      fillSockets(search, weapon.source, 0, 0)
+      updateTally(search.tally, weapon, UNEQUIP)
+    })
+    updateTally(search.tally, contribution, UNEQUIP)
+    fillsBySignature.set(signature, search.fills)
+    return search.fills
+  }
+}
