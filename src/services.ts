@@ -1,8 +1,9 @@
+import type { ServerServices } from './api/server-services'
 import type { BillingService } from './native/billing-service'
 import type { DeviceServices } from './native/ports'
 
 /** Everything the app needs from outside. An entry point supplies it to `createApp`. */
-export interface Services extends DeviceServices {
+export interface Services extends DeviceServices, ServerServices {
   /** The community server for support and the roadmap; Settings omits the link without one. */
   communityUrl?: string
   billing?: BillingService

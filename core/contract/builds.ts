@@ -1,0 +1,5 @@
+export const buildsErrors = {} as const
+
+export const buildsRoutes = {}
+
+export interface BuildsServerEvents {}

@@ -1,0 +1,5 @@
+export const cardErrors = {} as const
+
+export const cardRoutes = {}
+
+export interface CardServerEvents {}

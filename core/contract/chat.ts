@@ -1,0 +1,7 @@
+export const chatErrors = {} as const
+
+export const chatRoutes = {}
+
+export const chatClientEvents = {}
+
+export interface ChatServerEvents {}

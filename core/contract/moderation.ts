@@ -1,0 +1,5 @@
+export const moderationErrors = {} as const
+
+export const moderationRoutes = {}
+
+export interface ModerationServerEvents {}

@@ -1,0 +1,5 @@
+export const socialErrors = {} as const
+
+export const socialRoutes = {}
+
+export interface SocialServerEvents {}

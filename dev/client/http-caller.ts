@@ -1,0 +1,40 @@
+import { Agent, request } from 'node:http'
+import type { IncomingMessage } from 'node:http'
+import { text } from 'node:stream/consumers'
+import { routes } from '../../core/contract'
+import type { RouteInput, RouteName, RouteOutput } from '../../core/contract'
+import { ApiError } from '../../core/contract/errors'
+import type { ErrorBody } from '../../core/contract/errors'
+import { buildHttpRequest } from '../../core/contract/wire'
+
+export type ApiCaller = <Name extends RouteName>(
+  name: Name,
+  input?: RouteInput<Name>,
+) => Promise<RouteOutput<Name>>
+
+const agent = new Agent({ keepAlive: true })
+
+/** A Node client for the API that never retries. A refusal rejects with an `ApiError`. */
+export function createApiCaller(
+  serverUrl: string,
+  token?: string,
+  extraHeaders: Record<string, string> = {},
+): ApiCaller {
+  return async (name, input) => {
+    const { method, url, body } = buildHttpRequest(routes[name], input ?? {})
+    const headers = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body && { 'content-type': 'application/json' }),
+      ...extraHeaders,
+    }
+    const response = await new Promise<IncomingMessage>((resolve, reject) => {
+      request(serverUrl + url, { method, headers, agent }, resolve)
+        .on('error', reject)
+        .end(JSON.stringify(body))
+    })
+    const json = await text(response)
+    if (response.statusCode === 204) return undefined
+    if (response.statusCode === 200) return JSON.parse(json)
+    throw ApiError.fromBody((JSON.parse(json) as { error: ErrorBody }).error)
+  }
+}

@@ -1,0 +1,3 @@
+import type { SeedContext } from './seed-context'
+
+export async function seedModeration(_seed: SeedContext): Promise<void> {}

@@ -1,0 +1,123 @@
+import { toHunterSummary } from '../../../core/contract/hunter'
+import type { Account } from '../../../core/contract/hunter'
+import type {
+  AccountsStores,
+  BlockStore,
+  HunterStore,
+  RequestReceiptStore,
+  SessionStore,
+} from '../../../server/src/accounts/stores'
+import type { BlockRow, RequestReceiptRow, SessionRow } from '../../../server/src/accounts/tables'
+import { defineTable } from '../memory-database'
+import type { MemoryDatabase } from '../memory-database'
+
+export const huntersTable = defineTable<Account>((row) => row.id)
+const sessionsTable = defineTable<SessionRow>(
+  (row) => row.id,
+  [[huntersTable, (row) => row.userId]],
+)
+export const blocksTable = defineTable<BlockRow>(
+  (row) => `${row.blockerId}:${row.blockedId}`,
+  [
+    [huntersTable, (row) => row.blockerId],
+    [huntersTable, (row) => row.blockedId],
+  ],
+)
+const requestReceiptsTable = defineTable<RequestReceiptRow>(
+  (row) => `${row.userId}:${row.requestId}`,
+  [[huntersTable, (row) => row.userId]],
+)
+
+function createHunterStore(database: MemoryDatabase): HunterStore {
+  const hunters = database.open(huntersTable)
+  return {
+    tryInsert: async (hunter) =>
+      !hunters.find((row) => row.email === hunter.email || row.hunterId === hunter.hunterId) &&
+      hunters.tryInsert(hunter),
+    findById: async (userId) => hunters.get(userId),
+    findByEmail: async (email) => hunters.find((row) => row.email === email),
+    findByHunterId: async (hunterId) => hunters.find((row) => row.hunterId === hunterId),
+    listByDiscordName: async (discordName, limit) =>
+      hunters
+        .list((row) => row.discordName?.toLowerCase() === discordName.toLowerCase())
+        .slice(0, limit),
+    listByIds: async (userIds) => hunters.getMany(userIds),
+    getSummaries: async (userIds) =>
+      new Map(hunters.getMany(userIds).map((row) => [row.id, toHunterSummary(row)])),
+    lock: async (userIds) => hunters.getMany([...userIds].sort()),
+    async update(userId, changes) {
+      const hunter = hunters.get(userId)
+      return hunter && hunters.update(userId, { ...changes, version: hunter.version + 1 })
+    },
+    delete: async (userId) => void hunters.delete(userId),
+  }
+}
+
+function createSessionStore(database: MemoryDatabase): SessionStore {
+  const hunters = database.open(huntersTable)
+  const sessions = database.open(sessionsTable)
+  return {
+    insert: async (session) => sessions.insert(session),
+    listByTokenHashes: async (tokenHashes) =>
+      sessions
+        .list((row) => tokenHashes.includes(row.tokenHash))
+        .flatMap(({ id, tokenHash, expiresAt, userId }) => {
+          const hunter = hunters.get(userId)
+          return hunter ? [{ sessionId: id, tokenHash, expiresAt, hunter }] : []
+        }),
+    filterActiveIds: async (sessionIds, now) =>
+      sessions
+        .getMany(sessionIds)
+        .filter((row) => row.expiresAt > now && hunters.get(row.userId)?.bannedAt === null)
+        .map((row) => row.id),
+    extend: async (sessionId, expiresAt) => void sessions.update(sessionId, { expiresAt }),
+    async setPushToken(sessionId, pushToken) {
+      sessions.updateWhere((row) => row.pushToken === pushToken, { pushToken: null })
+      sessions.update(sessionId, { pushToken })
+    },
+    listPushTokens: async (userId, now) =>
+      sessions
+        .list((row) => row.userId === userId && row.expiresAt > now)
+        .flatMap((row) => row.pushToken ?? []),
+    delete: async (sessionId) => void sessions.delete(sessionId),
+    deleteExpired: async (now) => void sessions.deleteWhere((row) => row.expiresAt <= now),
+  }
+}
+
+function createBlockStore(database: MemoryDatabase): BlockStore {
+  const blocks = database.open(blocksTable)
+  return {
+    insert: async (block) => void blocks.tryInsert(block),
+    delete: async (blockerId, blockedId) => void blocks.delete(`${blockerId}:${blockedId}`),
+    has: async (blockerId, blockedId) => blocks.get(`${blockerId}:${blockedId}`) !== undefined,
+    listBlockedIds: async (blockerId) =>
+      blocks
+        .list((row) => row.blockerId === blockerId)
+        .map((row) => row.blockedId)
+        .reverse(),
+    listBlockerIds: async (blockedId) =>
+      blocks.list((row) => row.blockedId === blockedId).map((row) => row.blockerId),
+    listInvolving: async (userIds) =>
+      blocks.list((row) => userIds.includes(row.blockerId) || userIds.includes(row.blockedId)),
+  }
+}
+
+function createRequestReceiptStore(database: MemoryDatabase): RequestReceiptStore {
+  const receipts = database.open(requestReceiptsTable)
+  return {
+    tryInsert: async (receipt) => receipts.tryInsert(receipt),
+    find: async (userId, requestId) => receipts.get(`${userId}:${requestId}`),
+    setResult: async (userId, requestId, resultJson) =>
+      void receipts.update(`${userId}:${requestId}`, { resultJson }),
+    deleteExpired: async (now) => void receipts.deleteWhere((row) => row.expiresAt <= now),
+  }
+}
+
+export function createMemoryAccountsStores(database: MemoryDatabase): AccountsStores {
+  return {
+    hunters: createHunterStore(database),
+    sessions: createSessionStore(database),
+    blocks: createBlockStore(database),
+    requestReceipts: createRequestReceiptStore(database),
+  }
+}

@@ -1,0 +1,21 @@
+import type { Migration } from 'kysely'
+import * as kernel from './0001-kernel'
+import * as accounts from './0002-accounts'
+import * as builds from './0003-builds'
+import * as social from './0004-social'
+import * as hunt from './0005-hunt'
+import * as chat from './0006-chat'
+import * as moderation from './0007-moderation'
+import * as card from './0008-card'
+
+/** Applied in name order. A released migration is never edited: add a new one. */
+export const migrations: Record<string, Migration> = {
+  '0001-kernel': kernel,
+  '0002-accounts': accounts,
+  '0003-builds': builds,
+  '0004-social': social,
+  '0005-hunt': hunt,
+  '0006-chat': chat,
+  '0007-moderation': moderation,
+  '0008-card': card,
+}

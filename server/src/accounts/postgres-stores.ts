@@ -1,0 +1,15 @@
+import type { Database } from '../database/tables'
+import { createBlockStore } from './postgres/block-store'
+import { createHunterStore } from './postgres/hunter-store'
+import { createRequestReceiptStore } from './postgres/request-receipt-store'
+import { createSessionStore } from './postgres/session-store'
+import type { AccountsStores } from './stores'
+
+export function createAccountsStores(database: Database): AccountsStores {
+  return {
+    hunters: createHunterStore(database),
+    sessions: createSessionStore(database),
+    blocks: createBlockStore(database),
+    requestReceipts: createRequestReceiptStore(database),
+  }
+}

@@ -1,0 +1,39 @@
+import { CamelCasePlugin, Kysely, Migrator, PostgresDialect } from 'kysely'
+import { Pool, TypeOverrides, types } from 'pg'
+import { migrations } from '../../migrations'
+import type { Database, Tables } from './tables'
+
+const DEFAULT_POOL_SIZE = 10
+export const CONNECT_TIMEOUT_MS = 5_000
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000
+
+export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE): Database {
+  const typeParsers = new TypeOverrides()
+  typeParsers.setTypeParser(types.builtins.INT8, Number)
+  typeParsers.setTypeParser(types.builtins.DATE, String)
+
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    types: typeParsers,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  })
+  // An unhandled 'error' event would end the process. The affected query rejects by itself, and the
+  // pool replaces the connection.
+  pool.on('error', () => {})
+  pool.on('connect', (client) => client.on('error', () => {}))
+
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  })
+}
+
+/** Kysely holds an advisory lock while it migrates, so processes may start together. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const provider = { getMigrations: async () => migrations }
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest()
+  if (error) throw error
+}

@@ -1,0 +1,59 @@
+import type { Server as HttpServer } from 'node:http'
+import { WebSocketServer } from 'ws'
+import { SOCKET_PATH } from '../../../core/contract/common'
+import type { ServerContext } from '../kernel/context'
+import type { AnyModule } from '../kernel/module'
+import type { TaskRunner } from '../kernel/task-runner'
+import { SocketSession } from './socket-session'
+import type { SocketHandler } from './socket-session'
+
+export const MAX_FRAME_BYTES = 16 * 1024
+const CLOSE_TIMEOUT_MS = 1_000
+const SERVICE_RESTART_CLOSE_CODE = 1012
+
+export interface SocketServer {
+  checkHeartbeats: () => void
+  close(): Promise<void>
+}
+
+export function attachSocketServer(
+  httpServer: HttpServer,
+  context: ServerContext,
+  modules: readonly AnyModule[],
+  tasks: TaskRunner,
+): SocketServer {
+  const handlerEntries = modules.flatMap((module) => Object.entries(module.clientEvents ?? {}))
+  const handlers = new Map(handlerEntries as [string, SocketHandler][])
+  const sessions = new Set<SocketSession>()
+  const server = new WebSocketServer({
+    noServer: true,
+    path: SOCKET_PATH,
+    maxPayload: MAX_FRAME_BYTES,
+  })
+
+  server.on('connection', (socket) => {
+    const session = new SocketSession(socket, context, handlers)
+    sessions.add(session)
+    socket.on('close', () => {
+      sessions.delete(session)
+      tasks.run(() => session.handleClose())
+    })
+  })
+  httpServer.on('upgrade', (request, stream, head) => {
+    server.handleUpgrade(request, stream, head, (socket) => server.emit('connection', socket))
+  })
+
+  return {
+    checkHeartbeats() {
+      for (const session of sessions) session.checkHeartbeat()
+    },
+    async close() {
+      for (const socket of server.clients) socket.close(SERVICE_RESTART_CLOSE_CODE)
+      const timer = setTimeout(() => {
+        for (const socket of server.clients) socket.terminate()
+      }, CLOSE_TIMEOUT_MS)
+      await new Promise((resolve) => server.close(resolve))
+      clearTimeout(timer)
+    },
+  }
+}

@@ -1,0 +1,6 @@
+import type { Database } from '../database/tables'
+import type { SocialStores } from './stores'
+
+export function createSocialStores(_database: Database): SocialStores {
+  return {}
+}

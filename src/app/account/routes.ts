@@ -1,0 +1,4 @@
+export type AccountRoutes = {
+  Welcome: undefined
+  SignIn: { mode: 'signUp' | 'signIn' }
+}

@@ -1,0 +1,31 @@
+import type { RouteInput, RouteName, RouteOutput } from '../../../core/contract'
+import { ApiError, hasErrorCode } from '../../../core/contract/errors'
+import { getServices } from '../../services'
+import { continueAsGuest, useSessionStore } from '../account/session-store'
+import { showToast } from '../feedback/toasts'
+import { describeError } from './describe-error'
+
+/** Signs out if `error` is the server's refusal of the current token. An outage never signs out. */
+export async function handleSessionRefusal(error: unknown, token: string | null): Promise<void> {
+  if (!token || token !== useSessionStore.getState().token) return
+  if (!hasErrorCode(error, 'unauthorized', 'banned')) return
+  showToast({ tone: 'error', message: describeError(error) })
+  await continueAsGuest()
+}
+
+/** Calls a route as the signed-in hunter. Rejects with an `ApiError`. */
+export async function callApi<Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name>,
+): Promise<RouteOutput<Name>> {
+  const { token } = useSessionStore.getState()
+  try {
+    const output = await getServices().api.request(name, input, token)
+    // A reply that outlived its session must not reach the next hunter's stores.
+    if (token !== useSessionStore.getState().token) throw new ApiError('unauthorized')
+    return output
+  } catch (error) {
+    await handleSessionRefusal(error, token)
+    throw error
+  }
+}

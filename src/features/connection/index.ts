@@ -1,0 +1,13 @@
+export { callApi } from './call-api'
+export { sendClientEvent, startConnection } from './connection'
+export { getServerTime, onConnected, useConnectionStore, useIsOffline } from './connection-store'
+export { describeError } from './describe-error'
+export {
+  invalidateApiQueries,
+  queryClient,
+  setApiQueryData,
+  showErrorToast,
+  useApiMutation,
+  useApiQuery,
+} from './queries'
+export { onServerEvent, useServerEvent } from './server-events'

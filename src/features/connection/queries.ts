@@ -1,0 +1,59 @@
+import { QueryClient, useMutation, useQuery } from '@tanstack/react-query'
+import type {
+  Updater,
+  UseMutationOptions,
+  UseMutationResult,
+  UseQueryOptions,
+  UseQueryResult,
+} from '@tanstack/react-query'
+
+import type { RouteInput, RouteName, RouteOutput } from '../../../core/contract'
+import { showToast } from '../feedback/toasts'
+import { callApi } from './call-api'
+import { describeError } from './describe-error'
+
+// The API client does the retrying, and each new connection invalidates every query.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { retry: false, networkMode: 'always', refetchOnWindowFocus: false },
+    mutations: { networkMode: 'always' },
+  },
+})
+
+export function showErrorToast(error: unknown): void {
+  showToast({ tone: 'error', message: describeError(error) })
+}
+
+/** Reads a route through the query cache, under the key `[name, input]`. */
+export function useApiQuery<Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name>,
+  options: Omit<UseQueryOptions<RouteOutput<Name>>, 'queryKey' | 'queryFn'> = {},
+): UseQueryResult<RouteOutput<Name>> {
+  return useQuery({ queryKey: [name, input], queryFn: () => callApi(name, input), ...options })
+}
+
+/** A failure shows as a toast unless `options.onError` replaces that. */
+export function useApiMutation<Name extends RouteName>(
+  name: Name,
+  options: Omit<UseMutationOptions<RouteOutput<Name>, Error, RouteInput<Name>>, 'mutationFn'> = {},
+): UseMutationResult<RouteOutput<Name>, Error, RouteInput<Name>> {
+  return useMutation({
+    mutationFn: (input) => callApi(name, input),
+    onError: showErrorToast,
+    ...options,
+  })
+}
+
+export function setApiQueryData<Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name>,
+  updater: Updater<RouteOutput<Name> | undefined, RouteOutput<Name> | undefined>,
+): void {
+  queryClient.setQueryData<unknown>([name, input], updater)
+}
+
+/** Refetches these routes' queries, whatever their input. */
+export function invalidateApiQueries(...names: RouteName[]): void {
+  for (const name of names) void queryClient.invalidateQueries({ queryKey: [name] })
+}
