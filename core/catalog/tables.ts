@@ -15,6 +15,7 @@ import type {
   Quest,
   Recipe,
   Skill,
+  SkillDescription,
   SkillTranslation,
   SmallMonster,
   Weapon,
@@ -118,4 +119,9 @@ export function getDamageRules(): DamageRules {
 
 export function listDamageModifiers(): readonly DamageModifier[] {
   return require('./data/damage-modifiers.json')
+}
+
+/** Keyed by English skill name. Written for this app, so the generator leaves the file alone. */
+export function getSkillDescriptions(): Readonly<Record<string, SkillDescription>> {
+  return require('./skill-descriptions.json')
 }

@@ -33,26 +33,29 @@ interface SourceDamageTable {
   skills: SourceDamageSkill[]
 }
 
-/** Source fields that apply under a second condition. `replacesBase` marks a total rather than an increment. */
+/**
+ * Source fields that apply under a second condition. Relative to the base effect, the value is an
+ * `increment` on top of it, a `total` that replaces it, or `independent` of it.
+ */
 const SECONDARY_EFFECTS = [
   {
     sourceField: 'wound_affinity',
     field: 'affinity',
-    replacesBase: false,
+    relation: 'increment',
     suffix: 'wound',
     condition: 'Hitting a wound',
   },
   {
     sourceField: 'bubbleblight_affinity',
     field: 'affinity',
-    replacesBase: true,
+    relation: 'independent',
     suffix: 'bubbleblight',
-    condition: 'You have bubbleblight',
+    condition: 'Under bubbleblight',
   },
   {
     sourceField: 'overcome_attack',
     field: 'attack',
-    replacesBase: true,
+    relation: 'total',
     suffix: 'overcome',
     condition: 'Recovered from frenzy',
   },
@@ -75,13 +78,13 @@ function convertEffect(effect: SourceEffect): DamageEffect {
 function deriveSecondaryModifiers(base: DamageModifier, levels: SourceEffect[]): DamageModifier[] {
   return SECONDARY_EFFECTS.filter(({ sourceField }) =>
     levels.some((level) => sourceField in level),
-  ).map(({ sourceField, field, replacesBase, suffix, condition }) => ({
+  ).map(({ sourceField, field, relation, suffix, condition }) => ({
     ...base,
     id: `${base.id}-${suffix}`,
     condition,
-    requiresModifierId: base.id,
+    requiresModifierId: relation === 'independent' ? null : base.id,
     levels: levels.map((level) => ({
-      [field]: (level[sourceField] ?? 0) - (replacesBase ? (level[field] ?? 0) : 0),
+      [field]: (level[sourceField] ?? 0) - (relation === 'total' ? (level[field] ?? 0) : 0),
     })),
   }))
 }

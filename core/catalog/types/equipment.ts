@@ -148,3 +148,9 @@ export interface SkillTranslation {
   /** The distinct names of the skill in the game's 15 languages, English included. */
   names: string[]
 }
+
+export interface SkillDescription {
+  summary: string
+  /** Per level, what the damage modifiers do not already state. */
+  levelNotes: string[]
+}
