@@ -41,6 +41,18 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on sessions (user_id);
     create index on sessions (expires_at);
 
+    create table sign_in_attempts (
+      id_hash text primary key,
+      email text not null,
+      code_hash text not null,
+      failed_try_count integer not null,
+      is_mailed boolean not null,
+      token_key text not null,
+      token_hash text unique,
+      needs_profile boolean not null,
+      expires_at bigint not null
+    );
+
     create table blocks (
       blocker_id uuid not null references hunters on delete cascade,
       blocked_id uuid not null references hunters on delete cascade,

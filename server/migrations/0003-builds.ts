@@ -1,3 +1,16 @@
+import { sql } from 'kysely'
 import type { Kysely } from 'kysely'
 
-export async function up(_database: Kysely<unknown>): Promise<void> {}
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table builds (
+      user_id uuid not null references hunters on delete cascade,
+      id uuid not null,
+      revision bigint not null,
+      updated_at bigint not null,
+      content json,
+      primary key (user_id, id),
+      unique (user_id, revision)
+    );
+  `.execute(database)
+}

@@ -39,7 +39,7 @@ export async function startSmtpListener(): Promise<SmtpListener> {
         `mail to ${address}`,
       )
       mails.splice(mails.indexOf(mail), 1)
-      const code = /^\d{6}(?=\r?$)/m.exec(mail.source)?.[0]
+      const code = /^\d+(?=\r?$)/m.exec(mail.source)?.[0]
       if (!code) throw new Error(`The mail to ${address} holds no code`)
       return code
     },

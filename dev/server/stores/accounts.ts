@@ -6,8 +6,14 @@ import type {
   HunterStore,
   RequestReceiptStore,
   SessionStore,
+  SignInAttemptStore,
 } from '../../../server/src/accounts/stores'
-import type { BlockRow, RequestReceiptRow, SessionRow } from '../../../server/src/accounts/tables'
+import type {
+  BlockRow,
+  RequestReceiptRow,
+  SessionRow,
+  SignInAttemptRow,
+} from '../../../server/src/accounts/tables'
 import { defineTable } from '../memory-database'
 import type { MemoryDatabase } from '../memory-database'
 
@@ -16,6 +22,7 @@ const sessionsTable = defineTable<SessionRow>(
   (row) => row.id,
   [[huntersTable, (row) => row.userId]],
 )
+const signInAttemptsTable = defineTable<SignInAttemptRow>((row) => row.idHash)
 export const blocksTable = defineTable<BlockRow>(
   (row) => `${row.blockerId}:${row.blockedId}`,
   [
@@ -84,6 +91,18 @@ function createSessionStore(database: MemoryDatabase): SessionStore {
   }
 }
 
+function createSignInAttemptStore(database: MemoryDatabase): SignInAttemptStore {
+  const attempts = database.open(signInAttemptsTable)
+  return {
+    insert: async (attempt) => attempts.insert(attempt),
+    lock: async (idHash) => attempts.get(idHash),
+    lockByTokenHash: async (tokenHash) => attempts.find((row) => row.tokenHash === tokenHash),
+    update: async (idHash, changes) => void attempts.update(idHash, changes),
+    deleteByEmail: async (email) => void attempts.deleteWhere((row) => row.email === email),
+    deleteExpired: async (now) => void attempts.deleteWhere((row) => row.expiresAt <= now),
+  }
+}
+
 function createBlockStore(database: MemoryDatabase): BlockStore {
   const blocks = database.open(blocksTable)
   return {
@@ -117,6 +136,7 @@ export function createMemoryAccountsStores(database: MemoryDatabase): AccountsSt
   return {
     hunters: createHunterStore(database),
     sessions: createSessionStore(database),
+    signInAttempts: createSignInAttemptStore(database),
     blocks: createBlockStore(database),
     requestReceipts: createRequestReceiptStore(database),
   }

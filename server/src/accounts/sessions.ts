@@ -24,8 +24,8 @@ export function hashToken(token: string): string {
 export async function createSession(
   { stores, clock }: Pick<Context, 'stores' | 'clock'>,
   userId: string,
+  token = generateToken(),
 ): Promise<{ token: string; sessionId: string }> {
-  const token = generateToken()
   const sessionId = randomUUID()
   await stores.sessions.insert({
     id: sessionId,

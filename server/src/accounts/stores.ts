@@ -1,5 +1,5 @@
 import type { Account, HunterSummary } from '../../../core/contract/hunter'
-import type { BlockRow, RequestReceiptRow, SessionRow } from './tables'
+import type { BlockRow, RequestReceiptRow, SessionRow, SignInAttemptRow } from './tables'
 
 export type HunterChanges = Partial<Omit<Account, 'id' | 'hunterId' | 'email' | 'version'>>
 
@@ -39,6 +39,15 @@ export interface SessionStore {
   deleteExpired(now: number): Promise<void>
 }
 
+export interface SignInAttemptStore {
+  insert(attempt: SignInAttemptRow): Promise<void>
+  lock(idHash: string): Promise<SignInAttemptRow | undefined>
+  lockByTokenHash(tokenHash: string): Promise<SignInAttemptRow | undefined>
+  update(idHash: string, changes: Partial<SignInAttemptRow>): Promise<void>
+  deleteByEmail(email: string): Promise<void>
+  deleteExpired(now: number): Promise<void>
+}
+
 export interface BlockStore {
   /** Does nothing when the block exists. */
   insert(block: BlockRow): Promise<void>
@@ -63,6 +72,7 @@ export interface RequestReceiptStore {
 export interface AccountsStores {
   hunters: HunterStore
   sessions: SessionStore
+  signInAttempts: SignInAttemptStore
   blocks: BlockStore
   requestReceipts: RequestReceiptStore
 }

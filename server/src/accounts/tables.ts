@@ -8,6 +8,21 @@ export interface SessionRow {
   expiresAt: number
 }
 
+export interface SignInAttemptRow {
+  idHash: string
+  email: string
+  codeHash: string
+  failedTryCount: number
+  isMailed: boolean
+  /** The server's random half of the session token. The phone holds the other. */
+  tokenKey: string
+  /** Set once the code has been used. */
+  tokenHash: string | null
+  /** The address is verified, and waits for its account to be created. */
+  needsProfile: boolean
+  expiresAt: number
+}
+
 export interface BlockRow {
   blockerId: string
   blockedId: string
@@ -24,6 +39,7 @@ export interface RequestReceiptRow {
 export interface AccountsTables {
   hunters: Account
   sessions: SessionRow
+  signInAttempts: SignInAttemptRow
   blocks: BlockRow
   requestReceipts: RequestReceiptRow
 }

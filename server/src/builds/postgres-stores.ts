@@ -1,6 +1,48 @@
+import { anyOf } from '../database/expressions'
 import type { Database } from '../database/tables'
 import type { BuildsStores } from './stores'
 
-export function createBuildsStores(_database: Database): BuildsStores {
-  return {}
+export function createBuildsStores(database: Database): BuildsStores {
+  const selectBuilds = (userId: string) =>
+    database.selectFrom('builds').where('userId', '=', userId)
+  return {
+    builds: {
+      listAfter: (userId, revision, limit) =>
+        selectBuilds(userId)
+          .selectAll()
+          .where('revision', '>', revision)
+          .orderBy('revision')
+          .limit(limit)
+          .execute(),
+      listByIds: (userId, buildIds) =>
+        selectBuilds(userId).selectAll().where('id', '=', anyOf(buildIds)).execute(),
+      async getLatestRevision(userId) {
+        const row = await selectBuilds(userId)
+          .select('revision')
+          .orderBy('revision', 'desc')
+          .limit(1)
+          .executeTakeFirst()
+        return row?.revision ?? 0
+      },
+      async count(userId) {
+        const { rowCount } = await selectBuilds(userId)
+          .select((eb) => eb.fn.countAll<number>().as('rowCount'))
+          .executeTakeFirstOrThrow()
+        return rowCount
+      },
+      async putMany(rows) {
+        await database
+          .insertInto('builds')
+          .values(rows)
+          .onConflict((conflict) =>
+            conflict.columns(['userId', 'id']).doUpdateSet((eb) => ({
+              revision: eb.ref('excluded.revision'),
+              updatedAt: eb.ref('excluded.updatedAt'),
+              content: eb.ref('excluded.content'),
+            })),
+          )
+          .execute()
+      },
+    },
+  }
 }

@@ -1,1 +1,15 @@
-export interface BuildsTables {}
+import type { NamedLoadout } from '../../../core/builds/types'
+
+export interface BuildRow {
+  userId: string
+  id: string
+  /** Orders the hunter's changes. A phone pulls those past its cursor. */
+  revision: number
+  updatedAt: number
+  /** Null for a deleted build, which is kept so that a stale copy cannot bring it back. */
+  content: NamedLoadout | null
+}
+
+export interface BuildsTables {
+  builds: BuildRow
+}

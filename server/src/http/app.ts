@@ -1,5 +1,6 @@
 import cors from '@fastify/cors'
 import helmet from '@fastify/helmet'
+import rateLimit from '@fastify/rate-limit'
 import { fastify, LogController } from 'fastify'
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify'
 import { errorStatuses } from '../../../core/contract'
@@ -45,6 +46,11 @@ export async function createHttpApp(options: HttpOptions): Promise<FastifyInstan
     frameworkErrors: handleError,
   })
   await app.register(helmet)
+  await app.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: (_request, { ttl }) =>
+      new ApiError('rate_limited', { retryAfterMs: ttl }),
+  })
   if (options.corsOrigin) {
     await app.register(cors, {
       origin: options.corsOrigin,

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { routes } from '../../../core/contract'
 import type { RouteName } from '../../../core/contract'
@@ -10,6 +11,9 @@ import type { Context } from '../kernel/context'
 import type { AnyModule, PublicRequest } from '../kernel/module'
 import { parseInput } from '../kernel/parse-input'
 
+/** A flood guard for each caller, route and process. Product limits use `enforceRateLimit`. */
+export const MAX_REQUESTS_PER_MINUTE = 1_200
+
 type Handler = (request: PublicRequest<unknown> & Partial<Caller>) => unknown
 
 async function authorize(context: Context, route: Route, request: FastifyRequest): Promise<Caller> {
@@ -18,6 +22,10 @@ async function authorize(context: Context, route: Route, request: FastifyRequest
   const caller = await authenticate(context, token)
   if (route.access === 'moderator' && caller.hunter.role !== 'mod') throw new ApiError('forbidden')
   return caller
+}
+
+function getCaller(request: FastifyRequest): Caller | null {
+  return request.getDecorator<Caller | null>('caller')
 }
 
 function readInput(route: Route, request: FastifyRequest): unknown {
@@ -36,6 +44,14 @@ function registerRoute(
     method: route.method,
     url: route.path,
     bodyLimit: route.bodyLimitBytes,
+    config: {
+      rateLimit: {
+        hook: 'preParsing',
+        max: MAX_REQUESTS_PER_MINUTE,
+        timeWindow: '1 minute',
+        keyGenerator: (request) => getCaller(request)?.hunter.id ?? normalizeIP(request.ip),
+      },
+    },
     // Authorizing here refuses a stranger before the body is read.
     async onRequest(request) {
       if (route.access === 'public') return
@@ -43,9 +59,9 @@ function registerRoute(
     },
     async handler(request, reply) {
       const output = await handler({
-        ...request.getDecorator<Caller | null>('caller'),
+        ...getCaller(request),
         input: readInput(route, request),
-        clientAddress: request.ip,
+        clientAddress: normalizeIP(request.ip),
       })
       reply.header('cache-control', 'no-store')
       if (output === undefined) return reply.code(204).send()

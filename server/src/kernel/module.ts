@@ -6,6 +6,7 @@ import type { Context } from './context'
 
 export interface PublicRequest<Input> {
   input: Input
+  /** An IPv4 address, or the /64 network of an IPv6 one. */
   clientAddress: string
 }
 

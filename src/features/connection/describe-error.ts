@@ -8,6 +8,7 @@ import { CHAT_ERROR_MESSAGES } from '../chat/error-messages'
 import { HUNT_ERROR_MESSAGES } from '../hunt/error-messages'
 import { MODERATION_ERROR_MESSAGES } from '../moderation/error-messages'
 import { SOCIAL_ERROR_MESSAGES } from '../social/error-messages'
+import { SYNC_ERROR_MESSAGES } from '../sync/error-messages'
 
 const ERROR_MESSAGES: Record<ErrorCode, string> = {
   invalid_request: 'That didn’t look right. Check what you entered and try again.',
@@ -21,6 +22,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   internal: 'Something went wrong on our side. Try again in a moment.',
   unavailable: 'Can’t reach the server. Check your connection and try again.',
   ...ACCOUNT_ERROR_MESSAGES,
+  ...SYNC_ERROR_MESSAGES,
   ...SOCIAL_ERROR_MESSAGES,
   ...HUNT_ERROR_MESSAGES,
   ...CHAT_ERROR_MESSAGES,

@@ -1,0 +1,34 @@
+import { hasErrorCode } from '../../../core/contract/errors'
+import { getServices } from '../../services'
+import { storedSignedOutTokens } from '../../storage/session'
+import { eraseSyncedBuilds } from '../sync/start-build-sync'
+import { continueAsGuest, useSessionStore } from './session-store'
+
+/** Ends on the server each session that was signed out here. An outage leaves it for next time. */
+export async function revokeSignedOutSessions(): Promise<void> {
+  for (const token of await storedSignedOutTokens.read()) {
+    try {
+      await getServices().api.request('signOut', {}, token)
+    } catch (error) {
+      if (!hasErrorCode(error, 'unauthorized', 'banned')) return
+    }
+    const tokens = await storedSignedOutTokens.read()
+    await storedSignedOutTokens.write(tokens.filter((storedToken) => storedToken !== token))
+  }
+}
+
+/** Signs out at once, offline too. Unsynced builds wait on this phone for the hunter's return. */
+export async function signOut(): Promise<void> {
+  const { token } = useSessionStore.getState()
+  if (!token) return
+  await storedSignedOutTokens.write([...(await storedSignedOutTokens.read()), token])
+  await continueAsGuest()
+  void revokeSignedOutSessions()
+}
+
+/** Removes the signed-in account from this phone, once the server has deleted it. */
+export async function forgetDeletedAccount(): Promise<void> {
+  const { account } = useSessionStore.getState()
+  if (account) await eraseSyncedBuilds(account.id)
+  await continueAsGuest()
+}

@@ -1,0 +1,112 @@
+import type { RouteInput, RouteName, RouteOutput } from '../../../core/contract'
+import { SYNC_PAGE_SIZE } from '../../../core/contract/builds'
+import type { BuildChanges } from '../../../core/contract/builds'
+import { hasErrorCode } from '../../../core/contract/errors'
+import type { BuildRecord, RecordChanges } from '../../storage/builds'
+import type { StoredValue } from '../../storage/stored-value'
+import type { BuildRecords, BuildsStore } from '../builds/create-builds-store'
+
+/** A smaller measured offset is more likely network latency than a wrong clock. */
+const CLOCK_TOLERANCE_MS = 2_000
+
+export interface SyncSession {
+  userId: string
+  buildsStore: BuildsStore
+  cursor: Pick<StoredValue<number>, 'read' | 'write'>
+  /** The server's clock minus the phone's. Records hold phone time, and the API server time. */
+  clockOffsetMs: number
+  call<Name extends RouteName>(name: Name, input: RouteInput<Name>): Promise<RouteOutput<Name>>
+}
+
+function toChanges(records: readonly BuildRecord[], clockOffsetMs: number): BuildChanges {
+  const changes: BuildChanges = { builds: [], deletions: [] }
+  for (const { id, build, updatedAt: phoneTime } of records) {
+    const updatedAt = Math.max(0, phoneTime + clockOffsetMs)
+    if (build) changes.builds.push({ ...build, updatedAt })
+    else changes.deletions.push({ id, updatedAt })
+  }
+  return changes
+}
+
+/** A record that was edited while its request was in flight stays dirty. */
+function acknowledgeRecords(
+  records: BuildRecords,
+  sentRecords: readonly BuildRecord[],
+): RecordChanges {
+  const unchanged = sentRecords.filter(
+    ({ id, updatedAt }) => records.get(id)?.updatedAt === updatedAt,
+  )
+  return {
+    put: unchanged.filter(({ build }) => build).map((record) => ({ ...record, isDirty: false })),
+    remove: unchanged.filter(({ build }) => !build).map(({ id }) => id),
+  }
+}
+
+/** A record that is dirty during the pull was edited since the push, so it is the newer one. */
+function mergeChanges(
+  records: BuildRecords,
+  changes: BuildChanges,
+  clockOffsetMs: number,
+): RecordChanges {
+  const isReplaceable = ({ id }: { id: string }): boolean => !records.get(id)?.isDirty
+  return {
+    put: changes.builds.filter(isReplaceable).map((build) => {
+      const updatedAt = Math.max(0, build.updatedAt - clockOffsetMs)
+      return { id: build.id, updatedAt, build: { ...build, updatedAt }, isDirty: false }
+    }),
+    remove: changes.deletions.filter(isReplaceable).map(({ id }) => id),
+  }
+}
+
+async function updateRecords(
+  { buildsStore, userId }: SyncSession,
+  getChanges: (records: BuildRecords) => RecordChanges,
+): Promise<void> {
+  const isApplied = await buildsStore.getState().updateRecords(userId, getChanges)
+  if (!isApplied) throw new Error('The builds store changed owner during a sync')
+}
+
+async function pushChanges(session: SyncSession): Promise<void> {
+  const { ownerId, records } = session.buildsStore.getState()
+  if (ownerId !== session.userId) return
+  const dirtyRecords = [...records.values()].filter(({ isDirty }) => isDirty)
+  for (let start = 0; start < dirtyRecords.length; start += SYNC_PAGE_SIZE) {
+    const page = dirtyRecords.slice(start, start + SYNC_PAGE_SIZE)
+    const { cursor } = await session.call('pushBuilds', {
+      ...toChanges(page, session.clockOffsetMs),
+      cursor: (await session.cursor.read()) ?? 0,
+    })
+    await updateRecords(session, (current) => acknowledgeRecords(current, page))
+    await session.cursor.write(cursor)
+  }
+}
+
+async function pullChanges(session: SyncSession): Promise<void> {
+  for (let hasMore = true; hasMore;) {
+    const page = await session.call('pullBuilds', { cursor: (await session.cursor.read()) ?? 0 })
+    await updateRecords(session, (records) => mergeChanges(records, page, session.clockOffsetMs))
+    await session.cursor.write(page.cursor)
+    hasMore = page.hasMore
+  }
+}
+
+/**
+ * Sends the phone's changes, then fetches the server's. The server decides every conflict, and the
+ * pull replaces each change that lost. The sync may be interrupted at any point and run again.
+ */
+export async function syncBuilds(measuredSession: SyncSession): Promise<void> {
+  const isClockWrong = Math.abs(measuredSession.clockOffsetMs) > CLOCK_TOLERANCE_MS
+  const session = isClockWrong ? measuredSession : { ...measuredSession, clockOffsetMs: 0 }
+  try {
+    await pushChanges(session)
+    await pullChanges(session)
+  } catch (error) {
+    if (!hasErrorCode(error, 'sync_cursor_unknown')) throw error
+    // The server has lost changes that it acknowledged, so every build is offered again.
+    await updateRecords(session, (records) => ({
+      put: [...records.values()].map((record) => ({ ...record, isDirty: true })),
+    }))
+    await session.cursor.write(0)
+    await syncBuilds(session)
+  }
+}

@@ -1,0 +1,12 @@
+import { number } from 'yup'
+
+import { defineStoredValue } from './stored-value'
+import type { StoredValue } from './stored-value'
+
+export function getStoredSyncCursor(userId: string): StoredValue<number> {
+  return defineStoredValue({
+    key: `sync-cursor/${userId}`,
+    version: 1,
+    schema: number().required(),
+  })
+}
