@@ -1,4 +1,4 @@
-const ESM_PACKAGES = 'lucide-react-native|@shopify/flash-list|react-error-boundary'
+const ESM_PACKAGES = 'lucide-react-native|@shopify/flash-list|react-error-boundary|@notifee'
 
 function createAppProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`)

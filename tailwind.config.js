@@ -9,6 +9,8 @@ const roleColors = Object.keys(palettes.whetstone.light).map((role) => [
 module.exports = {
   content: [`${__dirname}/src/**/*.{ts,tsx}`],
   darkMode: 'class',
+  // Phones have no CSS reset, so the browser preview must not depend on one.
+  corePlugins: { preflight: false },
   presets: [require('nativewind/preset')],
   theme: {
     colors: { transparent: 'transparent', ...Object.fromEntries(roleColors) },
