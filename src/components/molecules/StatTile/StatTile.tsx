@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { Card, Text, type Tone } from '../../atoms'
+
+interface StatTileProps {
+  label: string
+  value: string
+  leading?: ReactNode
+  tone?: Tone
+  onPress?: () => void
+}
+
+/** One labeled figure. Tiles in a row share its width equally. */
+export function StatTile({ label, value, leading, tone, onPress }: StatTileProps): ReactElement {
+  return (
+    <Card padding="tile" onPress={onPress} className="flex-1 justify-center gap-0.5">
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <View className="flex-row items-center gap-1.5">
+        {leading}
+        <Text variant="title" weight="bold" tone={tone} className="shrink">
+          {value}
+        </Text>
+      </View>
+    </Card>
+  )
+}

@@ -1,0 +1,8 @@
+export { Dialog } from './Dialog/Dialog'
+export { SelectChip } from './SelectChip/SelectChip'
+export { ActionSheet, type SheetAction } from './Sheet/ActionSheet'
+export { ListSheet } from './Sheet/ListSheet'
+export { OptionSheet, type SheetOption } from './Sheet/OptionSheet'
+export { Sheet } from './Sheet/Sheet'
+export type { SheetVisibility } from './Sheet/SheetFrame'
+export { Toast } from './Toast/Toast'

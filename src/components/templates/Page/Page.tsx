@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useTheme } from '../../../theme'
+import { useBottomInset } from '../tab-bar-geometry'
+import { PageHeader, type PageHeaderProps } from './PageHeader'
+
+const FOOTER_KEYBOARD_GAP = 8
+
+export interface PageProps extends PageHeaderProps {
+  /** Pinned under the title: a search field, chips or a notice. */
+  toolbar?: ReactNode
+  /** Pinned at the bottom, above the keyboard: the main buttons. Not for tab pages. */
+  footer?: ReactNode
+}
+
+/** The shell of every screen. Its body fills the remaining space without scrolling or gutters. */
+export function Page({
+  toolbar,
+  footer,
+  children,
+  ...headerProps
+}: PageProps & { children: ReactNode }): ReactElement {
+  const { Backdrop } = useTheme()
+  const insets = useSafeAreaInsets()
+  const bottomInset = useBottomInset()
+  return (
+    <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
+      {Backdrop && (
+        <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
+          <Backdrop />
+        </View>
+      )}
+      <PageHeader {...headerProps} />
+      {toolbar ? <View className="gap-1 px-4 pb-1">{toolbar}</View> : null}
+      <View className="flex-1">{children}</View>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottomInset - FOOTER_KEYBOARD_GAP }}>
+          <View
+            className="gap-2 border-t border-raised bg-page px-4 pt-2.5"
+            style={{ paddingBottom: bottomInset }}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  )
+}
