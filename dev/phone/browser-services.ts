@@ -1,0 +1,14 @@
+import type { DeviceServices } from '../../src/native/ports'
+import { browserImageExporter } from './browser-image-exporter'
+import { createBrowserStorage } from './browser-storage'
+import { readPageSetting } from './page-settings'
+
+/** Stand-ins for the device abilities that a browser lacks. */
+export function createBrowserServices(): Partial<DeviceServices> {
+  const phoneName = readPageSetting('phone') ?? 'phone-1'
+  return {
+    keyValueStore: createBrowserStorage(phoneName),
+    secureStore: createBrowserStorage(`${phoneName}-secure`),
+    imageExporter: browserImageExporter,
+  }
+}

@@ -1,0 +1,4 @@
+export type BuildsRoutes = {
+  /** Edits the draft held by the draft store. */
+  BuildEditor: undefined
+}

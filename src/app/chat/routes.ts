@@ -1,0 +1,4 @@
+export type ChatRoutes = {
+  ChatRoom: { roomId: string }
+  ModerationQueue: undefined
+}

@@ -1,0 +1,4 @@
+export type CompendiumRoutes = {
+  /** The page of any catalog entry. */
+  CompendiumEntry: { id: string }
+}

@@ -1,0 +1,4 @@
+export type HuntRoutes = {
+  Matchmaker: { questId?: string; monsterId?: string } | undefined
+  PartyRoom: { partyId: string }
+}

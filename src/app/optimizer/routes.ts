@@ -1,0 +1,3 @@
+export type OptimizerRoutes = {
+  Optimizer: { skillId?: string } | undefined
+}

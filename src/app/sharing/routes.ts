@@ -1,0 +1,3 @@
+export type SharingRoutes = {
+  ImportBuild: { code?: string } | undefined
+}

@@ -1,0 +1,5 @@
+export type SocialRoutes = {
+  Friends: undefined
+  Guild: undefined
+  BlockedHunters: undefined
+}

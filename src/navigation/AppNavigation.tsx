@@ -1,0 +1,36 @@
+import { PortalProvider } from '@gorhom/portal'
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { useMemo, type ReactElement } from 'react'
+
+import { ConfirmationHost } from '../app/shell/ConfirmationHost'
+import { ToastHost } from '../app/shell/ToastHost'
+import { useTheme } from '../theme'
+import { APP_AREAS } from './areas'
+import { linking } from './linking'
+import { RootStack } from './RootStack'
+
+export function AppNavigation(): ReactElement {
+  const { colors, mode } = useTheme()
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: mode === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.page, card: colors.page },
+    }),
+    [colors, mode],
+  )
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
+      <PortalProvider>
+        <RootStack />
+        {APP_AREAS.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
+        <ConfirmationHost />
+      </PortalProvider>
+      <ToastHost />
+    </NavigationContainer>
+  )
+}

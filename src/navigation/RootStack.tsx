@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { ComponentType, ReactElement } from 'react'
+
+import { APP_AREAS, TABS } from './areas'
+import { FloatingTabBar } from './FloatingTabBar'
+import type { AreaRoutes, RootRoutes, TabRoutes } from './routes'
+
+const Tab = createBottomTabNavigator<TabRoutes>()
+const Stack = createNativeStackNavigator<RootRoutes>()
+
+/** `AppArea` checks each screen against its route; `Object.entries` erases that pairing. */
+type ScreenEntry = [keyof AreaRoutes, () => ComponentType]
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
+      {TABS.map((tab) => (
+        <Tab.Screen key={tab.name} name={tab.name} getComponent={tab.getScreen} />
+      ))}
+    </Tab.Navigator>
+  )
+}
+
+export function RootStack(): ReactElement {
+  const screens = APP_AREAS.flatMap((area) => Object.entries(area.screens) as ScreenEntry[])
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {screens.map(([name, getScreen]) => (
+        <Stack.Screen key={name} name={name} getComponent={getScreen} />
+      ))}
+    </Stack.Navigator>
+  )
+}

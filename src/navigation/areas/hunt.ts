@@ -1,0 +1,5 @@
+import type { AppArea } from '../app-area'
+
+export const huntArea: AppArea = {
+  screens: {},
+}
