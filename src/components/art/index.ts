@@ -1,3 +1,4 @@
+export { BrandMark } from './BrandMark'
 export {
   getElementColor,
   getIconColor,
@@ -7,5 +8,8 @@ export {
 } from './colors'
 export { ArmorGlyph, TalismanGlyph, WeaponGlyph } from './EquipmentGlyphs'
 export { DecorationGlyph, MaterialGlyph } from './ItemGlyphs'
+export { LocaleScene } from './LocaleScene'
+export { MonsterArtCard } from './MonsterArtCard'
+export { MonsterEmblem } from './MonsterEmblem'
 export { SocketMark } from './SocketMark'
 export { DamageTypeMark, ElementMark, MarksGlyph, SkillGlyph } from './StatGlyphs'

@@ -43,5 +43,6 @@ export const DECORATION_SHAPE: GlyphShape = {
 
 export const MARKS_SHAPE: GlyphShape = {
   body: 'M8.1 2.6h7.8l5.5 5.5v7.8l-5.5 5.5H8.1L2.6 15.9V8.1Z',
-  solid: 'M6.8 16.4V7.2h1.8L12 11.4 15.4 7.2h1.8v9.2h-2.4V11.6L12 15 9.2 11.6v4.8Z',
+  solid:
+    'M11.4 6Q10.8 11.4 6 14.4 6.8 9 11.4 6ZM15.8 6.2Q14.4 13.4 8.2 17.8 9.6 10.6 15.8 6.2ZM18 9.6Q17.2 15 12.6 18 13.2 12.6 18 9.6Z',
 }

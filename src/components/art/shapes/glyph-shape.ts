@@ -10,7 +10,8 @@ export interface GlyphShape {
   rotationDeg?: number
 }
 
+/** Clockwise, like the other subpaths: opposite windings cancel where they overlap. */
 export function createCirclePath(centerX: number, centerY: number, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0`
+  const arc = `a${radius} ${radius} 0 1 1`
   return `M${centerX - radius} ${centerY}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`
 }

@@ -2,9 +2,9 @@ import type { MaterialIcon } from '../../../../core/catalog'
 import { createCirclePath, type GlyphShape } from './glyph-shape'
 
 const POUCH_SHAPE: GlyphShape = {
-  body: 'M3.6 7h16.8v11.4q0 2.6-2.6 2.6H6.2q-2.6 0-2.6-2.6Z',
-  solid: 'M10.2 11.4h3.6v4.8h-3.6Z',
-  line: 'M3.8 10.6Q12 16 20.2 10.6M8.4 7Q8.4 3 12 3T15.6 7',
+  body: 'M9.4 8 7.4 2.8 12 3.8l4.6-1-2 5.2Q20 11.4 20 17q0 4.4-8 4.4T4 17Q4 11.4 9.4 8Z',
+  solid: 'M8 6.8h8v2.4H8ZM12 11.8l3 3.4-3 3.4-3-3.4Z',
+  line: 'M15.6 8q3-1.2 4.8 1',
 }
 
 export const MATERIAL_SHAPES: Record<MaterialIcon, GlyphShape> = {
