@@ -1,0 +1,25 @@
+import type { Block, PageTab, RowModel } from './model'
+
+/** One card of rows. */
+export function buildRowBlocks(rows: readonly RowModel[]): Block[] {
+  return rows.map((row, index) => ({
+    type: 'row',
+    row,
+    isFirst: index === 0,
+    isLast: index === rows.length - 1,
+  }))
+}
+
+/** A titled card of rows, or nothing if there are no rows. */
+export function buildSection(title: string, rows: readonly RowModel[], detail?: string): Block[] {
+  return rows.length > 0 ? [{ type: 'heading', title, detail }, ...buildRowBlocks(rows)] : []
+}
+
+export function buildNote(text: string): Block {
+  return { type: 'note', text }
+}
+
+/** A tab with a single view. */
+export function createTab(label: string, buildBlocks: () => Block[]): PageTab {
+  return { label, views: [{ label, buildBlocks }] }
+}

@@ -1,0 +1,176 @@
+import {
+  ARMOR_PART_LABELS,
+  ELEMENTS,
+  getArmor,
+  getArmorSet,
+  getSkill,
+  listArmorSetsOfFamily,
+  type Armor,
+  type ArmorSet,
+} from '../../../../core/catalog'
+import { createRecord, groupBy } from '../../../../core/catalog/collections'
+import { buildNote, buildSection, createTab } from '../blocks'
+import { formatCount } from '../format'
+import type { Block, PageModel, PageTab, RowModel, Tile } from '../model'
+import { buildRow, buildSiblingRows } from '../rows'
+import {
+  buildGearHero,
+  buildMaterialSection,
+  buildOriginSection,
+  buildResistanceSection,
+  buildSkillSection,
+  createEquipAction,
+} from './gear-sections'
+
+function sumOver(pieces: Armor[], getValue: (piece: Armor) => number): number {
+  return pieces.reduce((sum, piece) => sum + getValue(piece), 0)
+}
+
+function canTranscend({ defense }: Armor): boolean {
+  return defense.transcended > defense.max
+}
+
+function buildDefenseTiles(pieces: Armor[]): Tile[] {
+  const buildTile = (label: string, stage: keyof Armor['defense']): Tile => ({
+    label,
+    value: String(sumOver(pieces, ({ defense }) => defense[stage])),
+  })
+  const tiles = [buildTile('Defense', 'base'), buildTile('Upgraded', 'max')]
+  return pieces.some(canTranscend) ? [...tiles, buildTile('Transcended', 'transcended')] : tiles
+}
+
+function buildSocketRow(title: string, sizes: number[]): RowModel {
+  return {
+    title,
+    sockets: { type: 'armor', sizes: sizes.sort((a, b) => b - a) },
+    value: sizes.length > 0 ? undefined : 'None',
+  }
+}
+
+function buildBonusRows(pieces: Armor[]): RowModel[] {
+  return Array.from(
+    groupBy(pieces, ({ bonusIds }) => bonusIds),
+    ([skillId, carriers]) => {
+      const skill = getSkill(skillId)
+      return {
+        ...buildRow(skill),
+        subtitle: skill.tiers
+          .map(({ name, pieceCount }) => `${pieceCount} pieces: ${name}`)
+          .join('\n'),
+        value: formatCount(carriers.length, 'piece'),
+      }
+    },
+  )
+}
+
+/** The totals of `pieces`, which is one piece or a whole set. */
+function buildTotals(pieces: Armor[]): Block[] {
+  const socketRows = [
+    buildSocketRow(
+      'As forged',
+      pieces.flatMap(({ sockets }) => sockets),
+    ),
+  ]
+  if (pieces.some(canTranscend)) {
+    socketRows.push(
+      buildSocketRow(
+        'Transcended',
+        pieces.flatMap(({ transcendedSockets }) => transcendedSockets),
+      ),
+    )
+  }
+  return [
+    ...buildSkillSection(
+      'Skills',
+      pieces.flatMap(({ skills }) => skills),
+    ),
+    ...buildSection('Bonuses', buildBonusRows(pieces)),
+    ...buildSection('Sockets', socketRows),
+    ...buildResistanceSection(
+      createRecord(ELEMENTS, (element) =>
+        sumOver(pieces, ({ resistances }) => resistances[element]),
+      ),
+    ),
+  ]
+}
+
+function buildFullSetNote(pieces: Armor[]): Block[] {
+  return pieces.some(({ isFullSetOnly }) => isFullSetOnly)
+    ? [buildNote('This set is worn whole. Its pieces can’t be mixed with other armor.')]
+    : []
+}
+
+function createPiecesTab(pieces: Armor[]): PageTab {
+  const buildPieces = (isTranscended: boolean): Block[] => [
+    ...buildFullSetNote(pieces),
+    ...pieces.map((piece): Block => ({
+      type: 'armor-piece',
+      row: {
+        ...buildRow(piece),
+        value: undefined,
+        sockets: { type: 'armor', sizes: isTranscended ? piece.transcendedSockets : piece.sockets },
+      },
+      defense: `${piece.defense.base}–${isTranscended ? piece.defense.transcended : piece.defense.max}`,
+      resistances: piece.resistances,
+    })),
+    ...buildSection('Bonuses', buildBonusRows(pieces)),
+  ]
+  const views = [{ label: 'As forged', buildBlocks: () => buildPieces(false) }]
+  if (pieces.some(canTranscend))
+    views.push({ label: 'Transcended', buildBlocks: () => buildPieces(true) })
+  return { label: 'Pieces', views }
+}
+
+export function buildArmorSetPage(set: ArmorSet): PageModel {
+  const pieces = set.armorIds.map(getArmor)
+  const family = listArmorSetsOfFamily(set.family)
+  const tabs = [
+    createPiecesTab(pieces),
+    createTab('Totals', () => buildTotals(pieces)),
+    createTab('Materials', () => buildMaterialSection('Whole set', set.armorIds)),
+  ]
+  if (family.length > 1 || set.monsterId) {
+    tabs.push(
+      createTab('Related', () => [
+        ...buildSection('Versions', family.length > 1 ? buildSiblingRows(family, set.id) : []),
+        ...buildOriginSection(set.monsterId),
+      ]),
+    )
+  }
+  return {
+    title: 'Armor set',
+    hero: buildGearHero(
+      { kind: 'armor-set', record: set },
+      formatCount(pieces.length, 'piece'),
+      set.monsterId,
+    ),
+    tiles: buildDefenseTiles(pieces),
+    tabs,
+    action: createEquipAction(set.armorIds),
+  }
+}
+
+export function buildArmorPage(armor: Armor): PageModel {
+  const set = getArmorSet(armor.setId)
+  return {
+    title: 'Armor',
+    hero: buildGearHero(
+      { kind: 'armor', record: armor },
+      ARMOR_PART_LABELS[armor.part],
+      set.monsterId,
+    ),
+    tiles: buildDefenseTiles([armor]),
+    tabs: [
+      createTab('Stats', () => [
+        ...buildFullSetNote([armor]),
+        ...buildTotals([armor]),
+        ...buildSection('Part of', [buildRow(set)]),
+      ]),
+      createTab('Materials', () => [
+        ...buildMaterialSection('To forge', [armor.id]),
+        ...buildOriginSection(set.monsterId),
+      ]),
+    ],
+    action: createEquipAction([armor.id]),
+  }
+}

@@ -1,0 +1,96 @@
+import {
+  ELEMENT_LABELS,
+  ELEMENTS,
+  findMonster,
+  findRecipe,
+  getSkill,
+  RANK_LABELS,
+  type CatalogEntry,
+  type Element,
+  type Rank,
+  type SkillLevel,
+} from '../../../../core/catalog'
+import { groupBy } from '../../../../core/catalog/collections'
+import { buildSection } from '../blocks'
+import { formatInteger, formatSigned } from '../format'
+import type { Block, Hero, PageAction, Rating } from '../model'
+import { buildRow } from '../rows'
+
+type GearEntry = CatalogEntry & { record: { rarity: number; rank: Rank } }
+
+export function buildGearHero(
+  entry: GearEntry,
+  eyebrow: string,
+  monsterId: string | null = null,
+): Hero {
+  const { rarity, rank } = entry.record
+  return {
+    entry,
+    eyebrow,
+    badge: `Rarity ${rarity}`,
+    caption: RANK_LABELS[rank],
+    localeId: monsterId ? findMonster(monsterId)?.homeLocaleId : undefined,
+  }
+}
+
+export function createEquipAction(itemIds: string[]): PageAction {
+  return { type: 'equip', label: itemIds.length > 1 ? 'Add set to build' : 'Add to build', itemIds }
+}
+
+/** Sums repeated skills, as the pieces of one set have. */
+export function buildSkillSection(title: string, skills: readonly SkillLevel[]): Block[] {
+  const totals = Array.from(
+    groupBy(skills, ({ skillId }) => [skillId]),
+    ([skillId, grants]) => ({
+      skill: getSkill(skillId),
+      level: grants.reduce((sum, { level }) => sum + level, 0),
+    }),
+  )
+  const rows = totals
+    .sort((a, b) => b.level - a.level)
+    .map(({ skill, level }) => ({
+      ...buildRow(skill),
+      value: `${level}/${skill.maxLevel}`,
+      pips: { level, maxLevel: skill.maxLevel },
+    }))
+  return buildSection(title, rows)
+}
+
+/** Sums the recipes of `itemIds`. */
+export function buildMaterialSection(title: string, itemIds: readonly string[]): Block[] {
+  const recipes = itemIds.flatMap((id) => findRecipe(id) ?? [])
+  const usesByMaterial = groupBy(
+    recipes.flatMap(({ materials }) => materials),
+    ({ materialId }) => [materialId],
+  )
+  const rows = Array.from(usesByMaterial, ([id, uses]) => ({
+    id,
+    amount: uses.reduce((sum, { amount }) => sum + amount, 0),
+  }))
+    .sort((a, b) => b.amount - a.amount)
+    .map((total) => ({ ...buildRow(total), value: `×${total.amount}` }))
+  const zenny = recipes.reduce((sum, recipe) => sum + recipe.zenny, 0)
+  return buildSection(title, rows, `${formatInteger(zenny)} zenny`)
+}
+
+export function buildOriginSection(monsterId: string | null): Block[] {
+  return buildSection('Made from', monsterId ? [buildRow({ id: monsterId })] : [])
+}
+
+export function rateResistance(value: number): Rating['effect'] {
+  if (value === 0) return 'neutral'
+  return value > 0 ? 'good' : 'bad'
+}
+
+export function buildResistanceSection(resistances: Record<Element, number>): Block[] {
+  const ratings = ELEMENTS.map((element) => ({
+    label: ELEMENT_LABELS[element],
+    mark: element,
+    value: formatSigned(resistances[element]),
+    effect: rateResistance(resistances[element]),
+  }))
+  return [
+    { type: 'heading', title: 'Resistances' },
+    { type: 'ratings', rows: [ratings] },
+  ]
+}

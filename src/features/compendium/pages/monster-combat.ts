@@ -1,0 +1,108 @@
+import {
+  ELEMENT_LABELS,
+  findFieldGuide,
+  findSkillByName,
+  getDamageRules,
+  MONSTER_EFFECT_LABELS,
+  MONSTER_EFFECTS,
+  STATUSES,
+  TRAPS,
+  type FieldGuide,
+  type Monster,
+  type MonsterDetails,
+  type Threat,
+} from '../../../../core/catalog'
+import { buildNote, buildRowBlocks, buildSection } from '../blocks'
+import { joinParts } from '../format'
+import type { Block, Rating, RowModel } from '../model'
+import { buildRow } from '../rows'
+import { buildHitzoneRow, type NamedHitzone } from './hitzones'
+
+const MAX_STATUS_LEVEL = 3
+
+const EFFECT_RATINGS = {
+  effective: { value: 'Works', effect: 'good' },
+  conditional: { value: 'At times', effect: 'neutral' },
+  immune: { value: 'Immune', effect: 'bad' },
+} as const
+
+function rateStatus(level: number): Pick<Rating, 'value' | 'effect'> {
+  if (level === 0) return EFFECT_RATINGS.immune
+  return {
+    value: '★'.repeat(level).padEnd(MAX_STATUS_LEVEL, '☆'),
+    effect: level > 1 ? 'good' : 'neutral',
+  }
+}
+
+function buildStatusSection({ statusLevels, effects }: MonsterDetails): Block[] {
+  const rows = [
+    STATUSES.map((status) => ({
+      label: ELEMENT_LABELS[status],
+      mark: status,
+      ...rateStatus(statusLevels[status]),
+    })),
+    MONSTER_EFFECTS.map((effect) => ({
+      label: MONSTER_EFFECT_LABELS[effect],
+      mark: effect,
+      ...EFFECT_RATINGS[effects[effect]],
+    })),
+  ]
+  return [
+    { type: 'heading', title: 'Statuses', detail: 'More stars work better' },
+    { type: 'ratings', rows },
+  ]
+}
+
+function buildThreatRow({ name, skillName, itemName }: Threat): RowModel {
+  const skill = skillName ? findSkillByName(skillName) : undefined
+  return {
+    ...(skill && buildRow(skill)),
+    title: name,
+    subtitle: joinParts(skillName, itemName) || 'No skill or item is known to help',
+  }
+}
+
+function buildFieldGuideSections({ trapImmunities, isCapturable, threats }: FieldGuide): Block[] {
+  const traps = TRAPS.map((trap) => ({
+    label: trap,
+    ...EFFECT_RATINGS[trapImmunities.includes(trap) ? 'immune' : 'effective'],
+  }))
+  return [
+    {
+      type: 'heading',
+      title: 'Traps',
+      detail: isCapturable ? 'Can be captured' : 'Can’t be captured',
+    },
+    { type: 'ratings', rows: [traps] },
+    ...buildSection('Watch out for', threats.map(buildThreatRow), 'And what helps'),
+  ]
+}
+
+export function buildCombatBlocks(
+  monster: Monster,
+  details: MonsterDetails,
+  hitzones: NamedHitzone[],
+): Block[] {
+  const fieldGuide = findFieldGuide(monster.id)
+  return [
+    {
+      type: 'heading',
+      title: 'Hitzones',
+      detail: `${getDamageRules().weakPointHitzone} or more is a weak point`,
+    },
+    { type: 'hitzones', rows: hitzones.map(buildHitzoneRow) },
+    ...buildRowBlocks([
+      {
+        title: 'Weapons that hit its weakness',
+        weaknesses: monster.weakElements,
+        link: {
+          listing: { category: 'weapons', filters: { strongAgainst: monster.id }, sort: 'attack' },
+        },
+      },
+    ]),
+    ...buildStatusSection(details),
+    ...(fieldGuide
+      ? buildFieldGuideSections(fieldGuide)
+      : [buildNote('Traps and special attacks aren’t recorded for this monster.')]),
+  ]
+}

@@ -1,0 +1,68 @@
+import {
+  formatQuestTarget,
+  LOCALE_LABELS,
+  QUEST_GOAL_LABELS,
+  QUEST_KIND_LABELS,
+  RANK_LABELS,
+  type Quest,
+} from '../../../../core/catalog'
+import { buildNote, buildSection, createTab } from '../blocks'
+import { joinParts } from '../format'
+import type { Block, PageModel, Tile } from '../model'
+import { buildRow } from '../rows'
+import { buildLocaleRow } from './monster-pages'
+
+function buildPartyTile({ maxPlayers }: Quest): Tile {
+  if (maxPlayers === null) return { label: 'Party', value: 'Unlisted', caption: 'Usually 1–4' }
+  return { label: 'Party', value: maxPlayers === 1 ? 'Solo' : `1–${maxPlayers}` }
+}
+
+function buildDetails(quest: Quest): Block[] {
+  const goal = quest.goal ? QUEST_GOAL_LABELS[quest.goal] : undefined
+  const targetRows = quest.targets.map((target) => {
+    const name = formatQuestTarget(target)
+    return {
+      ...buildRow({ id: target.monsterId }),
+      title: target.count > 1 ? `${name} ×${target.count}` : name,
+      subtitle: goal,
+    }
+  })
+  const fallbackRow = {
+    title: goal ?? 'Not recorded',
+    subtitle: 'The quest board in the game has the details.',
+  }
+  return [
+    ...(quest.isInGameFiles
+      ? []
+      : [buildNote('Players list this quest, but the current game may not offer it.')]),
+    ...buildSection('Objective', targetRows.length > 0 ? targetRows : [fallbackRow]),
+    ...buildSection('Locale', [buildLocaleRow(quest.localeId)]),
+    ...(quest.kind === 'event'
+      ? [buildNote('Event quests come and go. Check the schedule in the game.')]
+      : []),
+  ]
+}
+
+export function buildQuestPage(quest: Quest): PageModel {
+  const { timeLimitMinutes } = quest
+  return {
+    title: 'Quest',
+    hero: {
+      entry: { kind: 'quest', record: quest },
+      eyebrow: joinParts(QUEST_KIND_LABELS[quest.kind], RANK_LABELS[quest.rank]),
+      badge: `${quest.stars}★`,
+      caption: LOCALE_LABELS[quest.localeId],
+      localeId: quest.localeId,
+    },
+    tiles: [
+      { label: 'Needs', value: `HR ${quest.minHunterRank}` },
+      buildPartyTile(quest),
+      ...(timeLimitMinutes ? [{ label: 'Time', value: `${timeLimitMinutes} min` }] : []),
+    ],
+    tabs: [createTab('Details', () => buildDetails(quest))],
+    action:
+      quest.maxPlayers === 1
+        ? undefined
+        : { type: 'find-party', label: 'Find a party', target: { questId: quest.id } },
+  }
+}

@@ -1,0 +1,42 @@
+import { listHornMelodies, type Ammo, type Weapon } from '../../../../core/catalog'
+import { buildSection } from '../blocks'
+import { formatCount, joinParts, toDisplayedElement } from '../format'
+import type { Block, RowModel } from '../model'
+
+/** What is particular to the weapon's type and fits on one line each. */
+export function buildTraitRows({ traits, artian }: Weapon): RowModel[] {
+  const { phial, shelling, kinsectLevel, coatings, specialAmmo, horn } = traits
+  const artianValue = artian?.gogmaFocus === null ? 'Set by its element' : undefined
+  const values = {
+    Phial:
+      phial &&
+      (artianValue ??
+        (phial.value ? `${phial.name} ${toDisplayedElement(phial.value)}` : phial.name)),
+    Shelling: shelling && `${artianValue ?? shelling.name}, level ${shelling.level}`,
+    'Kinsect level': kinsectLevel?.toString(),
+    Coatings: coatings && (coatings.join(', ') || 'None'),
+    'Special ammo': specialAmmo,
+    'Echo bubble': horn?.echoBubble,
+    'Echo wave': horn?.echoWave,
+  }
+  return Object.entries(values).flatMap(([title, value]) => (value ? [{ title, value }] : []))
+}
+
+function buildAmmoRow({ name, level, capacity, isRapid }: Ammo): RowModel {
+  return {
+    title: name,
+    subtitle: joinParts(`Level ${level}`, isRapid && 'Rapid fire'),
+    value: formatCount(capacity, 'round'),
+  }
+}
+
+export function buildTraitSections({ traits: { horn, ammo = [] } }: Weapon): Block[] {
+  const songs = (horn && listHornMelodies()[horn.melodyIndex]?.songs) ?? []
+  return [
+    ...buildSection(
+      'Songs',
+      songs.map(({ name, notes }) => ({ title: name, notes })),
+    ),
+    ...buildSection('Ammo', ammo.map(buildAmmoRow), 'Per magazine'),
+  ]
+}
