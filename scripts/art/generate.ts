@@ -1,4 +1,4 @@
-// Rasterizes src/assets/sources. The SVG decoders of iOS and Android lack the filters it uses.
+// Rasterizes src/assets/sources, whose SVG filters native decoders support only in part.
 import { writeBrandImages } from './brand'
 import { writeImageSet } from './image-set'
 import { readSource } from './rasterize'
