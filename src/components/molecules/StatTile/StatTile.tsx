@@ -7,12 +7,23 @@ interface StatTileProps {
   label: string
   value: string
   leading?: ReactNode
+  caption?: string
   tone?: Tone
+  /** Overrides `tone`, for a game color such as an element's. */
+  color?: string
   onPress?: () => void
 }
 
 /** One labeled figure. Tiles in a row share its width equally. */
-export function StatTile({ label, value, leading, tone, onPress }: StatTileProps): ReactElement {
+export function StatTile({
+  label,
+  value,
+  leading,
+  caption,
+  tone,
+  color,
+  onPress,
+}: StatTileProps): ReactElement {
   return (
     <Card padding="tile" onPress={onPress} className="flex-1 justify-center gap-0.5">
       <Text variant="caption" tone="muted">
@@ -20,10 +31,21 @@ export function StatTile({ label, value, leading, tone, onPress }: StatTileProps
       </Text>
       <View className="flex-row items-center gap-1.5">
         {leading}
-        <Text variant="title" weight="bold" tone={tone} className="shrink">
+        <Text
+          variant="title"
+          weight="bold"
+          tone={tone}
+          style={color ? { color } : undefined}
+          className="shrink"
+        >
           {value}
         </Text>
       </View>
+      {caption ? (
+        <Text variant="caption" tone="muted">
+          {caption}
+        </Text>
+      ) : null}
     </Card>
   )
 }
