@@ -5,16 +5,29 @@ import { Platform, View } from 'react-native'
 import { createServerServices } from '../src/api/server-services'
 import { createApp } from '../src/boot/create-app'
 import { createDeviceServices } from '../src/native/adapters/device-services'
+import { DevFrame } from './panel/DevFrame'
 import { createBrowserServices } from './phone/browser-services'
-import { SERVER_URL } from './phone/server-url'
+import { applyPhoneConditions, listenForConditionEvents } from './phone/conditions'
+import { DEV_SERVER_URL, SERVER_URL } from './phone/server-url'
 
-const App = createApp({
-  ...createDeviceServices(),
-  ...createServerServices(SERVER_URL),
-  ...(Platform.OS === 'web' && createBrowserServices()),
-})
+const App = createApp(
+  applyPhoneConditions({
+    ...createDeviceServices(),
+    ...createServerServices(SERVER_URL),
+    ...(Platform.OS === 'web' && createBrowserServices()),
+  }),
+)
+
+if (Platform.OS === 'web') listenForConditionEvents()
 
 function DevRoot(): ReactElement {
+  if (SERVER_URL === DEV_SERVER_URL) {
+    return (
+      <DevFrame>
+        <App />
+      </DevFrame>
+    )
+  }
   return (
     <View style={{ flex: 1, width: '100%', maxWidth: 440, marginHorizontal: 'auto' }}>
       <App />

@@ -2,8 +2,15 @@ import { Platform } from 'react-native'
 
 import { readPageSetting } from './page-settings'
 
-/** `?server=` in a browser, or else the server that `npm run dev` started. */
-export const SERVER_URL: string =
-  (Platform.OS === 'web' ? readPageSetting('server') : null) ??
-  process.env.EXPO_PUBLIC_DEV_SERVER_URL ??
-  'http://127.0.0.1:3000'
+/** Set by `npm run dev`. An exported build has none, and so no panel. */
+export const DEV_SERVER_URL: string | undefined = process.env.EXPO_PUBLIC_DEV_SERVER_URL
+
+function readServerUrl(): string {
+  if (Platform.OS === 'web')
+    return readPageSetting('server') ?? DEV_SERVER_URL ?? window.location.origin
+  if (!DEV_SERVER_URL)
+    throw new Error('EXPO_PUBLIC_DEV_SERVER_URL is unset; start with `npm run dev`')
+  return DEV_SERVER_URL
+}
+
+export const SERVER_URL = readServerUrl()

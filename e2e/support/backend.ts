@@ -4,17 +4,9 @@ import { startSmtpListener } from '../../test/server/smtp-listener'
 import { waitUntil } from '../../test/server/wait-until'
 import { createSmtpMailer } from '../../server/src/mail/smtp-mailer'
 import { expect, preparePhoneContext, test as browserTest } from './browser'
+import { createStorageState } from './phone'
 
 const APP_START_TIMEOUT_MS = 60_000
-
-function createStorageState(baseURL, hunter) {
-  const { token, ...account } = hunter
-  const localStorage = [
-    { name: 'phone-1/session', value: JSON.stringify({ version: 1, value: { account } }) },
-    { name: 'phone-1-secure/session-token', value: token },
-  ]
-  return { cookies: [], origins: [{ origin: new URL(baseURL).origin, localStorage }] }
-}
 
 /** Each worker has its own database and SMTP listener; each test, a new server and empty tables. */
 export const test = browserTest.extend({

@@ -1,5 +1,7 @@
 import { expect, test as baseTest } from '@playwright/test'
 
+import { createStorageState } from './phone'
+
 /** Prepares a browser context as one phone. Returns the list that collects its uncaught errors. */
 export async function preparePhoneContext(context) {
   const uncaughtErrors = []
@@ -9,8 +11,9 @@ export async function preparePhoneContext(context) {
   return uncaughtErrors
 }
 
-/** Fails any test in which the app throws an uncaught error. */
+/** Starts as a guest, past Welcome. Fails any test in which the app throws an uncaught error. */
 export const test = baseTest.extend({
+  storageState: ({ baseURL }, provide) => provide(createStorageState(baseURL)),
   context: async ({ context }, provide) => {
     const uncaughtErrors = await preparePhoneContext(context)
     await provide(context)

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ComponentType, ReactElement } from 'react'
 
+import { WelcomeScreen } from '../app/account/WelcomeScreen'
+import { useSessionStore } from '../features/account/session-store'
 import { APP_AREAS, TABS } from './areas'
 import { FloatingTabBar } from './FloatingTabBar'
 import type { AreaRoutes, RootRoutes, TabRoutes } from './routes'
@@ -13,6 +15,8 @@ const Stack = createNativeStackNavigator<RootRoutes>()
 type ScreenEntry = [keyof AreaRoutes, () => ComponentType]
 
 function Tabs(): ReactElement {
+  // Welcome takes the place of the tabs, so a deep link still opens on top of it.
+  if (useSessionStore((state) => state.status === 'welcome')) return <WelcomeScreen />
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

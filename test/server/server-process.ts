@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process'
 import type { ChildProcess } from 'node:child_process'
 import { join } from 'node:path'
+import { startSmtpListener } from './smtp-listener'
+import type { SmtpListener } from './smtp-listener'
 import { waitUntil } from './wait-until'
 
 const SERVER_DIRECTORY = join(__dirname, '../../server')
@@ -9,6 +11,7 @@ const START_TIMEOUT_MS = 50_000
 export interface ServerProcess {
   url: string
   child: ChildProcess
+  mailbox: SmtpListener
   /** Everything written to stdout and stderr so far. */
   getOutput(): string
   /** Sends `signal` and resolves with the exit code. */
@@ -20,13 +23,13 @@ export async function spawnServerProcess(
   databaseUrl: string,
   settings: Record<string, string | undefined> = {},
 ): Promise<ServerProcess> {
+  const mailbox = await startSmtpListener()
   const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,
       DATABASE_URL: databaseUrl,
-      // No mail is sent unless a test signs in, and such a test supplies its own listener.
-      SMTP_URL: 'smtp://mail.invalid',
+      SMTP_URL: mailbox.url,
       MAIL_FROM: 'Whetstone <whetstone@example.test>',
       HOST: '127.0.0.1',
       PORT: '0',
@@ -37,7 +40,10 @@ export async function spawnServerProcess(
   let hasExited = false
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk))
   const exited = new Promise<number | null>((resolve) => child.on('close', resolve))
-  void exited.then(() => (hasExited = true))
+  child.on('close', () => {
+    hasExited = true
+    void mailbox.close()
+  })
 
   function readUrl(): string | undefined {
     if (hasExited) throw new Error(`The server exited with code ${child.exitCode}: ${output}`)
@@ -50,7 +56,7 @@ export async function spawnServerProcess(
 
   try {
     const url = await waitUntil(readUrl, 'the server to listen', START_TIMEOUT_MS)
-    return { url, child, getOutput: () => output, stop }
+    return { url, child, mailbox, getOutput: () => output, stop }
   } catch (error) {
     await stop('SIGKILL')
     throw error

@@ -1,14 +1,16 @@
-import { useNavigation } from '@react-navigation/native'
-import Users from 'lucide-react-native/icons/users'
-import type { ReactNode } from 'react'
+import { Fragment } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 
-import { EmptyView } from '../../components/molecules'
+import { Card, Icon } from '../../components/atoms'
 import { ScrollPage } from '../../components/templates'
 import { useSessionStore } from '../../features/account/session-store'
-import type { RootNavigation } from '../../navigation/routes'
+import { BenefitRow } from './BenefitRow'
+import { GUEST_PITCHES } from './guest-pitches'
+import { SceneHeading } from './SceneHeading'
+import { SignInButtons } from './SignInButtons'
 
 interface SocialGateProps {
-  feature: 'hunt' | 'chat' | 'card'
+  feature: keyof typeof GUEST_PITCHES
   title: string
   /** Header buttons that a guest can use. */
   guestActions?: ReactNode
@@ -17,26 +19,31 @@ interface SocialGateProps {
   children: ReactNode
 }
 
-/** Shows `children` to a signed-in hunter, and a page that says what signing in brings to a guest. */
+/** Shows `children` to a signed-in hunter, and tells a guest what signing in brings. */
 export function SocialGate({
+  feature,
   title,
   guestActions,
   guestContent,
   children,
-}: SocialGateProps): ReactNode {
-  const navigation = useNavigation<RootNavigation>()
-  if (useSessionStore((state) => state.status === 'signedIn')) return children
+}: SocialGateProps): ReactElement {
+  const userId = useSessionStore((state) => state.account?.id)
+  if (userId) return <Fragment key={userId}>{children}</Fragment>
+
+  const { heading, benefits } = GUEST_PITCHES[feature]
   return (
     <ScrollPage title={title} actions={guestActions}>
-      <EmptyView
-        icon={Users}
-        title="Hunt together"
-        hint="Sign in to meet other hunters."
-        action={{
-          label: 'Sign in',
-          onPress: () => navigation.navigate('SignIn', { mode: 'signIn' }),
-        }}
-      />
+      <SceneHeading {...heading} />
+      <Card className="gap-4">
+        {benefits.map(({ icon, ...wording }) => (
+          <BenefitRow
+            key={wording.title}
+            picture={<Icon source={icon} size={24} strokeWidth={1.75} tone="brand" />}
+            {...wording}
+          />
+        ))}
+        <SignInButtons />
+      </Card>
       {guestContent}
     </ScrollPage>
   )

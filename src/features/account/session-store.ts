@@ -43,14 +43,18 @@ export async function continueAsGuest(): Promise<void> {
   await Promise.all([storedSession.write({ account: null }), storedToken.remove()])
 }
 
-/** Takes an account from a reply or an event, unless it is stale or another hunter's. */
-export function applyAccount(account: Account): void {
-  const currentAccount = useSessionStore.getState().account
-  if (currentAccount?.id !== account.id || account.version <= currentAccount.version) return
+export function replaceAccount(account: Account): void {
   useSessionStore.setState({ account })
   storedSession
     .write({ account })
     .catch((error: unknown) => console.warn('Caching the account failed', error))
+}
+
+/** Takes an account from a reply or an event, unless it is stale or another hunter's. */
+export function applyAccount(account: Account): void {
+  const currentAccount = useSessionStore.getState().account
+  if (currentAccount?.id === account.id && account.version > currentAccount.version)
+    replaceAccount(account)
 }
 
 /** Calls `listener` now, and whenever a hunter signs in or out. `userId` is null for a guest. */

@@ -1,0 +1,32 @@
+import { expect, test } from '../support/backend'
+import { getButton } from '../support/browser'
+import { captureScreen } from '../support/capture-screen'
+
+const LONG_EMAIL = 'a.hunter.with.a.remarkably.long.address.indeed@mail.example.test'
+
+test('sign-up', async ({ openPhone, mailbox }) => {
+  const page = await openPhone()
+  await expect(getButton(page, 'Continue as guest')).toBeVisible()
+  await captureScreen(page, 'account-welcome')
+
+  await getButton(page, 'Sign up').click()
+  await captureScreen(page, 'account-email')
+  await page.getByLabel('Email address').fill(LONG_EMAIL)
+  await getButton(page, 'Email me a code').click()
+
+  const code = await mailbox.takeCode(LONG_EMAIL)
+  const codeField = page.getByRole('textbox', { name: 'Code' })
+  await codeField.fill(code.slice(0, 5))
+  await captureScreen(page, 'account-code')
+  await codeField.fill(`${(Number(code[0]) + 1) % 10}${code.slice(1)}`)
+  await expect(page.getByRole('alert')).toBeVisible()
+  await captureScreen(page, 'account-code-error')
+  await codeField.fill(code)
+
+  await getButton(page, 'Start hunting').click()
+  await captureScreen(page, 'account-new-errors')
+  await page.getByLabel('Display name').fill('W'.repeat(20))
+  await page.getByRole('radio', { name: 'South America' }).click()
+  await page.getByRole('checkbox').click()
+  await captureScreen(page, 'account-new')
+})
