@@ -1,4 +1,5 @@
-import type { Block, PageTab, RowModel } from './model'
+import type { LocaleId } from '../../../core/catalog'
+import type { Block, Link, PageTab, RowModel } from './model'
 
 /** One card of rows. */
 export function buildRowBlocks(rows: readonly RowModel[]): Block[] {
@@ -22,4 +23,8 @@ export function buildNote(text: string): Block {
 /** A tab with a single view. */
 export function createTab(label: string, buildBlocks: () => Block[]): PageTab {
   return { label, views: [{ label, buildBlocks }] }
+}
+
+export function createLocaleLink(localeId: LocaleId): Link {
+  return { listing: { category: 'monsters', filters: { locale: localeId } } }
 }

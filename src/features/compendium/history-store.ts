@@ -16,14 +16,12 @@ export const useHistoryStore = create<HistoryState>((set, get) => {
   function saveHistory(changes: Partial<CompendiumHistory>): void {
     set(changes)
     const { bookmarkIds, recentIds } = get()
-    storedCompendiumHistory
-      .write({ bookmarkIds, recentIds })
-      .catch(() =>
-        showToast({
-          tone: 'error',
-          message: 'Your bookmarks and recent pages could not be saved.',
-        }),
-      )
+    storedCompendiumHistory.write({ bookmarkIds, recentIds }).catch(() =>
+      showToast({
+        tone: 'error',
+        message: 'Your bookmarks and recent pages could not be saved.',
+      }),
+    )
   }
 
   return {

@@ -65,7 +65,7 @@ export type Block =
   | { type: 'hitzones'; rows: HitzoneRow[] }
   | { type: 'ratings'; rows: Rating[][] }
   | { type: 'sharpness'; bars: { label: string; summary: string; points: number[] }[] }
-  | { type: 'armor-piece'; row: RowModel; defense: string; resistances: Record<Element, number> }
+  | { type: 'armor-piece'; row: RowModel; defense: string; resistances: Required<Rating>[] }
 
 export interface Hero {
   entry: CatalogEntry

@@ -14,10 +14,10 @@ import {
 import {
   formatCount,
   formatSigned,
-  formatSkills,
+  formatSkillLevels,
   formatSpecies,
   joinParts,
-  toDisplayedElement,
+  getDisplayedElement,
 } from './format'
 import type { RowModel } from './model'
 
@@ -46,7 +46,7 @@ function describeEntry({ kind, record }: CatalogEntry): Partial<RowModel> {
       }
     case 'armor':
       return {
-        subtitle: formatSkills(record.skills) || 'No skills',
+        subtitle: formatSkillLevels(record.skills) || 'No skills',
         value: `${record.defense.max} def`,
         sockets: { type: 'armor', sizes: record.sockets },
       }
@@ -59,18 +59,18 @@ function describeEntry({ kind, record }: CatalogEntry): Partial<RowModel> {
         ),
         value: String(record.attack),
         element: record.element
-          ? { kind: record.element.kind, value: toDisplayedElement(record.element.value) }
+          ? { kind: record.element.kind, value: getDisplayedElement(record.element.value) }
           : undefined,
         sockets: { type: 'weapon', sizes: record.sockets },
       }
     }
     case 'decoration':
       return {
-        subtitle: formatSkills(record.skills),
+        subtitle: formatSkillLevels(record.skills),
         sockets: { type: record.socketType, sizes: [record.size] },
       }
     case 'talisman':
-      return { subtitle: formatSkills(record.skills) }
+      return { subtitle: formatSkillLevels(record.skills) }
     case 'material':
       return { subtitle: `Rarity ${record.rarity} material` }
     case 'quest': {

@@ -60,6 +60,11 @@ function listWeaponElements({ element, traits }: Weapon): string[] {
   )
 }
 
+export function listEntrySkillIds({ kind, record }: CatalogEntry): string[] {
+  const skillIds = 'skills' in record ? record.skills.map(({ skillId }) => skillId) : []
+  return kind === 'armor' ? [...skillIds, ...record.bonusIds] : skillIds
+}
+
 export const FILTERS = {
   weaponType: {
     label: 'Type',
@@ -89,9 +94,7 @@ export const FILTERS = {
   skill: {
     label: 'Skill',
     listOptions: () => listNamed(listSkills()),
-    matches: ({ record }, value) =>
-      ('skills' in record && record.skills.some(({ skillId }) => skillId === value)) ||
-      ('bonusIds' in record && record.bonusIds.includes(value)),
+    matches: (entry, value) => listEntrySkillIds(entry).includes(value),
   },
   socket: {
     label: 'Socket',

@@ -1,7 +1,7 @@
 import { getEntry, listEntries, type CatalogEntry } from '../../../../core/catalog'
 import { searchCatalog } from '../../../../core/catalog/search'
 import { CATEGORIES, type CategoryId } from './categories'
-import { FILTERS, type FilterKey } from './filters'
+import { FILTERS, listEntrySkillIds, type FilterKey } from './filters'
 import { sortEntries, type SortKey } from './sorts'
 
 /** One category, as the hunter has narrowed and ordered it. */
@@ -31,4 +31,9 @@ export function listResultIds(listing: Listing | null, query: string): string[] 
   return (listing.sort ? sortEntries(entries, listing.sort) : entries).map(
     ({ record }) => record.id,
   )
+}
+
+/** The skills that the skill filter of `category` can match. */
+export function listGrantedSkillIds(category: CategoryId): string[] {
+  return [...new Set(CATEGORIES[category].kinds.flatMap(listEntries).flatMap(listEntrySkillIds))]
 }

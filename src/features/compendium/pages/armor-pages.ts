@@ -1,6 +1,5 @@
 import {
   ARMOR_PART_LABELS,
-  ELEMENTS,
   getArmor,
   getArmorSet,
   getSkill,
@@ -8,7 +7,7 @@ import {
   type Armor,
   type ArmorSet,
 } from '../../../../core/catalog'
-import { createRecord, groupBy } from '../../../../core/catalog/collections'
+import { groupBy } from '../../../../core/catalog/collections'
 import { buildNote, buildSection, createTab } from '../blocks'
 import { formatCount } from '../format'
 import type { Block, PageModel, PageTab, RowModel, Tile } from '../model'
@@ -17,9 +16,9 @@ import {
   buildGearHero,
   buildMaterialSection,
   buildOriginSection,
-  buildResistanceSection,
   buildSkillSection,
   createEquipAction,
+  rateResistances,
 } from './gear-sections'
 
 function sumOver(pieces: Armor[], getValue: (piece: Armor) => number): number {
@@ -86,11 +85,8 @@ function buildTotals(pieces: Armor[]): Block[] {
     ),
     ...buildSection('Bonuses', buildBonusRows(pieces)),
     ...buildSection('Sockets', socketRows),
-    ...buildResistanceSection(
-      createRecord(ELEMENTS, (element) =>
-        sumOver(pieces, ({ resistances }) => resistances[element]),
-      ),
-    ),
+    { type: 'heading', title: 'Resistances' },
+    { type: 'ratings', rows: [rateResistances(pieces)] },
   ]
 }
 
@@ -111,7 +107,7 @@ function createPiecesTab(pieces: Armor[]): PageTab {
         sockets: { type: 'armor', sizes: isTranscended ? piece.transcendedSockets : piece.sockets },
       },
       defense: `${piece.defense.base}–${isTranscended ? piece.defense.transcended : piece.defense.max}`,
-      resistances: piece.resistances,
+      resistances: rateResistances([piece]),
     })),
     ...buildSection('Bonuses', buildBonusRows(pieces)),
   ]

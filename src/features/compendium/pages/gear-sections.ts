@@ -5,8 +5,8 @@ import {
   findRecipe,
   getSkill,
   RANK_LABELS,
+  type Armor,
   type CatalogEntry,
-  type Element,
   type Rank,
   type SkillLevel,
 } from '../../../../core/catalog'
@@ -77,20 +77,19 @@ export function buildOriginSection(monsterId: string | null): Block[] {
   return buildSection('Made from', monsterId ? [buildRow({ id: monsterId })] : [])
 }
 
-export function rateResistance(value: number): Rating['effect'] {
+function getResistanceEffect(value: number): Rating['effect'] {
   if (value === 0) return 'neutral'
   return value > 0 ? 'good' : 'bad'
 }
 
-export function buildResistanceSection(resistances: Record<Element, number>): Block[] {
-  const ratings = ELEMENTS.map((element) => ({
-    label: ELEMENT_LABELS[element],
-    mark: element,
-    value: formatSigned(resistances[element]),
-    effect: rateResistance(resistances[element]),
-  }))
-  return [
-    { type: 'heading', title: 'Resistances' },
-    { type: 'ratings', rows: [ratings] },
-  ]
+export function rateResistances(pieces: readonly Armor[]): Required<Rating>[] {
+  return ELEMENTS.map((element) => {
+    const total = pieces.reduce((sum, { resistances }) => sum + resistances[element], 0)
+    return {
+      label: ELEMENT_LABELS[element],
+      mark: element,
+      value: formatSigned(total),
+      effect: getResistanceEffect(total),
+    }
+  })
 }

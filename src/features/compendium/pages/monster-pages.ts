@@ -16,7 +16,7 @@ import {
   type SmallMonster,
 } from '../../../../core/catalog'
 import { groupBy } from '../../../../core/catalog/collections'
-import { buildNote, buildSection, createTab } from '../blocks'
+import { buildNote, buildSection, createLocaleLink, createTab } from '../blocks'
 import { formatCount, formatInteger, formatSpecies } from '../format'
 import type { Block, PageModel, PageTab, RowModel, Tile } from '../model'
 import { buildRow } from '../rows'
@@ -103,7 +103,7 @@ export function buildLocaleRow(localeId: LocaleId): RowModel {
   return {
     title: LOCALE_LABELS[localeId],
     localeId,
-    link: { listing: { category: 'monsters', filters: { locale: localeId } } },
+    link: createLocaleLink(localeId),
   }
 }
 

@@ -10,7 +10,7 @@ import {
   type Weapon,
 } from '../../../../core/catalog'
 import { buildNote, buildSection, createTab } from '../blocks'
-import { formatCount, formatSigned, joinParts, toDisplayedElement } from '../format'
+import { formatCount, formatSigned, joinParts, getDisplayedElement } from '../format'
 import type { Block, PageModel, PageTab, RowModel, Tile } from '../model'
 import { buildSiblingRows } from '../rows'
 import {
@@ -27,7 +27,7 @@ function buildElementTile({ element, artian, traits }: Weapon): Tile {
   if (element)
     return {
       label: ELEMENT_LABELS[element.kind],
-      value: String(toDisplayedElement(element.value)),
+      value: String(getDisplayedElement(element.value)),
       mark: element.kind,
     }
   if (traits.ammo) return { label: 'Element', value: 'Ammo' }

@@ -1,6 +1,6 @@
 import { listHornMelodies, type Ammo, type Weapon } from '../../../../core/catalog'
 import { buildSection } from '../blocks'
-import { formatCount, joinParts, toDisplayedElement } from '../format'
+import { formatCount, joinParts, getDisplayedElement } from '../format'
 import type { Block, RowModel } from '../model'
 
 /** What is particular to the weapon's type and fits on one line each. */
@@ -11,7 +11,7 @@ export function buildTraitRows({ traits, artian }: Weapon): RowModel[] {
     Phial:
       phial &&
       (artianValue ??
-        (phial.value ? `${phial.name} ${toDisplayedElement(phial.value)}` : phial.name)),
+        (phial.value ? `${phial.name} ${getDisplayedElement(phial.value)}` : phial.name)),
     Shelling: shelling && `${artianValue ?? shelling.name}, level ${shelling.level}`,
     'Kinsect level': kinsectLevel?.toString(),
     Coatings: coatings && (coatings.join(', ') || 'None'),

@@ -1,0 +1,134 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text'
+import X from 'lucide-react-native/icons/x'
+import { memo, useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+
+import {
+  DATA_VERSION,
+  findEntry,
+  listMonsters,
+  LOCALE_IDS,
+  LOCALE_LABELS,
+} from '../../../../core/catalog'
+import { LocaleScene, MonsterEmblem } from '../../../components/art'
+import { Card, Chip, Text, Touchable } from '../../../components/atoms'
+import { ArtCard, ChipRow, Row, RowGroup, Section } from '../../../components/molecules'
+import { Sheet } from '../../../components/organisms'
+import { createLocaleLink } from '../../../features/compendium/blocks'
+import { useHistoryStore } from '../../../features/compendium/history-store'
+import { EntryPicture } from '../blocks/EntryPicture'
+import { DataCredits } from '../shared/DataCredits'
+import { useOpenLink } from '../use-open-link'
+import { CategoryGrid } from './CategoryGrid'
+
+const RecentChip = memo(function RecentChip({ id }: { id: string }): ReactElement | null {
+  const openLink = useOpenLink()
+  const entry = findEntry(id)
+  if (!entry) return null
+  return (
+    <Chip
+      label={entry.record.name}
+      leading={<EntryPicture entry={entry} size={20} />}
+      onPress={() => openLink({ entryId: id })}
+    />
+  )
+})
+
+function RecentPages(): ReactElement | null {
+  const recentIds = useHistoryStore((state) => state.recentIds)
+  if (recentIds.length === 0) return null
+  return (
+    <View testID="recent-pages" className="-mb-1.5">
+      <Section title="Recent" />
+      <ChipRow>
+        {recentIds.map((id) => (
+          <RecentChip key={id} id={id} />
+        ))}
+        <Chip
+          label="Clear"
+          accessibilityLabel="Clear recent pages"
+          trailingIcon={X}
+          onPress={() => useHistoryStore.getState().clearRecents()}
+        />
+      </ChipRow>
+    </View>
+  )
+}
+
+/** What the tab shows above the bookmarks while nothing is typed. */
+export const HomeHeader = memo(function HomeHeader({
+  hasBookmarks,
+}: {
+  hasBookmarks: boolean
+}): ReactElement {
+  return (
+    <View className="gap-4">
+      <CategoryGrid />
+      <RecentPages />
+      {hasBookmarks && (
+        <View className="pb-2">
+          <Section title="Bookmarks" />
+        </View>
+      )}
+    </View>
+  )
+})
+
+/** What the tab shows below the bookmarks while nothing is typed. */
+export const HomeFooter = memo(function HomeFooter(): ReactElement {
+  const openLink = useOpenLink()
+  const [isShowingCredits, setIsShowingCredits] = useState(false)
+  return (
+    <View className="gap-4 pt-4">
+      <Section title="Large monsters" detail="Weak spots, rewards and gear">
+        <Card testID="monster-grid" padding="none" className="flex-row flex-wrap px-0.5 py-2">
+          {listMonsters().map(({ id, name }) => (
+            <Touchable
+              key={id}
+              aria-label={name}
+              onPress={() => openLink({ entryId: id })}
+              className="w-1/4 items-center gap-1 py-1.5"
+            >
+              <MonsterEmblem monsterId={id} size={58} />
+              <Text variant="micro" weight="semibold" isFixedSize className="text-center">
+                {name.replace('Guardian ', 'G. ')}
+              </Text>
+            </Touchable>
+          ))}
+        </Card>
+      </Section>
+      <Section title="Locales" detail="Who lives where">
+        <ChipRow>
+          {LOCALE_IDS.map((id) => (
+            <View key={id} className="w-56">
+              <ArtCard
+                minHeight={88}
+                background={<LocaleScene localeId={id} />}
+                onPress={() => openLink(createLocaleLink(id))}
+              >
+                <Text variant="label" className="w-3/4">
+                  {LOCALE_LABELS[id]}
+                </Text>
+              </ArtCard>
+            </View>
+          ))}
+        </ChipRow>
+      </Section>
+      <RowGroup>
+        <Row
+          icon={ScrollText}
+          title="Game data and credits"
+          subtitle={`Version ${DATA_VERSION}, stored on this phone`}
+          onPress={() => setIsShowingCredits(true)}
+        />
+      </RowGroup>
+      <Sheet
+        title={`Game data ${DATA_VERSION}`}
+        isVisible={isShowingCredits}
+        onClose={() => setIsShowingCredits(false)}
+      >
+        <DataCredits />
+      </Sheet>
+    </View>
+  )
+})

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+
+import { Button } from '../../../components/atoms'
+import { useDraftStore } from '../../../features/builds/draft-store'
+import type { PageAction } from '../../../features/compendium/model'
+import { showToast } from '../../../features/feedback/toasts'
+import type { RootNavigation } from '../../../navigation/routes'
+
+export function EntryActionButton({ action }: { action: PageAction }): ReactElement {
+  const navigation = useNavigation<RootNavigation>()
+
+  function openEditor(): void {
+    navigation.navigate('BuildEditor', undefined, { pop: true })
+  }
+
+  function equipItems(itemIds: string[]): void {
+    if (itemIds.every((id) => useDraftStore.getState().equipItem(id))) openEditor()
+    else
+      showToast({
+        tone: 'info',
+        message: 'Your open build has no free socket that fits this decoration.',
+      })
+  }
+
+  function runAction(): void {
+    if (action.type === 'equip') equipItems(action.itemIds)
+    else if (action.type === 'optimize')
+      navigation.navigate('Optimizer', { skillId: action.skillId }, { pop: true })
+    else navigation.navigate('Matchmaker', action.target)
+  }
+
+  return <Button label={action.label} onPress={runAction} />
+}
