@@ -1,21 +1,22 @@
 // Stage 7: the depth-first search over undominated armor, for one kit.
 import { createBounds } from './bounds'
-import type { BoundNode, Gain } from './bounds'
-import { addToFrontier, createCandidate } from './candidates'
+import type { BoundNode } from './bounds'
+import { selectUndominated } from './candidates'
 import type { Candidate, Goal } from './candidates'
-import type { Gear } from './gear'
+import { ZERO_GAIN } from './gain'
+import type { Gain } from './gain'
 import type { Kit } from './kits'
 import type { Pool } from './pool'
 import type { Ranking } from './ranking'
 import type { RequirementMap } from './requirements'
 import { FREE_SIZE_WEIGHT, getFreeSize } from './sockets'
-import { createTally, EQUIP, scoreTally, UNEQUIP, updateTally } from './tally'
+import { createTally, EQUIP, getOptimisticScore, scoreTally, UNEQUIP, updateTally } from './tally'
 import type { Tally } from './tally'
 import type { Steps } from './types'
 
 export interface ArmorSide {
   requirements: RequirementMap
-  getRootNode: () => BoundNode | null
+  getRootNode: () => Steps<BoundNode | null>
 }
 
 interface Search {
@@ -39,20 +40,17 @@ interface Frame {
 
 const NODES_PER_STEP = 128
 
-export function selectPieces(
-  pieces: readonly Gear[],
+export function* selectParts(
+  pool: Pool,
   requirements: RequirementMap,
   goal: Goal,
-): Candidate[] {
-  const frontier: Candidate[] = []
-  pieces.forEach((piece) => {
-    const baseScore = goal === 'best' ? piece.baseScore : 0
-    addToFrontier(
-      frontier,
-      createCandidate(piece, piece.skills, requirements, piece.armorCounts, baseScore),
-    )
-  })
-  return frontier
+): Steps<Candidate[][]> {
+  const parts: Candidate[][] = []
+  for (const pieces of pool.armor) {
+    parts.push(selectUndominated(pieces, 'armor', requirements, goal))
+    yield
+  }
+  return parts
 }
 
 export function* prepareArmorSide(
@@ -60,11 +58,7 @@ export function* prepareArmorSide(
   requirements: RequirementMap,
   goal: Goal,
 ): Steps<ArmorSide> {
-  const parts: Candidate[][] = []
-  for (const pieces of pool.armor) {
-    parts.push(selectPieces(pieces, requirements, goal))
-    yield
-  }
+  const parts = yield* selectParts(pool, requirements, goal)
   return { requirements, getRootNode: createBounds(parts, requirements) }
 }
 
@@ -85,17 +79,11 @@ function canSucceed(search: Search, first: Gain, second: Gain): boolean {
   return getFreeSize(slack1, slack2, slack3) * FREE_SIZE_WEIGHT + baseScore > search.cutoff
 }
 
-/** The `Gain.score` that the remaining parts must exceed. Free size is at most the slacks' sum. */
-function getScoreDeficit({ tally, cutoff }: Search): number {
-  return cutoff - (tally.slack1 + tally.slack2 + tally.slack3) * FREE_SIZE_WEIGHT - tally.baseScore
-}
-
-const NO_GAIN: Gain = { slack1: 0, slack2: 0, slack3: 0, shortfall: 0, baseScore: 0, score: 0 }
-
 /** Equips the frame's next piece that survives the bounds, and returns the node that follows it. */
 function equipNextPiece(search: Search, frame: Frame): BoundNode | null {
-  if (frame.equipped) updateTally(search.tally, frame.equipped, UNEQUIP)
-  const deficit = getScoreDeficit(search)
+  const { tally, cutoff } = search
+  if (frame.equipped) updateTally(tally, frame.equipped, UNEQUIP)
+  const deficit = cutoff - getOptimisticScore(tally)
   let { choiceIndex } = frame
   for (let branch; (branch = frame.node.branches[frame.branchIndex]); frame.branchIndex++) {
     // Branches and choices are sorted by score, so the first that falls short rules out the rest.
@@ -106,13 +94,13 @@ function equipNextPiece(search: Search, frame: Frame): BoundNode | null {
       if (choice.gain.score + rest.score <= deficit) break
       if (!canSucceed(search, choice.gain, rest)) continue
       // Equipping replaces the piece's optimistic gain with its exact one.
-      updateTally(search.tally, choice.piece, EQUIP)
-      if (rest.score > getScoreDeficit(search) && canSucceed(search, NO_GAIN, rest)) {
+      updateTally(tally, choice.candidate, EQUIP)
+      if (getOptimisticScore(tally) + rest.score > cutoff && canSucceed(search, ZERO_GAIN, rest)) {
         frame.choiceIndex = choiceIndex
-        frame.equipped = search.pieces[frame.depth] = choice.piece
+        frame.equipped = search.pieces[frame.depth] = choice.candidate
         return next
       }
-      updateTally(search.tally, choice.piece, UNEQUIP)
+      updateTally(tally, choice.candidate, UNEQUIP)
     }
     choiceIndex = 0
   }
@@ -128,7 +116,7 @@ function createFrame(parent: Frame | null, node: BoundNode): Frame {
 export function* searchArmor(side: ArmorSide, kit: Kit, ranking: Ranking): Steps {
   const tally = createTally(side.requirements)
   updateTally(tally, kit, EQUIP)
-  const root = side.getRootNode()
+  const root = yield* side.getRootNode()
   const { minFreeCount } = kit.source
   // Each required empty socket has size 1 or more, so every valid set scores above this.
   const validityCutoff = kit.baseScore + minFreeCount * FREE_SIZE_WEIGHT - 1

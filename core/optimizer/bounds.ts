@@ -4,24 +4,10 @@
 // pieces into a set, so a bound that ignored them would prune little. The bounds therefore form a
 // graph, with a node for each part and each combination of such levels still owed.
 import type { Candidate } from './candidates'
+import { createZeroGain, raiseBound, rankByGain, ZERO_GAIN } from './gain'
+import type { Choice, Gain } from './gain'
 import type { Requirement, RequirementMap } from './requirements'
-import { FREE_SIZE_WEIGHT } from './sockets'
-
-/** The most that some gear can add to each field of a tally. Levels past a target add less. */
-export interface Gain {
-  slack1: number
-  slack2: number
-  slack3: number
-  shortfall: number
-  baseScore: number
-  /** The three slacks and the base score together, which is tighter than their separate maxima. */
-  score: number
-}
-
-export interface Choice {
-  piece: Candidate
-  gain: Gain
-}
+import type { Steps } from './types'
 
 /** The pieces of one part that supply the same tracked levels, highest `gain.score` first. */
 interface ChoiceGroup {
@@ -51,39 +37,9 @@ interface Digit {
 
 /** Limits the graph's size. An untracked requirement is still enforced, through `shortfall`. */
 const MAX_STATE_COUNT = 256
+const NODES_PER_STEP = 16
 
-export function getGain(candidate: Candidate<unknown>): Gain {
-  const { sockets, baseScore } = candidate
-  let { atLeast1: slack1, atLeast2: slack2, atLeast3: slack3 } = sockets
-  let shortfall = 0
-  for (let grant = candidate.grants; grant !== null; grant = grant.next) {
-    const { decorationSize, target, maxMissing } = grant.requirement
-    if (decorationSize >= 1) slack1 += grant.level
-    if (decorationSize >= 2) slack2 += grant.level
-    if (decorationSize >= 3) slack3 += grant.level
-    shortfall += Math.min(grant.level, target - maxMissing)
-  }
-  const score = (slack1 + slack2 + slack3) * FREE_SIZE_WEIGHT + baseScore
-  return { slack1, slack2, slack3, shortfall, baseScore, score }
-}
-
-function createZeroGain(): Gain {
-  return { slack1: 0, slack2: 0, slack3: 0, shortfall: 0, baseScore: 0, score: 0 }
-}
-
-const ZERO_GAIN = createZeroGain()
-
-/** Raises each field of `bound` to at least that of `first` plus `second`. */
-function raiseBound(bound: Gain, first: Gain, second: Gain): void {
-  const { max } = Math
-  bound.slack1 = max(bound.slack1, first.slack1 + second.slack1)
-  bound.slack2 = max(bound.slack2, first.slack2 + second.slack2)
-  bound.slack3 = max(bound.slack3, first.slack3 + second.slack3)
-  bound.shortfall = max(bound.shortfall, first.shortfall + second.shortfall)
-  bound.baseScore = max(bound.baseScore, first.baseScore + second.baseScore)
-  bound.score = max(bound.score, first.score + second.score)
-}
-
+/** Bonuses come first, since they restrict the choice of armor most. */
 function selectDigits(requirements: RequirementMap): Digit[] {
   const digits: Digit[] = []
   let stateCount = 1
@@ -101,10 +57,10 @@ function selectDigits(requirements: RequirementMap): Digit[] {
 
 function groupChoices(pieces: readonly Candidate[], digits: Digit[]): ChoiceGroup[] {
   const groups = new Map<number, ChoiceGroup>()
-  pieces.forEach((piece) => {
+  rankByGain(pieces).forEach((choice) => {
     const levels: ChoiceGroup['levels'] = []
     let key = 0
-    for (let grant = piece.grants; grant !== null; grant = grant.next) {
+    for (let grant = choice.candidate.grants; grant !== null; grant = grant.next) {
       for (let index = 0, digit; (digit = digits[index]); index++) {
         if (digit.requirement !== grant.requirement) continue
         const level = Math.min(grant.level, digit.radix - 1)
@@ -114,11 +70,9 @@ function groupChoices(pieces: readonly Candidate[], digits: Digit[]): ChoiceGrou
     }
     const group = groups.get(key) ?? { choices: [], gain: createZeroGain(), levels }
     groups.set(key, group)
-    const gain = getGain(piece)
-    group.choices.push({ piece, gain })
-    raiseBound(group.gain, gain, ZERO_GAIN)
+    group.choices.push(choice)
+    raiseBound(group.gain, choice.gain, ZERO_GAIN)
   })
-  groups.forEach(({ choices }) => choices.sort((left, right) => right.gain.score - left.gain.score))
   return Array.from(groups.values())
 }
 
@@ -139,7 +93,7 @@ function getNextState(state: number, { levels }: ChoiceGroup): number {
 export function createBounds(
   parts: readonly (readonly Candidate[])[],
   requirements: RequirementMap,
-): () => BoundNode | null {
+): () => Steps<BoundNode | null> {
   const digits = selectDigits(requirements)
   const layers = parts.map((pieces) => ({
     groups: groupChoices(pieces, digits),
@@ -147,32 +101,41 @@ export function createBounds(
   }))
   const lastNode: BoundNode = { gain: ZERO_GAIN, branches: [] }
 
-  function getNode(depth: number, state: number): BoundNode | null {
-    const layer = layers[depth]
-    if (!layer) return state === 0 ? lastNode : null
-    const knownNode = layer.nodes.get(state)
-    if (knownNode !== undefined) return knownNode
+  let nodeCount = 0
 
+  /** Undefined if the node is not built yet. */
+  function findNode(depth: number, state: number): BoundNode | null | undefined {
+    const layer = layers[depth]
+    if (layer) return layer.nodes.get(state)
+    return state === 0 ? lastNode : null
+  }
+
+  function* buildNode(depth: number, state: number): Steps<BoundNode | null> {
+    const layer = layers[depth]
     const gain = createZeroGain()
     const branches: Branch[] = []
-    for (let index = 0, group; (group = layer.groups[index]); index++) {
-      const next = getNode(depth + 1, getNextState(state, group))
+    for (let index = 0, group; (group = layer?.groups[index]); index++) {
+      const nextState = getNextState(state, group)
+      let next = findNode(depth + 1, nextState)
+      if (next === undefined) next = yield* buildNode(depth + 1, nextState)
       if (next === null) continue
       raiseBound(gain, group.gain, next.gain)
       branches.push({ choices: group.choices, next, score: group.gain.score + next.gain.score })
     }
     branches.sort((left, right) => right.score - left.score)
     const node = branches.length > 0 ? { gain, branches } : null
-    layer.nodes.set(state, node)
+    layer?.nodes.set(state, node)
+    if (++nodeCount % NODES_PER_STEP === 0) yield
     return node
   }
 
-  return () => {
+  return function* getRootNode() {
     const state = digits.reduce(
       (sum, { requirement, placeValue }) =>
         sum + Math.max(0, requirement.missing - requirement.maxMissing) * placeValue,
       0,
     )
-    return getNode(0, state)
+    const node = findNode(0, state)
+    return node === undefined ? yield* buildNode(0, state) : node
   }
 }

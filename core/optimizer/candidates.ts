@@ -1,10 +1,10 @@
 // Stage 3: gear as one query sees it, and the removal of gear that other gear dominates.
-import type { SkillLevel } from '../catalog'
+import type { SkillLevel, SocketType } from '../catalog'
 import type { Gear } from './gear'
 import type { Requirement, RequirementMap } from './requirements'
 import type { SocketCounts } from './sockets'
 
-/** A linked list: most gear has no grant or one, and Hermes follows links faster than indices. */
+/** A linked list, because most gear grants nothing that a query asks for and so allocates nothing. */
 export interface Grant {
   requirement: Requirement
   level: number
@@ -95,4 +95,19 @@ export function getSignature(candidate: Candidate<unknown>): string {
     signature += ' ' + grant.requirement.skillId + ':' + String(grant.level)
   }
   return signature
+}
+
+export function selectUndominated(
+  gear: readonly Gear[],
+  side: SocketType,
+  requirements: RequirementMap,
+  goal: Goal,
+): Candidate[] {
+  const frontier: Candidate[] = []
+  gear.forEach((item) => {
+    const sockets = side === 'armor' ? item.armorCounts : item.weaponCounts
+    const baseScore = goal === 'best' ? item.baseScore : 0
+    addToFrontier(frontier, createCandidate(item, item.skills, requirements, sockets, baseScore))
+  })
+  return frontier
 }

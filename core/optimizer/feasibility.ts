@@ -1,6 +1,7 @@
 // Answers "is there any valid set?" for many small variations of one query.
-import { prepareArmorSide, searchArmor, selectPieces } from './armor-search'
+import { prepareArmorSide, searchArmor, selectParts } from './armor-search'
 import type { ArmorSide } from './armor-search'
+import { selectUndominated } from './candidates'
 import { createKits, prepareWeaponSide, selectTalismans } from './kits'
 import type { Kit, WeaponSide } from './kits'
 import type { Pool } from './pool'
@@ -8,7 +9,6 @@ import { createFirstSetRanking } from './ranking'
 import type { RankedSet } from './ranking'
 import { createArmorRequirements, createWeaponRequirements, hasTargetOverCap } from './requirements'
 import type { Steps, Targets } from './types'
-import { selectWeapons } from './weapon-side'
 
 /**
  * Drops the gear that is dominated under `targets`. It stays dominated when a target is lowered, and
@@ -17,13 +17,14 @@ import { selectWeapons } from './weapon-side'
 export function* narrowPool(pool: Pool, targets: Targets): Steps<Pool> {
   const weaponRequirements = createWeaponRequirements(pool, targets)
   const armorRequirements = createArmorRequirements(pool, targets)
+  const talismans = yield* selectTalismans(pool, weaponRequirements, armorRequirements)
+  const weapons = selectUndominated(pool.weapons, 'weapon', weaponRequirements, 'any')
+  const parts = yield* selectParts(pool, armorRequirements, 'any')
   return {
     ...pool,
-    talismans: yield* selectTalismans(pool, weaponRequirements, armorRequirements),
-    weapons: selectWeapons(pool, weaponRequirements, 'any').map(({ source }) => source),
-    armor: pool.armor.map((pieces) =>
-      selectPieces(pieces, armorRequirements, 'any').map(({ source }) => source),
-    ),
+    talismans,
+    weapons: weapons.map(({ source }) => source),
+    armor: parts.map((pieces) => pieces.map(({ source }) => source)),
   }
 }
 

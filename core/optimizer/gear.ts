@@ -1,5 +1,13 @@
-import { ARMOR_PARTS } from '../catalog'
-import type { Armor, Decoration, Skill, SkillLevel, Weapon, WeaponType } from '../catalog'
+import type {
+  Armor,
+  ArmorPart,
+  Decoration,
+  Skill,
+  SkillLevel,
+  Weapon,
+  WeaponType,
+} from '../catalog'
+import { createGroupLookup, createTable } from '../catalog/collections'
 import { countSockets, DEFENSE_WEIGHT, FREE_SIZE_WEIGHT } from './sockets'
 import type { SocketCounts } from './sockets'
 import type { OwnedTalisman, SearchCatalog } from './types'
@@ -23,8 +31,7 @@ export interface GearIndex {
   getSkill: (skillId: string) => Skill
   listDecorations: (skillId: string) => readonly Decoration[]
   listWeapons: (type: WeaponType) => readonly Gear[]
-  /** One list per entry of `ARMOR_PARTS`. */
-  listArmor: (isTranscended: boolean) => readonly (readonly Gear[])[]
+  listArmor: (part: ArmorPart, isTranscended: boolean) => readonly Gear[]
 }
 
 const CRITICAL_BONUS_PER_AFFINITY_POINT = 0.0025
@@ -79,7 +86,7 @@ function sortBestFirst(gear: Gear[]): Gear[] {
   return scored.sort((left, right) => right.score - left.score).map(({ item }) => item)
 }
 
-export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+export function memoizeByKey<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const values = new Map<Key, Value>()
   return (key) => {
     let value = values.get(key)
@@ -91,35 +98,27 @@ export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) =>
   }
 }
 
-export function indexBySkill<Item extends { skills: readonly SkillLevel[] }>(
-  items: readonly Item[],
-): (skillId: string) => Item[] {
-  const listItems = memoize<string, Item[]>(() => [])
-  items.forEach((item) => item.skills.forEach(({ skillId }) => listItems(skillId).push(item)))
-  return listItems
+export function listSkillIds({ skills }: Pick<Gear, 'skills'>): string[] {
+  return skills.map(({ skillId }) => skillId)
 }
 
 export function createGearIndex(catalog: SearchCatalog): GearIndex {
-  const skillsById = new Map(catalog.skills.map((skill) => [skill.id, skill]))
-  return {
-    skills: catalog.skills,
-    getSkill(skillId) {
-      const skill = skillsById.get(skillId)
-      if (!skill) throw new Error(`Unknown skillId=${skillId}`)
-      return skill
-    },
-    listDecorations: indexBySkill(catalog.decorations),
-    listWeapons: memoize((type) =>
-      sortBestFirst(catalog.weapons.filter((weapon) => weapon.type === type).map(createWeaponGear)),
-    ),
-    listArmor: memoize((isTranscended) =>
-      ARMOR_PARTS.map((part) =>
-        sortBestFirst(
-          catalog.armor
-            .filter((piece) => piece.part === part && !piece.isFullSetOnly)
-            .map((piece) => createArmorGear(piece, isTranscended)),
-        ),
+  const getArmorLists = memoizeByKey((isTranscended: boolean) =>
+    memoizeByKey((part: ArmorPart) =>
+      sortBestFirst(
+        catalog.armor
+          .filter((piece) => piece.part === part && !piece.isFullSetOnly)
+          .map((piece) => createArmorGear(piece, isTranscended)),
       ),
     ),
+  )
+  return {
+    skills: catalog.skills,
+    getSkill: createTable('skill', () => catalog.skills).get,
+    listDecorations: createGroupLookup(() => catalog.decorations, listSkillIds),
+    listWeapons: memoizeByKey((type) =>
+      sortBestFirst(catalog.weapons.filter((weapon) => weapon.type === type).map(createWeaponGear)),
+    ),
+    listArmor: (part, isTranscended) => getArmorLists(isTranscended)(part),
   }
 }

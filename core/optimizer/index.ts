@@ -1,4 +1,5 @@
 import { listArmor, listDecorations, listSkills, listWeapons } from '../catalog'
+import { memoize } from '../catalog/collections'
 import { createGearIndex } from './gear'
 import type { GearIndex } from './gear'
 
@@ -10,15 +11,12 @@ export * from './still-fits'
 export * from './targets'
 export type * from './types'
 
-let catalogIndex: GearIndex | undefined
-
 /** The bundled catalog, indexed on first use. */
-export function getGearIndex(): GearIndex {
-  catalogIndex ??= createGearIndex({
+export const getGearIndex = memoize((): GearIndex =>
+  createGearIndex({
     skills: listSkills(),
     weapons: listWeapons(),
     armor: listArmor(),
     decorations: listDecorations(),
-  })
-  return catalogIndex
-}
+  }),
+)

@@ -1,8 +1,8 @@
 // Stage 5: a talisman with a finished weapon. Only the talisman links the two sides, so the armor
 // search can treat a kit as one more piece of gear.
-import { getGain } from './bounds'
 import { addToFrontier, createCandidate } from './candidates'
 import type { Candidate, Goal } from './candidates'
+import { rankByGain } from './gain'
 import type { Gear } from './gear'
 import { forEachInSteps } from './pool'
 import type { Pool } from './pool'
@@ -83,8 +83,5 @@ export function* createKits(
     weaponSide.listFills(talisman).forEach((fill) => addKit(talisman, fill))
     yield
   }
-  return kits
-    .map((kit) => ({ kit, score: getGain(kit).score }))
-    .sort((left, right) => right.score - left.score)
-    .map(({ kit }) => kit)
+  return rankByGain(kits).map(({ candidate }) => candidate)
 }

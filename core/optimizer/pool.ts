@@ -1,4 +1,5 @@
 // Stage 1: the gear that a query allows.
+import { ARMOR_PARTS } from '../catalog'
 import { appendBonuses, createGear, NO_TALISMAN } from './gear'
 import type { Gear, GearIndex } from './gear'
 import type { Query, Steps } from './types'
@@ -33,16 +34,19 @@ function selectWeapons(index: GearIndex, query: Query): Gear[] {
     .map((weapon) => ({ ...weapon, skills: appendBonuses(weapon.skills, pinnedWeapon.bonusIds) }))
 }
 
-function selectArmor(index: GearIndex, query: Query): Gear[][] {
+function* selectArmor(index: GearIndex, query: Query): Steps<Gear[][]> {
   const excludedIds = new Set(query.excludedArmorIds)
   const unplacedPinIds = new Set(query.pinnedArmorIds)
-  const armor = index.listArmor(query.isTranscended).map((pieces) => {
-    const pinned = unplacedPinIds.size > 0 && pieces.find((piece) => unplacedPinIds.has(piece.id))
+  const isAllowed = (piece: Gear): boolean =>
+    (piece.isLowRank || !query.isLowRankOnly) && !excludedIds.has(piece.id)
+  const armor: Gear[][] = []
+  for (const part of ARMOR_PARTS) {
+    const pieces = index.listArmor(part, query.isTranscended)
+    const pinned = pieces.find((piece) => unplacedPinIds.has(piece.id))
     if (pinned) unplacedPinIds.delete(pinned.id)
-    return (pinned ? [pinned] : pieces).filter(
-      (piece) => (piece.isLowRank || !query.isLowRankOnly) && !excludedIds.has(piece.id),
-    )
-  })
+    armor.push((pinned ? [pinned] : pieces).filter(isAllowed))
+    yield
+  }
   // A second pin on one part, or a pin on a piece that is never searched, cannot be worn.
   return unplacedPinIds.size > 0 ? armor.map(() => []) : armor
 }
@@ -51,8 +55,7 @@ export function* createPool(index: GearIndex, query: Query): Steps<Pool> {
   const weapons = selectWeapons(index, query)
   const talismans = [NO_TALISMAN]
   yield* forEachInSteps(query.talismans, (talisman) => talismans.push(createGear(talisman)))
-  const armor = selectArmor(index, query)
-  yield
+  const armor = yield* selectArmor(index, query)
   const getOwnedCount = (id: string): number => query.decorationLimits[id] ?? Infinity
   return { index, weapons, talismans, armor, getOwnedCount }
 }

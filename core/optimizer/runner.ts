@@ -39,8 +39,3 @@ export async function runInSlices(
   }
   return 'canceled'
 }
-
-export function runToCompletion<Result>(task: Task<Result>): Result {
-  while (!task.steps.next().done);
-  return task.getResult()
-}

@@ -4,16 +4,15 @@
 // undominated pieces without ever lowering the score. So every set above the cutoff is reached by
 // walking those replacements backward from a ranked set, through sets that are all above the cutoff.
 import type { Candidate } from './candidates'
+import { rankByGain } from './gain'
+import type { Choice } from './gain'
+import { memoizeByKey } from './gear'
 import type { Kit } from './kits'
 import type { Ranking } from './ranking'
 import type { RequirementMap } from './requirements'
-import { FREE_SIZE_WEIGHT } from './sockets'
-import { createTally, EQUIP, scoreTally, UNEQUIP, updateTally } from './tally'
+import { createTally, EQUIP, getOptimisticScore, scoreTally, UNEQUIP, updateTally } from './tally'
 import type { Tally } from './tally'
 import type { Steps } from './types'
-import { getGain } from './bounds'
-import type { Choice } from './bounds'
-import { memoize } from './gear'
 
 interface Walk {
   ranking: Ranking
@@ -29,19 +28,18 @@ function substituteFrom(walk: Walk, kit: Kit, firstPart: number): void {
     if (original.dominated === null) continue
     const substitutes = walk.listSubstitutes(original)
     updateTally(tally, original, UNEQUIP)
-    const partialScore =
-      (tally.slack1 + tally.slack2 + tally.slack3) * FREE_SIZE_WEIGHT + tally.baseScore
+    const partialScore = getOptimisticScore(tally)
     for (let index = 0, choice; (choice = substitutes[index]); index++) {
       const cutoff = ranking.getCutoff()
       if (partialScore + choice.gain.score <= cutoff) break
-      updateTally(tally, choice.piece, EQUIP)
+      updateTally(tally, choice.candidate, EQUIP)
       const score = scoreTally(tally, kit.source.minFreeCount)
       if (score > cutoff) {
-        pieces[part] = choice.piece
+        pieces[part] = choice.candidate
         ranking.offer(kit, pieces, score)
         substituteFrom(walk, kit, part)
       }
-      updateTally(tally, choice.piece, UNEQUIP)
+      updateTally(tally, choice.candidate, UNEQUIP)
     }
     pieces[part] = original
     updateTally(tally, original, EQUIP)
@@ -53,22 +51,19 @@ export function* substitutePieces(
   kits: readonly Kit[],
   ranking: Ranking,
 ): Steps {
-  const listSubstitutes = memoize((piece: Candidate) =>
-    (piece.dominated ?? [])
-      .map((substitute) => ({ piece: substitute, gain: getGain(substitute) }))
-      .sort((left, right) => right.gain.score - left.gain.score),
-  )
+  const listSubstitutes = memoizeByKey((piece: Candidate) => rankByGain(piece.dominated ?? []))
   for (const set of ranking.sets.slice()) {
     if (set.score <= ranking.getCutoff()) return
     const tally = createTally(requirements)
     const walk = { ranking, tally, pieces: set.pieces.slice(), listSubstitutes }
     set.pieces.forEach((piece) => updateTally(tally, piece, EQUIP))
-    kits.forEach((kit) => {
+    for (const kit of kits) {
       updateTally(tally, kit, EQUIP)
-      const score = scoreTally(tally, kit.source.minFreeCount)
-      if (score > ranking.getCutoff()) substituteFrom(walk, kit, 0)
+      if (scoreTally(tally, kit.source.minFreeCount) > ranking.getCutoff()) {
+        substituteFrom(walk, kit, 0)
+        yield
+      }
       updateTally(tally, kit, UNEQUIP)
-    })
-    yield
+    }
   }
 }

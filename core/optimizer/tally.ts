@@ -60,3 +60,8 @@ export function scoreTally(tally: Tally, minFreeCount: number): number {
   if (tally.shortfall > 0 || slack1 < minFreeCount || slack2 < 0 || slack3 < 0) return INVALID_SCORE
   return getFreeSize(slack1, slack2, slack3) * FREE_SIZE_WEIGHT + tally.baseScore
 }
+
+/** Never below the exact score, because free size is at most the sum of the slacks. */
+export function getOptimisticScore(tally: Tally): number {
+  return (tally.slack1 + tally.slack2 + tally.slack3) * FREE_SIZE_WEIGHT + tally.baseScore
+}

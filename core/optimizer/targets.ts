@@ -7,6 +7,10 @@ export function isBonus(skill: Skill): boolean {
   return skill.tiers.length > 0
 }
 
+export function getBonusLevel(bonus: Skill, pieceCount: number): number {
+  return bonus.tiers.filter((tier) => tier.pieceCount <= pieceCount).length
+}
+
 function replaceEntry<Entry extends { skillId: string }>(
   entries: readonly Entry[],
   skillId: string,
@@ -37,7 +41,7 @@ export function setTargetLevel<Value extends Targets>(
 export function getTargetLevel(targets: Targets, skill: Skill): number {
   if (!isBonus(skill)) return targets.skills.find(({ skillId }) => skillId === skill.id)?.level ?? 0
   const pieceCount = targets.bonuses.find(({ skillId }) => skillId === skill.id)?.pieceCount ?? 0
-  return skill.tiers.filter((tier) => tier.pieceCount <= pieceCount).length
+  return getBonusLevel(skill, pieceCount)
 }
 
 export function listTargetSkillIds(targets: Targets): string[] {

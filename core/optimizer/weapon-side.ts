@@ -1,13 +1,15 @@
 // Stage 4: the best weapon and weapon decorations for what a talisman contributes to them.
 import type { Decoration } from '../catalog'
-import { addToFrontier, coversGrants, createCandidate, getSignature } from './candidates'
-import type { Candidate, Goal } from './candidates'
+import { createCandidate, findGrant, getSignature, selectUndominated } from './candidates'
+import type { Goal } from './candidates'
 import type { Gear } from './gear'
 import type { Pool } from './pool'
 import type { Requirement, RequirementMap } from './requirements'
 import { FREE_SIZE_WEIGHT, getFreeSize } from './sockets'
 import { createTally, EQUIP, UNEQUIP, updateTally } from './tally'
 import type { Tally } from './tally'
+import { selectDecorations, sumLevels } from './weapon-decorations'
+import type { OwnedDecoration } from './weapon-decorations'
 
 export interface WeaponFill {
   weapon: Gear
@@ -17,15 +19,10 @@ export interface WeaponFill {
   score: number
 }
 
-interface DecorationStock {
-  decoration: Decoration
-  count: number
-}
-
 interface FillSearch {
   tally: Tally
-  /** For each requirement, the decorations that supply it. */
-  suppliers: { requirement: Requirement; decorations: Candidate<DecorationStock>[] }[]
+  /** Each requirement with the decorations that supply it, fewest first. */
+  suppliers: { requirement: Requirement; decorations: OwnedDecoration[] }[]
   maxLevelsPerDecoration: number
   minFreeSlots: number
   goal: Goal
@@ -33,53 +30,7 @@ interface FillSearch {
   fills: WeaponFill[]
 }
 
-/** Three on a weapon and three on a talisman. */
-const MAX_WEAPON_SOCKETS = 6
-
-function sumLevels(candidate: Candidate<unknown>): number {
-  let sum = 0
-  for (let grant = candidate.grants; grant !== null; grant = grant.next) sum += grant.level
-  return sum
-}
-
-/**
- * Drops a decoration when those that are no larger and grant no less are owned in numbers that could
- * fill every socket: in any fill that uses it, one of those is still spare to replace it.
- */
-function selectDecorations(pool: Pool, requirements: RequirementMap): Candidate<DecorationStock>[] {
-  const owned = new Map<Decoration, Candidate<DecorationStock>>()
-  requirements.forEach(({ skillId }) =>
-    pool.index.listDecorations(skillId).forEach((decoration) => {
-      const { id, size, skills } = decoration
-      const stock = { decoration, count: pool.getOwnedCount(id) }
-      if (stock.count === 0) return
-      const used = {
-        atLeast1: -1,
-        atLeast2: size >= 2 ? -1 : 0,
-        atLeast3: size >= 3 ? -1 : 0,
-        mask: 0,
-      }
-      owned.set(decoration, createCandidate(stock, skills, requirements, used, 0))
-    }),
-  )
-  const isReplaceable = (candidate: Candidate<DecorationStock>): boolean => {
-    let replacementCount = 0
-    for (let index = 0, other; (other = kept[index]); index++) {
-      if (other === candidate || (other.mask & candidate.mask) !== candidate.mask) continue
-      const isNoLarger = other.source.decoration.size <= candidate.source.decoration.size
-      if (isNoLarger && coversGrants(other, candidate)) replacementCount += other.source.count
-    }
-    return replacementCount >= MAX_WEAPON_SOCKETS
-  }
-  const kept: Candidate<DecorationStock>[] = []
-  owned.forEach((candidate) => isReplaceable(candidate) || kept.push(candidate))
-  kept.slice().forEach((candidate) => {
-    if (isReplaceable(candidate)) kept.splice(kept.indexOf(candidate), 1)
-  })
-  return kept.sort((left, right) => sumLevels(right) - sumLevels(left))
-}
-
-function isOutclassed(fills: WeaponFill[], freeCount: number, score: number): boolean {
+function isDominated(fills: WeaponFill[], freeCount: number, score: number): boolean {
   for (let index = 0, fill; (fill = fills[index]); index++) {
     if (fill.freeCount >= freeCount && fill.score >= score) return true
   }
@@ -97,7 +48,7 @@ function fillSockets(search: FillSearch, weapon: Gear, position: number, firstIn
     search.goal === 'best'
       ? getFreeSize(slack1, tally.slack2, tally.slack3) * FREE_SIZE_WEIGHT + tally.baseScore
       : 0
-  if (isOutclassed(search.fills, freeCount, score)) return
+  if (isDominated(search.fills, freeCount, score)) return
 
   let supplier = search.suppliers[position]
   while (supplier && supplier.requirement.missing <= 0) {
@@ -122,18 +73,6 @@ function fillSockets(search: FillSearch, weapon: Gear, position: number, firstIn
   }
 }
 
-export function selectWeapons(pool: Pool, requirements: RequirementMap, goal: Goal): Candidate[] {
-  const frontier: Candidate[] = []
-  pool.weapons.forEach((weapon) => {
-    const baseScore = goal === 'best' ? weapon.baseScore : 0
-    addToFrontier(
-      frontier,
-      createCandidate(weapon, weapon.skills, requirements, weapon.weaponCounts, baseScore),
-    )
-  })
-  return frontier
-}
-
 /**
  * Returns a function from a talisman to its best fills. There can be several, because a fill with a
  * lower score is still useful if it leaves more sockets empty toward the free-slot minimum.
@@ -144,15 +83,13 @@ export function createWeaponSolver(
   minFreeSlots: number,
   goal: Goal,
 ): (talisman: Gear) => WeaponFill[] {
-  const weapons = selectWeapons(pool, requirements, goal)
+  const weapons = selectUndominated(pool.weapons, 'weapon', requirements, goal)
   const decorations = selectDecorations(pool, requirements)
   const search: FillSearch = {
     tally: createTally(requirements),
     suppliers: Array.from(requirements.values(), (requirement) => ({
       requirement,
-      decorations: decorations.filter(({ source }) =>
-        source.decoration.skills.some(({ skillId }) => skillId === requirement.skillId),
-      ),
+      decorations: decorations.filter(({ grants }) => findGrant(grants, requirement)),
     })).sort((left, right) => left.decorations.length - right.decorations.length),
     maxLevelsPerDecoration: Math.max(1, ...decorations.map(sumLevels)),
     minFreeSlots,
