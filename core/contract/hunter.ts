@@ -39,12 +39,6 @@ export interface EquippedCosmetics {
   banner: string | null
 }
 
-export interface FavoriteBuild {
-  buildId: string
-  name: string
-  code: string
-}
-
 /** What any signed-in hunter may see of another. */
 export interface HunterSummary {
   /** The account's UUID, named `userId` wherever another object refers to it. */
@@ -71,7 +65,7 @@ export interface Account extends HunterSummary {
   discordName: string | null
   platform: Platform | null
   crossplay: boolean
-  favoriteBuild: FavoriteBuild | null
+  favoriteBuildId: string | null
   huntsCompleted: number
   mutedUntil: number | null
   bannedAt: number | null

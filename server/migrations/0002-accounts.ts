@@ -21,7 +21,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       platform text,
       crossplay boolean not null,
       main_weapon text,
-      favorite_build jsonb,
+      favorite_build_id uuid,
       hunts_completed integer not null,
       muted_until bigint,
       banned_at bigint,

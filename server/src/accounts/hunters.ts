@@ -31,7 +31,7 @@ export function buildAccount(fields: NewHunter, hunterId: string, now: number): 
     platform: null,
     crossplay: true,
     mainWeapon: null,
-    favoriteBuild: null,
+    favoriteBuildId: null,
     huntsCompleted: 0,
     mutedUntil: null,
     bannedAt: null,

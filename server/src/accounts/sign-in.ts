@@ -5,6 +5,7 @@ import { ApiError } from '../../../core/contract/errors'
 import type { Account } from '../../../core/contract/hunter'
 import type { Context, ServerContext } from '../kernel/context'
 import type { PublicRequest } from '../kernel/module'
+import { assertTextAllowed } from '../moderation/text-filter'
 import { enforceCodeLimits } from './code-limits'
 import { composeCodeMail } from './code-mail'
 import { findOrCreateHunter } from './hunters'
@@ -101,6 +102,7 @@ export function createAccount(
   context: Context,
   { token, displayName, region }: RouteInput<'createAccount'>,
 ): Promise<Account> {
+  assertTextAllowed(displayName, 'displayName')
   return context.transaction(async (tx) => {
     const attempt = await tx.stores.signInAttempts.lockByTokenHash(hashToken(token))
     if (!attempt || attempt.expiresAt <= tx.clock.now()) throw new ApiError('code_expired')

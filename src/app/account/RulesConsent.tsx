@@ -16,45 +16,43 @@ interface RulesConsentProps {
 export function RulesConsent({ isAccepted, error, onChange }: RulesConsentProps): ReactElement {
   const navigation = useNavigation<RootNavigation>()
   return (
-    <View className="gap-1.5">
-      <Card padding="none">
-        <Touchable
-          role="checkbox"
-          aria-checked={isAccepted}
-          onPress={() => onChange(!isAccepted)}
-          className="flex-row items-center gap-3 p-3"
-        >
-          <Icon
-            source={isAccepted ? SquareCheck : Square}
-            size={24}
-            tone={isAccepted ? 'brand' : 'muted'}
-          />
-          <Text variant="label" className="flex-1">
-            I accept the community rules
-          </Text>
-        </Touchable>
-        <View className="flex-row border-t border-border">
-          <Button
-            label="Read the rules"
-            variant="plain"
-            size="compact"
-            className="flex-1"
-            onPress={() => navigation.navigate('CommunityRules')}
-          />
-          <Button
-            label="Privacy"
-            variant="plain"
-            size="compact"
-            className="flex-1"
-            onPress={() => navigation.navigate('Privacy')}
-          />
+    <Card padding="none">
+      <Touchable
+        role="checkbox"
+        aria-checked={isAccepted}
+        onPress={() => onChange(!isAccepted)}
+        className="flex-row items-center gap-3 p-3"
+      >
+        <Icon
+          source={isAccepted ? SquareCheck : Square}
+          size={24}
+          tone={isAccepted ? 'brand' : 'muted'}
+        />
+        <View className="flex-1">
+          <Text variant="label">I accept the community rules</Text>
+          {error ? (
+            <Text role="alert" variant="caption" tone="danger">
+              {error}
+            </Text>
+          ) : null}
         </View>
-      </Card>
-      {error ? (
-        <Text role="alert" variant="caption" tone="danger">
-          {error}
-        </Text>
-      ) : null}
-    </View>
+      </Touchable>
+      <View className="flex-row border-t border-border">
+        <Button
+          label="Read the rules"
+          variant="plain"
+          size="compact"
+          className="flex-1"
+          onPress={() => navigation.navigate('CommunityRules')}
+        />
+        <Button
+          label="Privacy"
+          variant="plain"
+          size="compact"
+          className="flex-1"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </View>
+    </Card>
   )
 }

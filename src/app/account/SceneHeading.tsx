@@ -15,7 +15,7 @@ interface SceneHeadingProps {
 export function SceneHeading({ localeId, headline, detail }: SceneHeadingProps): ReactElement {
   return (
     <ArtCard minHeight={128} background={<LocaleScene localeId={localeId} />}>
-      <View className="w-3/4 gap-1">
+      <View className="w-[64%] gap-1">
         <Text variant="heading" numberOfLines={2}>
           {headline}
         </Text>

@@ -19,7 +19,6 @@ import { BenefitRow } from './BenefitRow'
 import { SignInButtons } from './SignInButtons'
 
 const PICTURE_SIZE_DP = 40
-const RATHALOS_ID = ''
 
 export function WelcomeScreen(): ReactElement {
   const { colors } = useTheme()
@@ -43,7 +42,7 @@ export function WelcomeScreen(): ReactElement {
             Whetstone
           </Text>
           <Text tone="muted" className="text-center">
-            Your companion for Monster Hunter Wilds
+            A Monster Hunter Wilds companion
           </Text>
         </View>
         <View className="gap-3">
@@ -53,7 +52,7 @@ export function WelcomeScreen(): ReactElement {
             detail="Pick the skills. Get the armor that fits."
           />
           <BenefitRow
-            picture={<MonsterEmblem monsterId={RATHALOS_ID} size={PICTURE_SIZE_DP} />}
+            picture={<MonsterEmblem monsterId="rathalos" size={PICTURE_SIZE_DP} />}
             title="Know the weak spot"
             detail="Monsters, gear and skills, all offline."
           />

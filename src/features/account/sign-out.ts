@@ -1,6 +1,7 @@
 import { hasErrorCode } from '../../../core/contract/errors'
 import { getServices } from '../../services'
 import { storedSignedOutTokens } from '../../storage/session'
+import { expectSessionEnd } from '../connection'
 import { eraseSyncedBuilds } from '../sync/start-build-sync'
 import { continueAsGuest, useSessionStore } from './session-store'
 
@@ -26,9 +27,12 @@ export async function signOut(): Promise<void> {
   void revokeSignedOutSessions()
 }
 
-/** Removes the signed-in account from this phone, once the server has deleted it. */
-export async function forgetDeletedAccount(): Promise<void> {
+/** Removes the signed-in account from this phone, once `deleteOnServer` has succeeded. */
+export function forgetAccountAfter(deleteOnServer: () => Promise<void>): Promise<void> {
   const { account } = useSessionStore.getState()
-  if (account) await eraseSyncedBuilds(account.id)
-  await continueAsGuest()
+  return expectSessionEnd(async () => {
+    await deleteOnServer()
+    if (account) await eraseSyncedBuilds(account.id)
+    await continueAsGuest()
+  })
 }

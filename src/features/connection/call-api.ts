@@ -5,9 +5,21 @@ import { continueAsGuest, useSessionStore } from '../account/session-store'
 import { showToast } from '../feedback/toasts'
 import { describeError } from './describe-error'
 
+let isRefusalExpected = false
+
+/** Runs `work`, which ends the session on purpose, without reporting that end as a sign-out. */
+export async function expectSessionEnd(work: () => Promise<void>): Promise<void> {
+  isRefusalExpected = true
+  try {
+    await work()
+  } finally {
+    isRefusalExpected = false
+  }
+}
+
 /** Signs out if `error` is the server's refusal of the current token. An outage never signs out. */
 export async function handleSessionRefusal(error: unknown, token: string | null): Promise<void> {
-  if (!token || token !== useSessionStore.getState().token) return
+  if (isRefusalExpected || !token || token !== useSessionStore.getState().token) return
   if (!hasErrorCode(error, 'unauthorized', 'banned')) return
   showToast({ tone: 'error', message: describeError(error) })
   await continueAsGuest()

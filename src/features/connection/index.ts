@@ -1,4 +1,4 @@
-export { callApi } from './call-api'
+export { callApi, expectSessionEnd } from './call-api'
 export { sendClientEvent, startConnection } from './connection'
 export { getServerTime, onConnected, useConnectionStore, useIsOffline } from './connection-store'
 export { describeError } from './describe-error'
