@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard'
+import { getStringAsync, setStringAsync } from 'expo-clipboard'
 
 import { showToast } from './toasts'
 
@@ -10,4 +10,11 @@ export async function copyText(text: string, subject: string): Promise<void> {
       ? { tone: 'success', message: `${subject} copied` }
       : { tone: 'error', message: `${subject} could not be copied. Try again.` },
   )
+}
+
+/** Passes the clipboard's text to `onPaste`, or reports that there is none. */
+export async function pasteText(onPaste: (text: string) => void): Promise<void> {
+  const text = await getStringAsync().catch(() => '')
+  if (text === '') showToast({ tone: 'info', message: 'Nothing to paste. Copy it first.' })
+  else onPaste(text)
 }

@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 
-import { VirtualList, type VirtualListProps } from '../../molecules'
+import type { VirtualListProps } from '../../molecules'
 import { Page, type PageProps } from './Page'
-import { useContentPadding } from './page-layout'
+import { PageList } from './PageList'
 
-function Spacer(): ReactElement {
-  return <View className="h-2.5" />
-}
-
-/** A page around a virtualized list of cards. */
+/** A page whose body is one virtualized list. */
 export function ListPage<Item>({
   title,
   subtitle,
@@ -18,14 +13,9 @@ export function ListPage<Item>({
   footer,
   ...listProps
 }: PageProps & VirtualListProps<Item>): ReactElement {
-  const contentPadding = useContentPadding(Boolean(footer))
   return (
     <Page title={title} subtitle={subtitle} actions={actions} toolbar={toolbar} footer={footer}>
-      <VirtualList
-        ItemSeparatorComponent={Spacer}
-        contentContainerStyle={contentPadding}
-        {...listProps}
-      />
+      <PageList hasFooter={Boolean(footer)} {...listProps} />
     </Page>
   )
 }
