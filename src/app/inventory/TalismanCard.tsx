@@ -2,10 +2,10 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import type { Talisman } from '../../../core/builds'
-import { SocketMark, TalismanGlyph } from '../../components/art'
 import { Badge, Card, Text } from '../../components/atoms'
 import { formatSkillLevels } from '../../features/builds/format'
-import { useTheme } from '../../theme'
+import { PieceGlyph } from '../builds/parts/PieceGlyph'
+import { SocketMarks } from '../builds/parts/SocketMarks'
 
 interface TalismanCardProps {
   talisman: Talisman
@@ -18,11 +18,10 @@ export function TalismanCard({
   isOutclassed = false,
   onPress,
 }: TalismanCardProps): ReactElement {
-  const { colors } = useTheme()
   const { skills, sockets } = talisman
   return (
     <Card padding="tile" onPress={onPress} className="flex-row items-center gap-3">
-      <TalismanGlyph size={34} color={isOutclassed ? undefined : colors.accentText} />
+      <PieceGlyph kind="talisman" rarity={null} isAppraised={!isOutclassed} size={34} />
       <View className="flex-1">
         <Text variant="label">{formatSkillLevels(skills.slice(0, 1)) || 'No skills yet'}</Text>
         {skills.length > 1 && (
@@ -32,11 +31,7 @@ export function TalismanCard({
         )}
       </View>
       <View className="items-end gap-1">
-        <View className="flex-row gap-0.5">
-          {sockets.map(({ type, size }, index) => (
-            <SocketMark key={index} kind={type} size={size} label={`Size ${size} ${type} slot`} />
-          ))}
-        </View>
+        <SocketMarks sockets={sockets} />
         {isOutclassed && <Badge label="Outclassed" tone="muted" />}
       </View>
     </Card>

@@ -1,5 +1,6 @@
+import { ImportBuildScreen } from '../../app/sharing/ImportBuildScreen'
 import type { AppArea } from '../app-area'
 
 export const sharingArea: AppArea = {
-  screens: {},
+  screens: { ImportBuild: () => ImportBuildScreen },
 }

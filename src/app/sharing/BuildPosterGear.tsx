@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { resolveLoadout, type Loadout } from '../../../core/builds'
+import { Text } from '../../components/atoms'
+import { describePiece, PIECE_LABELS } from '../../features/builds/format'
+import { PieceGlyph } from '../builds/parts/PieceGlyph'
+import { SocketMarks } from '../builds/parts/SocketMarks'
+
+/** "Critical Jewel III [3]" becomes "Critical III"; the socket mark shows the size. */
+function shortenDecorationName(name: string): string {
+  return name.replace(/ (Jewel|Jwl)\b| \[\d\]$/g, '')
+}
+
+export function BuildPosterGear({ loadout }: { loadout: Loadout }): ReactElement {
+  const { pieces, weapon } = resolveLoadout(loadout)
+  return (
+    <View className="gap-2">
+      {pieces.map((piece) => {
+        const isAppraised = piece.kind === 'talisman' && loadout.talisman?.craftedId === null
+        const hasRolls = isAppraised || (piece.kind === 'weapon' && loadout.artian !== null)
+        const decorationNames = piece.sockets.flatMap(({ decoration }) =>
+          decoration ? shortenDecorationName(decoration.name) : [],
+        )
+        return (
+          <View key={piece.kind} className="flex-row items-center gap-2.5">
+            <PieceGlyph
+              kind={piece.kind}
+              rarity={piece.rarity}
+              weaponType={weapon?.type}
+              isAppraised={isAppraised}
+              size={26}
+            />
+            <View className="flex-1">
+              <Text variant="caption" weight="semibold" tone={piece.name ? 'default' : 'muted'}>
+                {piece.name ?? `${PIECE_LABELS[piece.kind]}: empty`}
+              </Text>
+              {hasRolls && (
+                <Text variant="micro" tone="brand">
+                  {describePiece(loadout, piece)}
+                </Text>
+              )}
+              {decorationNames.length > 0 && (
+                <Text variant="micro" tone="muted">
+                  {decorationNames.join(' · ')}
+                </Text>
+              )}
+            </View>
+            <SocketMarks sockets={piece.sockets} />
+          </View>
+        )
+      })}
+    </View>
+  )
+}
