@@ -9,7 +9,8 @@ export const MAX_LIST_LINE_COUNT = 10_000
 const MAX_LINE_LENGTH = 1000
 const DELIMITERS = [',', '\t', ';', '|']
 const TRIPLE_INDEXES = [0, 1, 2]
-const INVISIBLE_PATTERN = /[\ufeff\u200b\u200e\u200f]/g
+/** A BOM, invisible marks, and the code fences of a list copied from a chat. */
+const IGNORED_PATTERN = /[\ufeff\u200b\u200e\u200f]|```/g
 const OUTER_QUOTES_PATTERN = /^["'“”„‘’]+|["'“”„‘’]+$/g
 
 export interface ListProblem {
@@ -32,7 +33,7 @@ function rejectList(message: string): ParsedTalismanList {
 function splitCells(line: string): string[] {
   if (line.length > MAX_LINE_LENGTH)
     throw new TalismanRowError('This line is too long to be a talisman.')
-  const text = line.normalize('NFKC').replace(INVISIBLE_PATTERN, '')
+  const text = line.normalize('NFKC').replace(IGNORED_PATTERN, '')
   const delimiter =
     DELIMITERS.find((candidate) => text.split(candidate).length >= COLUMN_COUNT) ??
     DELIMITERS.find((candidate) => text.includes(candidate)) ??

@@ -31,6 +31,7 @@ test.each([
   ['plain lines', LINES.join('\n')],
   ['CRLF and a BOM', `\ufeff${LINES.join('\r\n')}\r\n`],
   ['blank rows', `\n${LINES.join('\n  \n,,,,,,,,,,,\n')}\n\n`],
+  ['a code fence', ['```csv', ...LINES, '```'].join('\n')],
   ['tabs', mapCells((cell) => cell, '\t')],
   ['semicolons', mapCells((cell) => cell, ';')],
   ['full-width commas', mapCells((cell) => cell, '，')],
