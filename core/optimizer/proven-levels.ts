@@ -1,12 +1,12 @@
 // Lower bounds for "still fits". One valid set proves a level of every armor skill and bonus at
 // once: what its gear has, plus as many decorations as its empty sockets take.
+import { getSkillLevel } from '../builds/totals'
 import type { Skill } from '../catalog'
 import { createCandidate } from './candidates'
 import type { Pool } from './pool'
 import type { RankedSet } from './ranking'
 import { createArmorRequirements } from './requirements'
 import { createTally, EQUIP, updateTally } from './tally'
-import { getBonusLevel, isBonus } from './targets'
 import type { Targets } from './types'
 
 export interface ProvenLevels {
@@ -61,7 +61,7 @@ export function createProvenLevels(pool: Pool, targets: Targets): ProvenLevels {
         bestAmounts.get(skill.id) ?? 0,
         countDecorations(skill.id, bestCapacities),
       )
-      return isBonus(skill) ? getBonusLevel(skill, amount) : Math.min(amount, skill.maxLevel)
+      return getSkillLevel(skill, amount)
     },
   }
 }

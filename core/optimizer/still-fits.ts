@@ -107,13 +107,24 @@ function* findWeaponSkillLevel(context: Context, skill: Skill): Steps<number> {
   return 0
 }
 
+/** Armor skills come first, those with the largest decorations leading, as the hardest to fit. */
+function listOtherSkills(index: GearIndex, query: Query): Skill[] {
+  const targetIds = listTargetSkillIds(query)
+  const groups = groupBy(
+    index.skills.filter(({ id }) => !targetIds.includes(id)),
+    ({ id, kind }) => [kind === 'armor' ? (index.listDecorations(id)[0]?.size ?? kind) : kind],
+  )
+  return ([3, 2, 1, 'armor', 'weapon', 'set', 'group'] as const).flatMap(
+    (key) => groups.get(key) ?? [],
+  )
+}
+
 /**
  * Finds, for every skill and bonus outside `query`, the highest level that a valid set can also
  * have. Those that cannot be added are left out. The result grows as the task runs.
  */
 export function createStillFitsSearch(index: GearIndex, query: Query): Task<SkillLevel[]> {
-  const targetIds = listTargetSkillIds(query)
-  const otherSkills = index.skills.filter((skill) => !targetIds.includes(skill.id))
+  const otherSkills = listOtherSkills(index, query)
   const additions: SkillLevel[] = []
   let checkedCount = 0
 

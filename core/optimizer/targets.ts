@@ -1,3 +1,4 @@
+import { getSkillLevel } from '../builds/totals'
 import type { Skill } from '../catalog'
 import type { Targets } from './types'
 
@@ -5,10 +6,6 @@ export const MAX_SKILL_TARGETS = 8
 
 export function isBonus(skill: Skill): boolean {
   return skill.tiers.length > 0
-}
-
-export function getBonusLevel(bonus: Skill, pieceCount: number): number {
-  return bonus.tiers.filter((tier) => tier.pieceCount <= pieceCount).length
 }
 
 function replaceEntry<Entry extends { skillId: string }>(
@@ -41,7 +38,7 @@ export function setTargetLevel<Value extends Targets>(
 export function getTargetLevel(targets: Targets, skill: Skill): number {
   if (!isBonus(skill)) return targets.skills.find(({ skillId }) => skillId === skill.id)?.level ?? 0
   const pieceCount = targets.bonuses.find(({ skillId }) => skillId === skill.id)?.pieceCount ?? 0
-  return getBonusLevel(skill, pieceCount)
+  return getSkillLevel(skill, pieceCount)
 }
 
 export function listTargetSkillIds(targets: Targets): string[] {

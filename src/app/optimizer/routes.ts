@@ -1,3 +1,4 @@
 export type OptimizerRoutes = {
-  Optimizer: { skillId?: string } | undefined
+  /** `skillId` joins the remembered targets; `seedFromDraft` replaces them with the editor's skills. */
+  Optimizer: { skillId?: string; seedFromDraft?: boolean } | undefined
 }

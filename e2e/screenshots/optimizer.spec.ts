@@ -1,0 +1,39 @@
+import { expect, getButton, test } from '../support/browser'
+import { captureScreen } from '../support/capture-screen'
+import { addTargets, openOptimizer, openSetDetails } from '../support/optimizer'
+
+function getSeeAllButton(page) {
+  return page.getByRole('button', { name: /^See all/ }).and(page.locator('[aria-busy="false"]'))
+}
+
+test('optimizer results', async ({ page }) => {
+  await openOptimizer(page)
+  await captureScreen(page, 'optimizer-empty')
+
+  await addTargets(page, 'Agitator', 'Weakness Exploit', 'Focus')
+  await getButton(page, 'Decrease Weakness Exploit').click()
+  await expect(getSeeAllButton(page)).toBeVisible()
+  await captureScreen(page, 'optimizer-results')
+
+  await getSeeAllButton(page).click()
+  await captureScreen(page, 'optimizer-still-fits')
+  await getButton(page.getByRole('dialog'), 'Add Burst 5').click()
+
+  const details = await openSetDetails(page, 1)
+  await captureScreen(page, 'optimizer-set-details')
+  await details.getByRole('button', { name: /^Pin / }).first().click()
+
+  await getButton(page, 'Search options').click()
+  await page.getByRole('switch', { name: /^Transcended armor/ }).click()
+  await captureScreen(page, 'optimizer-options')
+})
+
+test('optimizer without a solution', async ({ page }) => {
+  await openOptimizer(page)
+  await addTargets(page, "Guardian Arkveld's Vitality", 'Aquatic/Oilsilt Mobility', 'Defense Boost')
+  const details = await openSetDetails(page, 1)
+  await details.getByRole('button', { name: /^Pin / }).first().click()
+  await getButton(page, 'Increase Defense Boost').click()
+  await expect(getButton(page, 'Defense Boost 8 to 7')).toBeVisible()
+  await captureScreen(page, 'optimizer-no-solution')
+})

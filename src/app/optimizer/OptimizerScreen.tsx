@@ -1,0 +1,113 @@
+import { useFocusEffect } from '@react-navigation/native'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
+import { useCallback, useEffect, useLayoutEffect, useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { EMPTY_LOADOUT, type Loadout } from '../../../core/builds'
+import { findSkill } from '../../../core/catalog'
+import { IconButton } from '../../components/atoms'
+import { ListPage } from '../../components/templates'
+import { useDraftStore } from '../../features/builds/draft-store'
+import { addTarget, seedTargets } from '../../features/optimizer/query-store'
+import {
+  cancelSearches,
+  resetSearches,
+  runSearches,
+  useSetsStore,
+} from '../../features/optimizer/search-stores'
+import type { SetSummary } from '../../features/optimizer/set-summary'
+import { useSearchRequest } from '../../features/optimizer/use-search-request'
+import type { ScreenProps } from '../../navigation/routes'
+import { OptionsSheet } from './OptionsSheet'
+import { QueryChips } from './QueryChips'
+import { SearchStatus } from './SearchStatus'
+import { SetCard } from './SetCard'
+import { SetSheet } from './SetSheet'
+import { TargetList } from './TargetList'
+
+export function OptimizerScreen({ navigation, route }: ScreenProps<'Optimizer'>): ReactElement {
+  // Opened from anywhere but the editor, the optimizer starts a new build and leaves drafts alone.
+  const [draft] = useState(() =>
+    navigation.getState().routes.some(({ name }) => name === 'BuildEditor')
+      ? useDraftStore.getState().draft
+      : null,
+  )
+  const editorLoadout = draft?.loadout ?? EMPTY_LOADOUT
+  const { request, extraSkill, ...controls } = useSearchRequest(editorLoadout)
+  const { items: sets, input: searchedRequest } = useSetsStore()
+  const [isOptionsVisible, setIsOptionsVisible] = useState(false)
+  const [inspectedSet, setInspectedSet] = useState<SetSummary | null>(null)
+
+  useLayoutEffect(() => {
+    const skill = findSkill(route.params?.skillId ?? '')
+    if (skill) addTarget(skill)
+    if (route.params?.seedFromDraft) seedTargets(editorLoadout)
+  }, [route.params, editorLoadout])
+
+  const startSearch = useCallback(() => {
+    void runSearches(request, extraSkill)
+    return cancelSearches
+  }, [request, extraSkill])
+  useFocusEffect(startSearch)
+  useEffect(() => resetSearches, [])
+
+  const applySet = useCallback(
+    (loadout: Loadout) => {
+      if (!draft) useDraftStore.getState().openNewBuild()
+      useDraftStore.getState().applyLoadout(loadout)
+      navigation.popTo('BuildEditor')
+    },
+    [draft, navigation],
+  )
+
+  return (
+    <>
+      <ListPage
+        title="Optimizer"
+        actions={
+          <IconButton
+            icon={SlidersHorizontal}
+            label="Search options"
+            onPress={() => setIsOptionsVisible(true)}
+          />
+        }
+        ListHeaderComponent={
+          <View className="gap-2 pb-2">
+            <QueryChips
+              request={request}
+              editorWeaponId={editorLoadout.weaponId}
+              onChooseWeapon={controls.chooseWeapon}
+              onOpenOptions={() => setIsOptionsVisible(true)}
+            />
+            <TargetList />
+            <SearchStatus
+              extraSkill={extraSkill}
+              onAdd={controls.addSkillLevel}
+              onClearExtraSkill={controls.clearExtraSkill}
+              onRelax={controls.applyRelaxation}
+              onRetry={startSearch}
+            />
+          </View>
+        }
+        data={sets}
+        renderItem={({ item, index }) =>
+          searchedRequest && (
+            <SetCard
+              set={item}
+              rank={index + 1}
+              request={searchedRequest}
+              onApply={applySet}
+              onInspect={setInspectedSet}
+            />
+          )
+        }
+      />
+      <OptionsSheet
+        editorLoadout={editorLoadout}
+        isVisible={isOptionsVisible}
+        onClose={() => setIsOptionsVisible(false)}
+      />
+      <SetSheet set={inspectedSet} onApply={applySet} onClose={() => setInspectedSet(null)} />
+    </>
+  )
+}
