@@ -1,0 +1,97 @@
+import { sql } from 'kysely'
+import type { RawBuilder } from 'kysely'
+import { MAX_UNREAD_COUNT } from '../../../../core/contract/chat'
+import { anyOf } from '../../database/expressions'
+import type { Database } from '../../database/tables'
+import type { MessageStore, RoomOverview } from '../stores'
+import type { MessageRow } from '../tables'
+
+function isShownTo(viewerId: string): RawBuilder<boolean> {
+  // `not in` is planned as one hashed subquery, which keeps the scan on the sequence index.
+  return sql`
+    (not is_withheld or sender_id = ${viewerId}) and (sender_id is null
+      or sender_id not in (select blocked_id from blocks where blocker_id = ${viewerId}))
+  `
+}
+
+export function createMessageStore(database: Database): MessageStore {
+  const selectMessages = () => database.selectFrom('messages').selectAll()
+  return {
+    async insert(message) {
+      await database.insertInto('messages').values(message).execute()
+    },
+    findById: (messageId) => selectMessages().where('id', '=', messageId).executeTakeFirst(),
+    findByUploadId: (uploadId) =>
+      selectMessages().where('uploadId', '=', uploadId).executeTakeFirst(),
+    listByIds: (messageIds) => selectMessages().where('id', '=', anyOf(messageIds)).execute(),
+    async listLatest({ roomId, viewerId, afterSequence, beforeSequence, limit }) {
+      let query = selectMessages().where('roomId', '=', roomId)
+      if (afterSequence !== undefined) query = query.where('sequence', '>', afterSequence)
+      if (beforeSequence !== undefined) query = query.where('sequence', '<', beforeSequence)
+      if (viewerId) query = query.where(isShownTo(viewerId))
+      const messages = await query.orderBy('sequence', 'desc').limit(limit).execute()
+      return messages.reverse()
+    },
+    listRevised: (roomId, viewerId, sequence, limit) =>
+      selectMessages()
+        .where('roomId', '=', roomId)
+        .where('revisedSequence', '>=', sequence)
+        .where('sequence', '<=', sequence)
+        .where(isShownTo(viewerId))
+        .orderBy('revisedSequence')
+        .limit(limit)
+        .execute(),
+    listBySender(senderId, filter) {
+      let query = selectMessages().where('senderId', '=', senderId).where('kind', '=', 'text')
+      if (filter) query = query.where('roomId', '=', anyOf(filter.roomIds)).limit(filter.limit)
+      return query.orderBy('sentAt', 'desc').execute()
+    },
+    async listOverviews(roomIds, viewerId) {
+      const { rows } = await sql<MessageRow & Omit<RoomOverview, 'lastMessage'>>`
+        select latest.*, participant.read_sequence, (
+          select count(*) from (
+            select from messages
+            where room_id = room.id and sequence > coalesce(participant.read_sequence, 0)
+              and kind = 'text' and status = 'visible' and sender_id is distinct from ${viewerId}
+              and ${isShownTo(viewerId)}
+            order by sequence desc limit ${MAX_UNREAD_COUNT}
+          ) as unread
+        ) as unread_count
+        from unnest(${roomIds}::text[]) as room (id)
+        left join room_participants as participant
+          on participant.room_id = room.id and participant.user_id = ${viewerId}
+        cross join lateral (
+          select * from messages where room_id = room.id and ${isShownTo(viewerId)}
+          order by sequence desc limit 1
+        ) as latest
+      `.execute(database)
+      return rows.map(({ readSequence, unreadCount, ...lastMessage }) => ({
+        lastMessage,
+        readSequence,
+        unreadCount,
+      }))
+    },
+    setStatus: (messageId, status, revisedSequence) =>
+      database
+        .updateTable('messages')
+        .set({ status, revisedSequence, version: sql`version + 1` })
+        .where('id', '=', messageId)
+        .returningAll()
+        .executeTakeFirst(),
+    async anonymize(senderId, erasedKinds) {
+      const updateMessages = database.updateTable('messages').where('senderId', '=', senderId)
+      await updateMessages
+        .set({ status: 'erased', body: '', buildCode: null })
+        .where((eb) => eb('kind', '=', anyOf(erasedKinds)).or('isWithheld', '=', true))
+        .execute()
+      await updateMessages
+        .set({
+          senderId: null,
+          uploadId: null,
+          version: sql`version + 1`,
+          revisedSequence: sql`(select last_sequence from rooms where rooms.id = room_id)`,
+        })
+        .execute()
+    },
+  }
+}

@@ -1,0 +1,38 @@
+import { sql } from 'kysely'
+import type { Database } from '../../database/tables'
+import type { RoomStore } from '../stores'
+
+export function createRoomStore(database: Database): RoomStore {
+  const selectRoom = (roomId: string) =>
+    database.selectFrom('rooms').select('lastSequence').where('id', '=', roomId)
+  return {
+    async takeNextSequence(roomId) {
+      const room = await database
+        .insertInto('rooms')
+        .values({ id: roomId, lastSequence: 1 })
+        .onConflict((conflict) =>
+          conflict.column('id').doUpdateSet({ lastSequence: sql`rooms.last_sequence + 1` }),
+        )
+        .returning('lastSequence')
+        .executeTakeFirstOrThrow()
+      return room.lastSequence
+    },
+    async getLastSequence(roomId) {
+      const room = await selectRoom(roomId).executeTakeFirst()
+      return room?.lastSequence ?? 0
+    },
+    async lock(roomId) {
+      const room = await selectRoom(roomId).forNoKeyUpdate().executeTakeFirst()
+      return room?.lastSequence ?? 0
+    },
+    async close(roomId, now) {
+      await database.updateTable('rooms').set({ closedAt: now }).where('id', '=', roomId).execute()
+    },
+    async deleteClosedBefore(time) {
+      await sql`
+        with deleted as (delete from rooms where closed_at < ${time} returning id)
+        delete from uploads where room_id in (select id from deleted)
+      `.execute(database)
+    },
+  }
+}
