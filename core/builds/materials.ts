@@ -1,7 +1,6 @@
-import { findRecipe, findTalisman, getMaterial, getWeapon, listTalismans } from '../catalog'
+import { findRecipe, getMaterial, listUpgradePath } from '../catalog'
 import type { Material } from '../catalog'
 import { resolveLoadout } from './resolve'
-import type { ResolvedPiece } from './resolve'
 import type { Loadout } from './types'
 
 export interface MaterialTotal {
@@ -17,20 +16,6 @@ export interface CraftingCost {
   materials: MaterialTotal[]
   /** Equipment and decorations that have no recipe. */
   uncraftable: { name: string; count: number }[]
-}
-
-function listWeaponAncestorIds(weaponId: string): string[] {
-  const { parentId } = getWeapon(weaponId)
-  return parentId === null ? [] : [parentId, ...listWeaponAncestorIds(parentId)]
-}
-
-function listEarlierStepIds(kind: ResolvedPiece['kind'], itemId: string): string[] {
-  if (kind === 'weapon') return listWeaponAncestorIds(itemId)
-  const talisman = findTalisman(itemId)
-  if (!talisman) return []
-  return listTalismans()
-    .filter(({ family, tier }) => family === talisman.family && tier < talisman.tier)
-    .map(({ id }) => id)
 }
 
 /** With `includesEarlierSteps`, the weapon and talisman cost every upgrade that leads to them. */
@@ -59,14 +44,13 @@ export function computeCraftingCost(loadout: Loadout, includesEarlierSteps: bool
   }
 
   const { pieces } = resolveLoadout(loadout)
-  for (const { kind, itemId, name } of pieces) {
+  for (const { itemId, name } of pieces) {
     if (name === null) continue
     if (itemId === null || !findRecipe(itemId)) {
       addUncraftable(name)
       continue
     }
-    addRecipe(itemId, name)
-    if (includesEarlierSteps) listEarlierStepIds(kind, itemId).forEach((id) => addRecipe(id, name))
+    for (const id of includesEarlierSteps ? listUpgradePath(itemId) : [itemId]) addRecipe(id, name)
   }
   for (const { decoration } of pieces.flatMap((piece) => piece.sockets)) {
     if (decoration) addUncraftable(decoration.name)
