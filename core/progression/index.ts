@@ -1,0 +1,6 @@
+export * from './check-in'
+export type { Milestone, MilestoneKind } from './cosmetic-definitions'
+export * from './cosmetics'
+export * from './levels'
+export * from './rewards'
+export * from './utc-day'
