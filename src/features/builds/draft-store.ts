@@ -1,5 +1,6 @@
 import { dequal } from 'dequal'
 import { randomUUID } from 'expo-crypto'
+import pLimit from 'p-limit'
 import { create } from 'zustand'
 
 import { EMPTY_LOADOUT, equipCatalogItem, extractLoadout } from '../../../core/builds'
@@ -47,6 +48,9 @@ function createUneditedDraft(buildId: string): Draft {
 }
 
 export const useDraftStore = create<DraftState>((set, get) => {
+  // The first save assigns the build's id, which a second one must wait for.
+  const enqueueSave = pLimit(1)
+
   function setUnsavedDrafts(unsavedDrafts: Draft[]): void {
     set({ unsavedDrafts })
     storedDrafts.write(unsavedDrafts).catch(() =>
@@ -142,15 +146,16 @@ export const useDraftStore = create<DraftState>((set, get) => {
       setDraft({ ...draft, loadout })
     },
 
-    async saveDraft() {
-      const { buildId, name, loadout } = getOrCreateDraft()
-      const build = await useBuildsStore.getState().saveBuild(buildId, { ...loadout, name })
-      // The hunter may have edited the draft, or opened another, during the write.
-      const { draft } = get()
-      if (draft?.buildId === buildId) setDraft({ ...draft, buildId: build.id }, buildId)
-      else setUnsavedDrafts(listOtherDrafts(buildId))
-      return build
-    },
+    saveDraft: () =>
+      enqueueSave(async () => {
+        const { buildId, name, loadout } = getOrCreateDraft()
+        const build = await useBuildsStore.getState().saveBuild(buildId, { ...loadout, name })
+        // The hunter may have edited the draft, or opened another, during the write.
+        const { draft } = get()
+        if (draft?.buildId === buildId) setDraft({ ...draft, buildId: build.id }, buildId)
+        else setUnsavedDrafts(listOtherDrafts(buildId))
+        return build
+      }),
 
     discardDraft(buildId) {
       setUnsavedDrafts(listOtherDrafts(buildId))
@@ -162,4 +167,13 @@ export const useDraftStore = create<DraftState>((set, get) => {
 
 export function useDraftLoadout(): Loadout {
   return useDraftStore((state) => state.draft?.loadout ?? EMPTY_LOADOUT)
+}
+
+export function getDraftLoadout(): Loadout {
+  return useDraftStore.getState().draft?.loadout ?? EMPTY_LOADOUT
+}
+
+/** Applies `edit` to the open draft as one undo step. */
+export function editDraft(edit: (loadout: Loadout) => Loadout): void {
+  useDraftStore.getState().applyLoadout(edit(getDraftLoadout()))
 }

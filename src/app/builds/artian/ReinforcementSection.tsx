@@ -1,0 +1,89 @@
+import X from 'lucide-react-native/icons/x'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { getReinforcementValue, listReinforcementOptions } from '../../../../core/builds'
+import type { Reinforcement } from '../../../../core/builds'
+import { getArtianRules } from '../../../../core/catalog'
+import type { ReinforcementKind, Weapon } from '../../../../core/catalog'
+import { groupBy } from '../../../../core/catalog/collections'
+import { Chip, Text } from '../../../components/atoms'
+import { RowGroup, Section } from '../../../components/molecules'
+import { getDisplayedElement } from '../../../features/builds/format'
+
+const KIND_LABELS: Record<ReinforcementKind, string> = {
+  attack: 'Attack',
+  affinity: 'Affinity',
+  element: 'Element',
+  sharpness: 'Sharpness',
+  ammo: 'Ammo',
+}
+
+function describeReinforcement(weapon: Weapon, reinforcement: Reinforcement): string {
+  const { kind, level } = reinforcement
+  const value = getReinforcementValue(weapon, reinforcement)
+  const amount = kind === 'element' ? getDisplayedElement(value) : value
+  return `${KIND_LABELS[kind]} ${level} +${amount}${kind === 'affinity' ? '%' : ''}`
+}
+
+interface ReinforcementSectionProps {
+  weapon: Weapon
+  reinforcements: readonly Reinforcement[]
+  onChange: (reinforcements: Reinforcement[]) => void
+}
+
+export function ReinforcementSection({
+  weapon,
+  reinforcements,
+  onChange,
+}: ReinforcementSectionProps): ReactElement {
+  const optionsByKind = groupBy(listReinforcementOptions(weapon, reinforcements), ({ kind }) => [
+    kind,
+  ])
+  return (
+    <Section
+      title="Reinforcements"
+      detail={`${reinforcements.length} of ${getArtianRules().reinforcementCount}`}
+    >
+      <RowGroup>
+        {[...optionsByKind].map(([kind, options]) => (
+          <View key={kind} className="flex-row flex-wrap items-center justify-between">
+            <Text variant="label">{KIND_LABELS[kind]}</Text>
+            <View className="flex-row gap-1">
+              {options.map((option) => (
+                <Chip
+                  key={option.level}
+                  label={option.level}
+                  accessibilityLabel={`Add ${describeReinforcement(weapon, option)}`}
+                  onPress={() => onChange([...reinforcements, option])}
+                />
+              ))}
+            </View>
+          </View>
+        ))}
+        <View className="flex-row flex-wrap gap-x-1.5 py-1">
+          {reinforcements.length === 0 && (
+            <Text tone="muted" className="py-3">
+              Tap a level to add each one you rolled.
+            </Text>
+          )}
+          {reinforcements.map((reinforcement, index) => {
+            const label = describeReinforcement(weapon, reinforcement)
+            return (
+              <Chip
+                key={index}
+                label={label}
+                accessibilityLabel={`Remove ${label}`}
+                isSelected
+                trailingIcon={X}
+                onPress={() =>
+                  onChange(reinforcements.filter((_, otherIndex) => otherIndex !== index))
+                }
+              />
+            )
+          })}
+        </View>
+      </RowGroup>
+    </Section>
+  )
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+
+import { resolveLoadout } from '../../../../core/builds'
+import type { Damage } from '../../../../core/builds'
+import { Row, RowGroup, Section } from '../../../components/molecules'
+import { useDamageSwitches } from '../../../features/builds/damage-switches-store'
+import { listUncountedSkillNames } from '../../../features/builds/damage-text'
+import { useDraftLoadout } from '../../../features/builds/draft-store'
+import type { RootNavigation } from '../../../navigation/routes'
+import { WeaponFigures } from '../parts/WeaponFigures'
+
+export function DamageSection({ damage }: { damage: Damage }): ReactElement {
+  const navigation = useNavigation<RootNavigation>()
+  const loadout = useDraftLoadout()
+  const uncountedNames = listUncountedSkillNames(loadout, useDamageSwitches())
+  return (
+    <Section title="Damage">
+      <RowGroup>
+        <WeaponFigures damage={damage} />
+        {resolveLoadout(loadout).weapon?.artian && (
+          <Row
+            title="Artian rolls"
+            subtitle="Element, parts and reinforcements"
+            onPress={() => navigation.navigate('ArtianRolls')}
+          />
+        )}
+        <Row
+          title="Breakdown and conditions"
+          subtitle={
+            uncountedNames.length > 0
+              ? `Not counted: ${uncountedNames.join(', ')}`
+              : 'What each skill adds, and when'
+          }
+          onPress={() => navigation.navigate('BuildDamage')}
+        />
+      </RowGroup>
+    </Section>
+  )
+}

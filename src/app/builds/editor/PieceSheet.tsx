@@ -1,0 +1,117 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import BookOpen from 'lucide-react-native/icons/book-open'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
+import Trash from 'lucide-react-native/icons/trash'
+import X from 'lucide-react-native/icons/x'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { removePiece, resolveLoadout, setDecoration } from '../../../../core/builds'
+import type { ResolvedPiece, ResolvedSocket } from '../../../../core/builds'
+import { SocketMark } from '../../../components/art'
+import { IconButton } from '../../../components/atoms'
+import { Row, RowGroup } from '../../../components/molecules'
+import { Sheet } from '../../../components/organisms'
+import { editDraft, useDraftLoadout } from '../../../features/builds/draft-store'
+import { formatSkillLevels } from '../../../features/builds/format'
+import type { RootNavigation } from '../../../navigation/routes'
+import { OptimizerRuleSwitches } from './OptimizerRules'
+
+function SocketRow({ socket }: { socket: ResolvedSocket }): ReactElement {
+  const navigation = useNavigation<RootNavigation>()
+  const { type, size, pieceIndex, slot, decoration } = socket
+  return (
+    <View className="flex-row items-center">
+      <View className="flex-1">
+        <Row
+          leading={<SocketMark kind={type} size={size} color={decoration?.color} width={26} />}
+          title={decoration?.name ?? 'Add a decoration'}
+          subtitle={decoration ? formatSkillLevels(decoration.skills) : `Size ${size} ${type} slot`}
+          trailing={decoration ? null : undefined}
+          onPress={() => navigation.navigate('DecorationPicker', { pieceIndex, slot })}
+        />
+      </View>
+      {decoration && (
+        <IconButton
+          icon={X}
+          label={`Remove ${decoration.name}`}
+          tone="muted"
+          size={18}
+          className="-mr-3"
+          onPress={() => editDraft((loadout) => setDecoration(loadout, socket, null))}
+        />
+      )}
+    </View>
+  )
+}
+
+function PieceActions({
+  piece,
+  onClose,
+}: {
+  piece: ResolvedPiece
+  onClose: () => void
+}): ReactElement {
+  const navigation = useNavigation<RootNavigation>()
+  const resolved = resolveLoadout(useDraftLoadout())
+  const { kind, itemId, sockets } = piece
+  const armor = resolved.armor.find(({ id }) => id === itemId)
+
+  function removeAndClose(): void {
+    onClose()
+    editDraft((loadout) => removePiece(loadout, kind))
+  }
+
+  return (
+    <>
+      {sockets.length > 0 && (
+        <RowGroup>
+          {sockets.map((socket) => (
+            <SocketRow key={socket.slot} socket={socket} />
+          ))}
+        </RowGroup>
+      )}
+      {armor && !armor.isFullSetOnly && <OptimizerRuleSwitches armor={armor} />}
+      <RowGroup>
+        {kind === 'weapon' && resolved.weapon?.artian && (
+          <Row
+            icon={SlidersHorizontal}
+            title="Artian rolls"
+            subtitle="Element, parts and reinforcements"
+            onPress={() => navigation.navigate('ArtianRolls')}
+          />
+        )}
+        {itemId !== null && (
+          <Row
+            icon={BookOpen}
+            title="Open in Compendium"
+            onPress={() => navigation.navigate('CompendiumEntry', { id: itemId })}
+          />
+        )}
+        <Row
+          icon={Trash}
+          title="Remove from build"
+          isDestructive
+          trailing={null}
+          onPress={removeAndClose}
+        />
+      </RowGroup>
+    </>
+  )
+}
+
+interface PieceSheetProps {
+  /** Undefined closes the sheet. */
+  piece: ResolvedPiece | undefined
+  onClose: () => void
+}
+
+/** Hides while another screen covers the editor and then returns, ready for the next socket. */
+export function PieceSheet({ piece, onClose }: PieceSheetProps): ReactElement {
+  const isFocused = useIsFocused()
+  return (
+    <Sheet title={piece?.name ?? ''} isVisible={piece !== undefined && isFocused} onClose={onClose}>
+      {piece && <PieceActions piece={piece} onClose={onClose} />}
+    </Sheet>
+  )
+}

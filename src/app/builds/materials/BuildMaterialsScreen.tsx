@@ -1,0 +1,81 @@
+import { useState } from 'react'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { computeCraftingCost } from '../../../../core/builds'
+import { MaterialGlyph } from '../../../components/art'
+import { Text } from '../../../components/atoms'
+import { Row, RowGroup, Section, StatTile, ToggleRow } from '../../../components/molecules'
+import { ScrollPage } from '../../../components/templates'
+import { useDraftLoadout } from '../../../features/builds/draft-store'
+import type { ScreenProps } from '../../../navigation/routes'
+import { MissingEquipmentPage } from '../parts/MissingEquipmentPage'
+
+function Amount({ count }: { count: number }): ReactElement {
+  return (
+    <Text variant="subtitle" weight="bold" isTabular>
+      ×{count}
+    </Text>
+  )
+}
+
+export function BuildMaterialsScreen({ navigation }: ScreenProps<'BuildMaterials'>): ReactElement {
+  const [includesEarlierSteps, setIncludesEarlierSteps] = useState(true)
+  const { zenny, materials, uncraftable } = computeCraftingCost(
+    useDraftLoadout(),
+    includesEarlierSteps,
+  )
+  if (materials.length === 0 && uncraftable.length === 0) {
+    return (
+      <MissingEquipmentPage
+        title="Materials"
+        hint="Choose some gear to see what it costs to craft."
+      />
+    )
+  }
+
+  return (
+    <ScrollPage title="Materials">
+      <View className="flex-row gap-2.5">
+        <StatTile label="Zenny" tone="accent" value={`${zenny.toLocaleString('en-US')}z`} />
+        <StatTile
+          label="Items to gather"
+          value={String(materials.reduce((sum, { amount }) => sum + amount, 0))}
+        />
+      </View>
+      <RowGroup>
+        <ToggleRow
+          title="Craft from scratch"
+          subtitle="Includes the earlier steps of the weapon and talisman"
+          isChecked={includesEarlierSteps}
+          onChange={setIncludesEarlierSteps}
+        />
+      </RowGroup>
+      {materials.length > 0 && (
+        <Section title="To gather" detail="Rarest first">
+          <RowGroup>
+            {materials.map(({ material, amount, pieceNames }) => (
+              <Row
+                key={material.id}
+                leading={<MaterialGlyph icon={material.icon} color={material.color} size={30} />}
+                title={material.name}
+                subtitle={pieceNames.join(', ')}
+                trailing={<Amount count={amount} />}
+                onPress={() => navigation.navigate('CompendiumEntry', { id: material.id })}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {uncraftable.length > 0 && (
+        <Section title="No recipe" detail="Not in the totals">
+          <RowGroup>
+            {uncraftable.map(({ name, count }) => (
+              <Row key={name} title={name} trailing={<Amount count={count} />} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </ScrollPage>
+  )
+}

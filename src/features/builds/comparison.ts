@@ -1,0 +1,144 @@
+import { dequal } from 'dequal'
+
+import { computeDamage, computeTotals, resolveLoadout } from '../../../core/builds'
+import type {
+  Damage,
+  DamageSwitches,
+  Loadout,
+  LoadoutTotals,
+  ResolvedPiece,
+} from '../../../core/builds'
+import { ELEMENT_LABELS, ELEMENTS, WEAPON_ELEMENTS } from '../../../core/catalog'
+import type { Skill } from '../../../core/catalog'
+import { formatCount, formatSigned, getDisplayedElement } from './format'
+
+export interface LoadoutFigures {
+  loadout: Loadout
+  totals: LoadoutTotals
+  damage: Damage | null
+}
+
+/** One figure of two loadouts. A higher value is always the better one. */
+export interface ComparedFigure {
+  label: string
+  values: [number, number]
+  unit?: string
+}
+
+export interface ComparedPiece {
+  pieces: [ResolvedPiece, ResolvedPiece]
+  isDifferent: boolean
+}
+
+export interface Comparison {
+  sections: { title: string; figures: ComparedFigure[] }[]
+  equipment: ComparedPiece[]
+}
+
+export interface SwapChange {
+  label: string
+  isIncrease: boolean
+}
+
+export function computeFigures(loadout: Loadout, switches: DamageSwitches): LoadoutFigures {
+  return { loadout, totals: computeTotals(loadout), damage: computeDamage(loadout, switches) }
+}
+
+function compareLevels(
+  ...sides: [{ skill: Skill; level: number }[], { skill: Skill; level: number }[]]
+): ComparedFigure[] {
+  const skills = new Set(sides.flat().flatMap(({ skill, level }) => (level > 0 ? skill : [])))
+  return [...skills].map((skill) => {
+    const getLevel = (side: 0 | 1): number =>
+      sides[side].find((total) => total.skill === skill)?.level ?? 0
+    return { label: skill.name, values: [getLevel(0), getLevel(1)] }
+  })
+}
+
+export function getRoundedEffectiveRaw({ damage }: Pick<LoadoutFigures, 'damage'>): number {
+  return Math.round(damage?.effectiveRaw ?? 0)
+}
+
+function compareEquipment(left: Loadout, right: Loadout): ComparedPiece[] {
+  const rightPieces = resolveLoadout(right).pieces
+  return resolveLoadout(left).pieces.flatMap((leftPiece, pieceIndex): ComparedPiece[] => {
+    const rightPiece = rightPieces[pieceIndex]
+    if (!rightPiece) return []
+    const hasDifferentRolls = leftPiece.kind === 'weapon' && !dequal(left.artian, right.artian)
+    return [
+      {
+        pieces: [leftPiece, rightPiece],
+        isDifferent: hasDifferentRolls || !dequal(leftPiece, rightPiece),
+      },
+    ]
+  })
+}
+
+export function compareLoadouts(left: LoadoutFigures, right: LoadoutFigures): Comparison {
+  function compareFigure(
+    label: string,
+    getValue: (side: LoadoutFigures) => number,
+    unit?: string,
+  ): ComparedFigure {
+    return { label, values: [Math.round(getValue(left)), Math.round(getValue(right))], unit }
+  }
+  const weaponElements = WEAPON_ELEMENTS.filter((kind) =>
+    [left, right].some(({ damage }) => damage?.element?.kind === kind),
+  )
+
+  return {
+    sections: [
+      {
+        title: 'Overview',
+        figures: [
+          compareFigure('Effective raw', getRoundedEffectiveRaw),
+          compareFigure('Attack', ({ damage }) => damage?.attack ?? 0),
+          compareFigure('Affinity', ({ damage }) => damage?.affinity ?? 0, '%'),
+          ...weaponElements.map((kind) =>
+            compareFigure(ELEMENT_LABELS[kind], ({ damage }) =>
+              damage?.element?.kind === kind ? getDisplayedElement(damage.element.value) : 0,
+            ),
+          ),
+          compareFigure('Defense', ({ totals }) => totals.defense),
+          compareFigure('Free slots', ({ totals }) => totals.freeSockets.length),
+        ],
+      },
+      { title: 'Skills', figures: compareLevels(left.totals.skills, right.totals.skills) },
+      { title: 'Bonus tiers', figures: compareLevels(left.totals.bonuses, right.totals.bonuses) },
+      {
+        title: 'Resistances',
+        figures: ELEMENTS.map((element) =>
+          compareFigure(ELEMENT_LABELS[element], ({ totals }) => totals.resistances[element]),
+        ),
+      },
+    ],
+    equipment: compareEquipment(left.loadout, right.loadout),
+  }
+}
+
+/** What replacing `before` with `after` changes, gains first. Levels past a cap do not count. */
+export function listSwapChanges(before: LoadoutFigures, after: LoadoutFigures): SwapChange[] {
+  const changes: SwapChange[] = []
+  function addChange(label: string, difference: number): void {
+    if (difference !== 0)
+      changes.push({ label: `${label} ${formatSigned(difference)}`, isIncrease: difference > 0 })
+  }
+
+  addChange('Eff. raw', getRoundedEffectiveRaw(after) - getRoundedEffectiveRaw(before))
+  const listLevels = ({ totals }: LoadoutFigures): { skill: Skill; level: number }[] => [
+    ...totals.bonuses,
+    ...totals.skills,
+  ]
+  for (const { label, values } of compareLevels(listLevels(before), listLevels(after))) {
+    addChange(label, values[1] - values[0])
+  }
+  addChange('Defense', after.totals.defense - before.totals.defense)
+
+  const removedCount = before.loadout.decorations.length - after.loadout.decorations.length
+  if (removedCount > 0)
+    changes.push({ label: `Removes ${formatCount(removedCount, 'decoration')}`, isIncrease: false })
+  return [
+    ...changes.filter((change) => change.isIncrease),
+    ...changes.filter((change) => !change.isIncrease),
+  ]
+}

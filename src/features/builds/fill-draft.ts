@@ -1,0 +1,30 @@
+import { fillForDamage, resolveLoadout } from '../../../core/builds'
+import { showToast } from '../feedback/toasts'
+import { useInventoryStore } from '../inventory/inventory-store'
+import { useDamageSwitchesStore } from './damage-switches-store'
+import { useDraftStore } from './draft-store'
+import { formatCount } from './format'
+
+export function fillDraftForDamage(): void {
+  const { draft, applyLoadout } = useDraftStore.getState()
+  if (!draft || !resolveLoadout(draft.loadout).weapon) {
+    showToast({ tone: 'info', message: 'Choose a weapon first: damage depends on it.' })
+    return
+  }
+  const { decorationCounts, isLowRankOnly } = useInventoryStore.getState()
+  const filled = fillForDamage(draft.loadout, {
+    switches: useDamageSwitchesStore.getState().switches,
+    getOwnedCount: ({ id, rank }) =>
+      isLowRankOnly && rank === 'high' ? 0 : (decorationCounts[id] ?? Infinity),
+  })
+  applyLoadout(filled)
+  const addedCount = filled.decorations.length - draft.loadout.decorations.length
+  showToast(
+    addedCount > 0
+      ? { tone: 'success', message: `Added ${formatCount(addedCount, 'decoration')}` }
+      : {
+          tone: 'info',
+          message: `No ${isLowRankOnly ? 'low-rank ' : ''}decoration you own adds damage in the free slots.`,
+        },
+  )
+}
