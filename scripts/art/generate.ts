@@ -1,10 +1,12 @@
 // Rasterizes src/assets/sources, whose SVG filters native decoders support only in part.
 import { writeBrandImages } from './brand'
+import { writeCosmeticImages } from './cosmetics'
 import { writeImageSet } from './image-set'
 import { readSource } from './rasterize'
 
 async function generateArt(): Promise<void> {
   await writeBrandImages()
+  await writeCosmeticImages()
   await writeImageSet({
     directory: 'emblems',
     exportName: 'EMBLEM_IMAGES',

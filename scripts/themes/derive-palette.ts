@@ -14,6 +14,7 @@ const NEUTRAL_LIGHTNESS = {
     page: 0.955,
     surface: 0.992,
     raised: 0.925,
+    backdrop: 0.915,
     track: 0.87,
     border: 0.86,
     borderStrong: 0.62,
@@ -24,6 +25,7 @@ const NEUTRAL_LIGHTNESS = {
     page: 0.18,
     surface: 0.235,
     raised: 0.29,
+    backdrop: 0.29,
     track: 0.37,
     border: 0.34,
     borderStrong: 0.56,
@@ -59,7 +61,8 @@ function deriveTextColor(seed: string, backgrounds: string[], mode: ColorMode): 
 }
 
 function deriveNeutrals(seeds: ThemeSeeds, mode: ColorMode) {
-  const tint = mode === 'light' ? parseColor(seeds.paper) : { ...parseColor(seeds.brand), c: 0.012 }
+  const darkTint = seeds.night ? parseColor(seeds.night) : { ...parseColor(seeds.brand), c: 0.012 }
+  const tint = mode === 'light' ? parseColor(seeds.paper) : darkTint
   const lightness = NEUTRAL_LIGHTNESS[mode]
   const deriveShade = (l: number, chromaScale: number) =>
     formatColor({ ...tint, l, c: tint.c * chromaScale })
@@ -67,6 +70,7 @@ function deriveNeutrals(seeds: ThemeSeeds, mode: ColorMode) {
     page: deriveShade(mode === 'light' ? tint.l : lightness.page, 1),
     surface: deriveShade(lightness.surface, mode === 'light' ? 0.5 : 1.2),
     raised: deriveShade(lightness.raised, 1.4),
+    backdrop: deriveShade(lightness.backdrop, mode === 'light' ? 2.6 : 1.6),
     track: deriveShade(lightness.track, 1.7),
     border: deriveShade(lightness.border, 1.7),
     borderStrong: deriveShade(lightness.borderStrong, 1.7),
@@ -92,7 +96,7 @@ export function derivePalette(seeds: ThemeSeeds, mode: ColorMode): Palette {
         : deriveTextColor(formatColor({ ...color, l: 0.22, c: 0.04 }), [fill], 'light')
     const text = deriveTextColor(
       fill,
-      [neutrals.page, neutrals.surface, neutrals.raised, wash],
+      [neutrals.page, neutrals.surface, neutrals.raised, neutrals.backdrop, wash],
       mode,
     )
     return { fill, onFill, wash, text }

@@ -10,6 +10,7 @@ export type ColorRole =
   | 'page'
   | 'surface'
   | 'raised'
+  | 'backdrop'
   | 'track'
   | 'border'
   | 'borderStrong'

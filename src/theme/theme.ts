@@ -1,5 +1,6 @@
 import { createContext, useContext, type ComponentType } from 'react'
 
+import { isCosmeticId } from '../../core/progression'
 import type { ColorMode, Palette } from './palette'
 import palettes from './palettes.json'
 
@@ -14,6 +15,11 @@ export interface Theme {
 }
 
 export const DEFAULT_THEME_ID: ThemeId = 'whetstone'
+
+/** Falls back to the default for an empty slot, and for a theme that only a later release knows. */
+export function resolveThemeId(itemId: string | null | undefined): ThemeId {
+  return isCosmeticId('theme', itemId) ? itemId : DEFAULT_THEME_ID
+}
 
 export function getPalette(themeId: ThemeId, mode: ColorMode): Palette {
   return palettes[themeId][mode]

@@ -4,7 +4,7 @@ import palettes from '../../../src/theme/palettes.json'
 import { derivePalettes } from '../derive-palette'
 import { THEME_SEEDS } from '../seeds'
 
-const SURFACES = ['page', 'surface', 'raised']
+const SURFACES = ['page', 'surface', 'raised', 'backdrop']
 const TONES = ['brand', 'highlight', 'accent', 'danger', 'info', 'increase', 'decrease']
 const TEXT_PAIRS = [
   ...['text', 'muted'].flatMap((role) =>

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react'
+
+import type { HunterSummary } from '../../../core/contract/hunter'
+import { Avatar } from '../../components/cosmetics'
+
+interface HunterAvatarProps {
+  /** Null for a deleted account. */
+  hunter: Pick<HunterSummary, 'mainWeapon' | 'equipped'> | null
+  size?: number
+  /** Lets a halo rotate. Lists leave it off. */
+  isPlaying?: boolean
+}
+
+export function HunterAvatar({ hunter, size = 40, isPlaying }: HunterAvatarProps): ReactElement {
+  return (
+    <Avatar
+      weaponType={hunter?.mainWeapon ?? null}
+      themeId={hunter?.equipped.theme ?? null}
+      haloId={hunter?.equipped.halo ?? null}
+      size={size}
+      isPlaying={isPlaying}
+    />
+  )
+}
