@@ -1,0 +1,71 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { format } from 'date-fns/format'
+import { isSameYear } from 'date-fns/isSameYear'
+
+import { parseRoomId } from '../../../core/chat/room-id'
+import type { Message, MessageStatus, RoomIdentity } from '../../../core/contract/chat'
+import { REGION_NAMES, type HunterSummary } from '../../../core/contract/hunter'
+
+export const STATUS_PLACEHOLDERS: Record<Exclude<MessageStatus, 'visible'>, string> = {
+  hidden: 'Hidden until a moderator reviews it',
+  removed: 'Removed by a moderator',
+  erased: 'Message deleted',
+}
+
+// The phone's locale decides between the 12- and 24-hour clock.
+const clockFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' })
+
+export function formatClockTime(time: number): string {
+  return clockFormat.format(time)
+}
+
+export function formatDay(time: number, now: number): string {
+  const dayCount = differenceInCalendarDays(now, time)
+  if (dayCount <= 0) return 'Today'
+  if (dayCount === 1) return 'Yesterday'
+  if (dayCount < 7) return format(time, 'EEEE')
+  return format(time, isSameYear(time, now) ? 'MMM d' : 'MMM d, yyyy')
+}
+
+/** The time for today, and otherwise the day. */
+export function formatTimeOrDay(time: number, now: number): string {
+  return differenceInCalendarDays(now, time) <= 0 ? formatClockTime(time) : formatDay(time, now)
+}
+
+export function getDisplayName(hunter: HunterSummary | null): string {
+  return hunter?.displayName ?? 'Deleted hunter'
+}
+
+/** Without `identity`, names the kind of room. */
+export function getRoomTitle(roomId: string, identity?: RoomIdentity | null): string {
+  const address = parseRoomId(roomId)
+  switch (address?.kind) {
+    case 'world':
+      return 'World'
+    case 'region':
+      return REGION_NAMES[address.region]
+    case 'guild':
+      return identity?.groupName ?? 'Guild chat'
+    case 'party':
+      return 'Party chat'
+    case 'dm':
+      return identity ? getDisplayName(identity.peer) : 'Direct message'
+    case undefined:
+      return 'Chat'
+  }
+}
+
+export function formatNotice({ sender, body }: Message): string {
+  return sender ? `${sender.displayName} ${body}` : body
+}
+
+/** One line for a list of rooms. */
+export function formatPreview(message: Message, userId: string): string {
+  if (message.status !== 'visible') return STATUS_PLACEHOLDERS[message.status]
+  if (message.kind === 'notice') return formatNotice(message)
+  const text = message.body.replace(/\s+/g, ' ') || 'Shared a build'
+  if (message.sender?.id === userId) return `You: ${text}`
+  return parseRoomId(message.roomId)?.kind === 'dm'
+    ? text
+    : `${getDisplayName(message.sender)}: ${text}`
+}

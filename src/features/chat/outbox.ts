@@ -1,0 +1,126 @@
+import { create, type StoreApi, type UseBoundStore } from 'zustand'
+
+import { MESSAGE_INTERVAL_MS } from '../../../core/contract/chat'
+import { hasErrorCode } from '../../../core/contract/errors'
+import { getStoredOutbox, type OutboxEntry } from '../../storage/chat-outbox'
+import { describeError, sendClientEvent } from '../connection'
+import { applyMessage } from './timeline'
+import { updateTimeline } from './timeline-query'
+
+export const SEND_TIMEOUT_MS = 60_000
+export const TIMEOUT_FAILURE = 'Not sent. You were offline.'
+
+const RETRY_DELAY_MS = 500
+/** A timer this late means that the app was suspended. */
+const SUSPENSION_THRESHOLD_MS = 5_000
+
+export interface OutboxState {
+  userId: string | null
+  /** Unacknowledged messages of every room, oldest first. */
+  entries: OutboxEntry[]
+  /** When the server's rate limit lapses, on the phone's clock. Null when it does not apply. */
+  cooldownEndsAt: number | null
+  /** Switches to that hunter's stored outbox, and resumes sending it. */
+  load: (userId: string | null) => Promise<void>
+  /** Also retries a failed message, which moves it to the end. */
+  enqueue: (message: OutboxEntry['message']) => void
+  remove: (clientId: string) => void
+}
+
+/** Sends one message at a time, in order, a rate-limit interval after the last acknowledgment. */
+export function createOutboxStore(): UseBoundStore<StoreApi<OutboxState>> {
+  return create<OutboxState>((set, get) => {
+    let isDraining = false
+
+    function updateEntries(update: (entries: OutboxEntry[]) => OutboxEntry[]): void {
+      const { userId } = get()
+      if (!userId) return
+      const entries = update(get().entries)
+      set({ entries })
+      const stored = getStoredOutbox(userId)
+      const write = entries.length > 0 ? stored.write(entries) : stored.remove()
+      write.catch((error: unknown) => console.warn('Storing the chat outbox failed', error))
+    }
+
+    function failEntries(isFailed: (entry: OutboxEntry) => boolean, failure: string): void {
+      if (!get().entries.some(isFailed)) return
+      updateEntries((entries) =>
+        entries.map((entry) => (isFailed(entry) ? { ...entry, failure } : entry)),
+      )
+    }
+
+    function failOverdueEntries(): void {
+      failEntries(
+        (entry) => !entry.failure && Date.now() - entry.queuedAt >= SEND_TIMEOUT_MS,
+        TIMEOUT_FAILURE,
+      )
+    }
+
+    /** Resolves with the delay before the next attempt. Only an outage counts toward the timeout. */
+    async function attemptSend({ message }: OutboxEntry): Promise<number> {
+      try {
+        const sent = await sendClientEvent('send', message)
+        updateTimeline(sent.roomId, (timeline) => applyMessage(timeline, sent))
+        get().remove(message.clientId)
+        return MESSAGE_INTERVAL_MS
+      } catch (error) {
+        if (hasErrorCode(error, 'unavailable')) {
+          failOverdueEntries()
+          return RETRY_DELAY_MS
+        }
+        if (hasErrorCode(error, 'rate_limited')) {
+          const delayMs = error.details.retryAfterMs ?? MESSAGE_INTERVAL_MS
+          set({ cooldownEndsAt: Date.now() + delayMs })
+          return delayMs
+        }
+        failEntries((entry) => entry.message.clientId === message.clientId, describeError(error))
+        return 0
+      }
+    }
+
+    async function drain(): Promise<void> {
+      const entry = get().entries.find(({ failure }) => !failure)
+      if (isDraining || !entry) return
+      isDraining = true
+      const delayMs = await attemptSend(entry)
+      const dueAt = Date.now() + delayMs
+      setTimeout(() => {
+        isDraining = false
+        if (get().cooldownEndsAt !== null) set({ cooldownEndsAt: null })
+        if (Date.now() - dueAt > SUSPENSION_THRESHOLD_MS) failOverdueEntries()
+        void drain()
+      }, delayMs)
+    }
+
+    const omitEntry = (entries: OutboxEntry[], clientId: string): OutboxEntry[] =>
+      entries.filter((entry) => entry.message.clientId !== clientId)
+
+    return {
+      userId: null,
+      entries: [],
+      cooldownEndsAt: null,
+      async load(userId) {
+        set({ userId, entries: [], cooldownEndsAt: null })
+        const storedEntries = userId && (await getStoredOutbox(userId).read())
+        if (!storedEntries || get().userId !== userId) return
+        updateEntries((entries) => [...storedEntries, ...entries])
+        failOverdueEntries()
+        void drain()
+      },
+      enqueue(message) {
+        updateEntries((entries) => [
+          ...omitEntry(entries, message.clientId),
+          { message, queuedAt: Date.now(), failure: null },
+        ])
+        void drain()
+      },
+      remove(clientId) {
+        if (get().entries.some((entry) => entry.message.clientId === clientId)) {
+          updateEntries((entries) => omitEntry(entries, clientId))
+        }
+      },
+    }
+  })
+}
+
+export const useOutboxStore = createOutboxStore()
