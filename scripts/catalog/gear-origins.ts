@@ -1,7 +1,7 @@
 import type { CatalogRecord } from '../../core/catalog/types'
 import { requireValue } from './source'
 
-/** Armor families and weapon trees that are not named exactly after the monster whose materials make them. */
+/** Armor families and weapon trees that are not named exactly after their monster. */
 const MONSTER_NAME_BY_GEAR_NAME: Record<string, string> = {
   'Bale Armor': 'Omega Planetes',
   Blango: 'Blangonga',

@@ -75,8 +75,10 @@ function findWeakness(
 
 function convertHitzones(monster: SourceMonster, partNames: PartNames): Hitzone[] {
   const toPercent = (fraction: number): number => Math.round(fraction * 100)
-  return monster.parts.map(({ part, multipliers, kinsect_essence: kinsectExtract }) => {
-    const name = partNames.get(part) ?? null
+  return monster.parts.flatMap(({ part, multipliers, kinsect_essence: kinsectExtract }) => {
+    const name = partNames.get(part)
+    // The game's field guide also leaves out the zones that have no name.
+    if (!name) return []
     return {
       // A "-hide" key is a second state of a part, and has the same display name.
       part: part.endsWith('-hide') ? `${name} (Alternate)` : name,
@@ -159,9 +161,6 @@ export function convertMonsterDetails(source: Source): MonsterDetails[] {
       if (!weakness) return 'immune'
       return weakness.conditional ? 'conditional' : 'effective'
     }),
-    resistedElements: ELEMENTS.filter((element) =>
-      monster.resistances.some((row) => row.element === element),
-    ),
     hitzones: convertHitzones(monster, partNames),
     rewardTables: convertRewardTables(source, monster, partNames),
   }))

@@ -1,9 +1,10 @@
 import { CATALOG_KINDS } from '../enums'
 import type { CatalogKind } from '../types'
-import { matchTokens } from './matching'
+import { hasNameMatch, matchTokens } from './matching'
+import { findMistypedName } from './name-typos'
 import type { SearchResult } from './search-index'
 import { tokenize } from './tokenize'
-import { correctTokens, getVocabulary } from './typos'
+import { correctTokens, getVocabulary, POPULAR_KINDS } from './word-typos'
 
 export type { SearchResult } from './search-index'
 
@@ -14,8 +15,21 @@ function findTiers(query: string, kinds: readonly CatalogKind[]): SearchResult[]
   const tokens = query.length > MAX_QUERY_LENGTH ? [] : tokenize(query)
   if (tokens.length === 0) return []
   const tiers = matchTokens(tokens, kinds)
-  if (tiers.some((entries) => entries.length > 0)) return tiers
-  const correctedTokens = correctTokens(tokens, kinds)
+  if (hasNameMatch(tiers)) return tiers
+
+  if (tiers.some((entries) => entries.length > 0)) {
+    // A typo can match keywords by accident: "gre magala" lists Gore Greaves.
+    const intended = findMistypedName(
+      tokens.join(''),
+      kinds.filter((kind) => POPULAR_KINDS.includes(kind)),
+    )
+    return intended
+      ? [[intended], ...tiers.map((entries) => entries.filter((entry) => entry !== intended))]
+      : tiers
+  }
+
+  const intended = findMistypedName(tokens.join(''), kinds)
+  const correctedTokens = intended ? tokenize(intended.name) : correctTokens(tokens, kinds)
   return correctedTokens.length > 0 ? matchTokens(correctedTokens, kinds) : []
 }
 

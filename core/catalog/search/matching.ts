@@ -52,9 +52,14 @@ export function matchTokens(tokens: string[], kinds: readonly CatalogKind[]): In
     const bestTier = tiers.find(
       (entries, index) =>
         index === tier ||
-        (tier < KEYWORDS && entries.some(({ monsterId }) => monsterId === entry.id)),
+        (tier !== KEYWORDS && entries.some(({ monsterId }) => monsterId === entry.id)),
     )
     bestTier?.unshift(entry)
   }
   return tiers
+}
+
+/** Whether some entry matched every token by its name alone. */
+export function hasNameMatch(tiers: IndexEntry[][]): boolean {
+  return tiers.some((entries, tier) => tier <= NAME_WORDS && entries.length > 0)
 }

@@ -99,7 +99,7 @@ export interface Weapon extends Equipment {
   /** Null for ordinary weapons. `elementValue` applies once the parts give the weapon an element. */
   artian: { gogmaFocus: GogmaFocus | null; elementValue: number } | null
   treeName: string | null
-  /** The large or small monster whose materials make it. */
+  /** The large or small monster that it is themed on. */
   monsterId: string | null
   /** The weapon that this one is upgraded from. */
   parentId: string | null
@@ -127,7 +127,7 @@ export interface ArmorSet extends CatalogRecord {
   rarity: number
   rank: Rank
   armorIds: string[]
-  /** The large or small monster whose materials make it. */
+  /** The large or small monster that it is themed on. */
   monsterId: string | null
 }
 

@@ -39,8 +39,7 @@ export interface Encounter {
 }
 
 export interface Hitzone {
-  /** Null where the game gives the zone no name. */
-  part: string | null
+  part: string
   /** Percent of damage taken. */
   values: Record<DamageType | Element, number>
   kinsectExtract: 'red' | 'white' | 'orange' | 'green' | null
@@ -66,7 +65,6 @@ export interface MonsterDetails {
   /** From 0 (immune) to 3. */
   statusLevels: Record<Status, number>
   effects: Record<MonsterEffect, 'effective' | 'conditional' | 'immune'>
-  resistedElements: Element[]
   hitzones: Hitzone[]
   rewardTables: RewardTable[]
 }

@@ -2,6 +2,7 @@ import Fuse from 'fuse.js'
 import { createRecord, memoize } from '../collections'
 import { CATALOG_KINDS } from '../enums'
 import type { CatalogKind } from '../types'
+import { countBits, getLetterMask } from './letter-mask'
 import { getIndex } from './search-index'
 
 interface VocabularyWord {
@@ -23,7 +24,7 @@ const MAX_CORRECTIONS_PER_TOKEN = 4
 const SPLIT_COST = 0.3
 const COST_PER_DIFFERENCE = 0.05
 /** What most searches are for; a reading that matches only another kind must be clearly closer. */
-const POPULAR_KINDS: CatalogKind[] = ['monster', 'skill']
+export const POPULAR_KINDS: CatalogKind[] = ['monster', 'skill']
 const OTHER_KIND_COST = 0.1
 const FUSE_OPTIONS = {
   includeScore: true,
@@ -31,18 +32,6 @@ const FUSE_OPTIONS = {
   distance: 10,
   ignoreFieldNorm: true,
   isCaseSensitive: true,
-}
-
-function getLetterMask(text: string): number {
-  let mask = 0
-  for (let index = 0; index < text.length; index += 1) mask |= 1 << (text.charCodeAt(index) % 32)
-  return mask
-}
-
-function countBits(mask: number): number {
-  let count = 0
-  for (let rest = mask; rest !== 0; rest &= rest - 1) count += 1
-  return count
 }
 
 function buildVocabulary(kind: CatalogKind): VocabularyWord[] {
@@ -62,11 +51,15 @@ export function getVocabulary(kind: CatalogKind): readonly VocabularyWord[] {
 /** Fuse over every name costs about 100 ms on Hermes, so it sees only words that start like the token and share most of its letters. */
 function listCorrections(token: string, kinds: readonly CatalogKind[]): Candidate[] {
   if (token.length < MIN_TOKEN_LENGTH) return []
+  const [first, second] = token
   const tokenMask = getLetterMask(token)
   const maxForeignLetters = Math.min(MAX_FOREIGN_LETTERS, Math.floor(token.length / 3))
   const similarWords = kinds.flatMap((kind) =>
     getVocabulary(kind)
-      .filter(({ text }) => text[0] === token[0] || text[1] === token[1] || text[0] === token[1])
+      .filter(
+        ({ text }) =>
+          text[0] === first || text[0] === second || text[1] === first || text[1] === second,
+      )
       .filter(
         ({ text, letterMask }) =>
           text.length >= token.length - MAX_LENGTH_DIFFERENCE &&
@@ -94,11 +87,10 @@ function listCandidates(
   const candidates: Candidate[] = [{ wordStarts: [` ${token}`], cost: 0 }]
   for (let index = 1; index < token.length; index += 1) {
     const [head, tail] = [token.slice(0, index), token.slice(index)]
-    // Fuse counts two swapped letters as two errors, which is too many for a short word.
-    candidates.push({
-      wordStarts: [` ${head.slice(0, -1)}${tail[0]}${head.slice(-1)}${tail.slice(1)}`],
-      cost: 1 / token.length,
-    })
+    // Fuse overcharges a swapped or doubled letter, which loses the match in a short word.
+    const swapped = head.slice(0, -1) + tail.charAt(0) + head.slice(-1) + tail.slice(1)
+    const repaired = swapped === token ? head + tail.slice(1) : swapped
+    candidates.push({ wordStarts: [` ${repaired}`], cost: 1 / token.length })
     if (head.length > 1 && tail.length > 1)
       candidates.push({ wordStarts: [` ${head}`, ` ${tail}`], cost: SPLIT_COST })
   }
