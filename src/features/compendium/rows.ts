@@ -2,6 +2,7 @@ import {
   formatQuestTargets,
   getArmor,
   getEntry,
+  getSkill,
   getSkillDescriptions,
   GOGMA_FOCUS_LABELS,
   LOCALE_LABELS,
@@ -11,18 +12,27 @@ import {
   type ArmorSet,
   type CatalogEntry,
 } from '../../../core/catalog'
+import { buildSection } from './blocks'
 import {
-  formatCount,
   formatSigned,
   formatSkillLevels,
   formatSpecies,
   joinParts,
   getDisplayedElement,
 } from './format'
-import type { RowModel } from './model'
+import type { Block, RowModel } from './model'
 
-export function sumSetDefense(set: ArmorSet, stage: 'base' | 'max' | 'transcended'): number {
-  return set.armorIds.reduce((sum, id) => sum + getArmor(id).defense[stage], 0)
+export function sumSetDefense(set: ArmorSet): number {
+  return set.armorIds.reduce((sum, id) => sum + getArmor(id).defense.max, 0)
+}
+
+function describeSet({ rarity, armorIds }: ArmorSet): string {
+  const [firstIds = [], ...otherIds] = armorIds.map((id) => getArmor(id).bonusIds)
+  const sharedBonuses = firstIds
+    .filter((id) => otherIds.every((ids) => ids.includes(id)))
+    .map(getSkill)
+  const bonus = sharedBonuses.find(({ kind }) => kind === 'set') ?? sharedBonuses[0]
+  return joinParts(`Rarity ${rarity} set`, bonus?.name)
 }
 
 function describeEntry({ kind, record }: CatalogEntry): Partial<RowModel> {
@@ -37,13 +47,7 @@ function describeEntry({ kind, record }: CatalogEntry): Partial<RowModel> {
     case 'skill':
       return { subtitle: getSkillDescriptions()[record.name]?.summary }
     case 'armor-set':
-      return {
-        subtitle: joinParts(
-          `Rarity ${record.rarity}`,
-          formatCount(record.armorIds.length, 'piece'),
-          `${sumSetDefense(record, 'max')}\u00a0defense`,
-        ),
-      }
+      return { subtitle: describeSet(record), value: `${sumSetDefense(record)} def` }
     case 'armor':
       return {
         subtitle: formatSkillLevels(record.skills) || 'No skills',
@@ -55,7 +59,7 @@ function describeEntry({ kind, record }: CatalogEntry): Partial<RowModel> {
       return {
         subtitle: joinParts(
           focus ? GOGMA_FOCUS_LABELS[focus] : WEAPON_TYPE_LABELS[record.type],
-          record.affinity !== 0 && `${formatSigned(record.affinity)}%`,
+          record.affinity !== 0 && `${formatSigned(record.affinity)}%\u00a0affinity`,
         ),
         value: String(record.attack),
         element: record.element
@@ -102,14 +106,20 @@ export function buildRow({ id }: { id: string }): RowModel {
   return buildEntryRow(getEntry(id))
 }
 
-/** Rows for a family of entries. The row of `currentId` is marked instead of linked. */
-export function buildSiblingRows(
-  siblings: readonly { id: string }[],
+/** The row of `currentId` is marked instead of linked. */
+export function buildSiblingRow(sibling: { id: string }, currentId: string): RowModel {
+  const row = buildRow(sibling)
+  return sibling.id === currentId ? { ...row, link: undefined, isCurrent: true } : row
+}
+
+/** A titled card of a family of entries, or nothing if `currentId` is its only member. */
+export function buildSiblingSection(
+  title: string,
+  family: readonly { id: string }[],
   currentId: string,
-): RowModel[] {
-  return siblings.map((sibling) =>
-    sibling.id === currentId
-      ? { ...buildRow(sibling), link: undefined, isCurrent: true }
-      : buildRow(sibling),
+): Block[] {
+  return buildSection(
+    title,
+    family.length > 1 ? family.map((sibling) => buildSiblingRow(sibling, currentId)) : [],
   )
 }

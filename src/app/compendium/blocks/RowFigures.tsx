@@ -38,10 +38,20 @@ export function RowFigures({ row }: { row: RowModel }): ReactElement | null {
   if (notes) return <SongNotes notes={notes} />
   if (weaknesses) {
     return (
-      <View className="flex-row gap-0.5">
-        {weaknesses.map((weakness, index) => (
-          <ElementMark key={index} element={weakness} size={18} label={`Weak to ${weakness}`} />
-        ))}
+      <View className="items-end gap-0.5">
+        <Text variant="micro" tone="muted">
+          Weak to
+        </Text>
+        <View className="flex-row gap-0.5">
+          {weaknesses.map((weakness, index) => (
+            <ElementMark
+              key={index}
+              element={weakness}
+              size={18}
+              label={ELEMENT_LABELS[weakness]}
+            />
+          ))}
+        </View>
       </View>
     )
   }

@@ -9,17 +9,19 @@ import {
   listMonsters,
   LOCALE_IDS,
   LOCALE_LABELS,
+  WEAPON_TYPE_LABELS,
+  WEAPON_TYPES,
 } from '../../../../core/catalog'
-import { LocaleScene, MonsterEmblem } from '../../../components/art'
+import { LocaleScene, MonsterEmblem, WeaponGlyph } from '../../../components/art'
 import { Card, Chip, Text, Touchable } from '../../../components/atoms'
 import { ArtCard, ChipRow, Row, RowGroup, Section } from '../../../components/molecules'
 import { Sheet } from '../../../components/organisms'
 import { createLocaleLink } from '../../../features/compendium/blocks'
 import { useHistoryStore } from '../../../features/compendium/history-store'
+import { useTheme } from '../../../theme'
 import { EntryPicture } from '../blocks/EntryPicture'
 import { DataCredits } from '../shared/DataCredits'
 import { useOpenLink } from '../use-open-link'
-import { CategoryGrid } from './CategoryGrid'
 
 const RecentChip = memo(function RecentChip({ id }: { id: string }): ReactElement | null {
   const openLink = useOpenLink()
@@ -38,7 +40,7 @@ function RecentPages(): ReactElement | null {
   const recentIds = useHistoryStore((state) => state.recentIds)
   if (recentIds.length === 0) return null
   return (
-    <View testID="recent-pages" className="-mb-1.5">
+    <View testID="recent-pages" className="pt-2">
       <Section title="Recent" />
       <ChipRow>
         {recentIds.map((id) => (
@@ -62,11 +64,10 @@ export const HomeHeader = memo(function HomeHeader({
   hasBookmarks: boolean
 }): ReactElement {
   return (
-    <View className="gap-4">
-      <CategoryGrid />
+    <View>
       <RecentPages />
       {hasBookmarks && (
-        <View className="pb-2">
+        <View className="py-2">
           <Section title="Bookmarks" />
         </View>
       )}
@@ -77,9 +78,31 @@ export const HomeHeader = memo(function HomeHeader({
 /** What the tab shows below the bookmarks while nothing is typed. */
 export const HomeFooter = memo(function HomeFooter(): ReactElement {
   const openLink = useOpenLink()
+  const { colors } = useTheme()
   const [isShowingCredits, setIsShowingCredits] = useState(false)
   return (
-    <View className="gap-4 pt-4">
+    <View className="gap-4 pt-3">
+      <Section title="Weapon types">
+        <ChipRow>
+          {WEAPON_TYPES.map((weaponType) => (
+            <Card
+              key={weaponType}
+              padding="none"
+              onPress={() =>
+                openLink({ listing: { category: 'weapons', filters: { weaponType } } })
+              }
+              className="w-[72px] items-center gap-1 px-1 py-2"
+            >
+              <WeaponGlyph type={weaponType} color={colors.brandText} size={34} />
+              <View className="flex-1 justify-center">
+                <Text variant="micro" weight="semibold" isFixedSize className="text-center">
+                  {WEAPON_TYPE_LABELS[weaponType]}
+                </Text>
+              </View>
+            </Card>
+          ))}
+        </ChipRow>
+      </Section>
       <Section title="Large monsters" detail="Weak spots, rewards and gear">
         <Card testID="monster-grid" padding="none" className="flex-row flex-wrap px-0.5 py-2">
           {listMonsters().map(({ id, name }) => (

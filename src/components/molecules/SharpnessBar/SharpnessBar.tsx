@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { SHARPNESS_COLORS, type SharpnessColor } from '../../../../core/catalog'
 
 /** The longest bar in the game without Artian reinforcements. */
-const FULL_BAR_POINTS = 450
+const FULL_BAR_POINTS = 400
 
 /** The game's colors mean the same in every theme, and white needs a dark track to show. */
 const TRACK_COLOR = '#252d2c'

@@ -1,7 +1,7 @@
 import { getEntry, listEntries, type CatalogEntry } from '../../../../core/catalog'
 import { searchCatalog } from '../../../../core/catalog/search'
 import { CATEGORIES, type CategoryId } from './categories'
-import { FILTERS, listEntrySkillIds, type FilterKey } from './filters'
+import { FILTERS, listEntrySkillIds, type FilterKey, type FilterOption } from './filters'
 import { sortEntries, type SortKey } from './sorts'
 
 /** One category, as the hunter has narrowed and ordered it. */
@@ -33,7 +33,13 @@ export function listResultIds(listing: Listing | null, query: string): string[] 
   )
 }
 
-/** The skills that the skill filter of `category` can match. */
-export function listGrantedSkillIds(category: CategoryId): string[] {
-  return [...new Set(CATEGORIES[category].kinds.flatMap(listEntries).flatMap(listEntrySkillIds))]
+/** Returns the options of a filter that match something in `category`. */
+export function listFilterOptions(category: CategoryId, key: FilterKey): FilterOption[] {
+  const { listOptions, matches } = FILTERS[key]
+  const entries = CATEGORIES[category].kinds.flatMap(listEntries)
+  // Testing 179 skills against every entry would take far longer than collecting the granted ones.
+  const skillIds = key === 'skill' && new Set(entries.flatMap(listEntrySkillIds))
+  return listOptions().filter(({ value }) =>
+    skillIds ? skillIds.has(value) : entries.some((entry) => matches(entry, value)),
+  )
 }

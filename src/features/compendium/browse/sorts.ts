@@ -8,7 +8,7 @@ interface Sort {
 }
 
 function getDefense({ kind, record }: CatalogEntry): number {
-  if (kind === 'armor-set') return sumSetDefense(record, 'max')
+  if (kind === 'armor-set') return sumSetDefense(record)
   return kind === 'armor' ? record.defense.max : 0
 }
 

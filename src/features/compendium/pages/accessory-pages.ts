@@ -4,9 +4,9 @@ import {
   type CraftedTalisman,
   type Decoration,
 } from '../../../../core/catalog'
-import { buildNote, buildSection, createTab } from '../blocks'
+import { buildNote, createTab } from '../blocks'
 import type { PageModel } from '../model'
-import { buildSiblingRows } from '../rows'
+import { buildSiblingSection } from '../rows'
 import {
   buildGearHero,
   buildMaterialSection,
@@ -35,10 +35,7 @@ export function buildDecorationPage(decoration: Decoration): PageModel {
       createTab('Details', () => [
         ...buildSkillSection('Skills', decoration.skills),
         buildNote('Decorations are found, not forged, so they take no materials.'),
-        ...buildSection(
-          'With the same skill',
-          alternatives.length > 1 ? buildSiblingRows(alternatives, decoration.id) : [],
-        ),
+        ...buildSiblingSection('With the same skill', alternatives, decoration.id),
       ]),
     ],
     action: createEquipAction([decoration.id]),
@@ -58,7 +55,7 @@ export function buildTalismanPage(talisman: CraftedTalisman): PageModel {
       createTab('Details', () => [
         ...buildSkillSection('Skills', talisman.skills),
         ...buildMaterialSection(talisman.tier > 1 ? 'To upgrade' : 'To forge', [talisman.id]),
-        ...buildSection('Ranks', family.length > 1 ? buildSiblingRows(family, talisman.id) : []),
+        ...buildSiblingSection('Ranks', family, talisman.id),
       ]),
     ],
     action: createEquipAction([talisman.id]),

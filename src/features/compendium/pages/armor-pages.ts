@@ -11,7 +11,7 @@ import { groupBy } from '../../../../core/catalog/collections'
 import { buildNote, buildSection, createTab } from '../blocks'
 import { formatCount } from '../format'
 import type { Block, PageModel, PageTab, RowModel, Tile } from '../model'
-import { buildRow, buildSiblingRows } from '../rows'
+import { buildRow, buildSiblingSection } from '../rows'
 import {
   buildGearHero,
   buildMaterialSection,
@@ -128,7 +128,7 @@ export function buildArmorSetPage(set: ArmorSet): PageModel {
   if (family.length > 1 || set.monsterId) {
     tabs.push(
       createTab('Related', () => [
-        ...buildSection('Versions', family.length > 1 ? buildSiblingRows(family, set.id) : []),
+        ...buildSiblingSection('Versions', family, set.id),
         ...buildOriginSection(set.monsterId),
       ]),
     )

@@ -11,7 +11,7 @@ import {
   type SkillLevel,
 } from '../../../../core/catalog'
 import { groupBy } from '../../../../core/catalog/collections'
-import { buildSection } from '../blocks'
+import { buildNote, buildSection } from '../blocks'
 import { formatInteger, formatSigned } from '../format'
 import type { Block, Hero, PageAction, Rating } from '../model'
 import { buildRow } from '../rows'
@@ -59,6 +59,7 @@ export function buildSkillSection(title: string, skills: readonly SkillLevel[]):
 /** Sums the recipes of `itemIds`. */
 export function buildMaterialSection(title: string, itemIds: readonly string[]): Block[] {
   const recipes = itemIds.flatMap((id) => findRecipe(id) ?? [])
+  if (recipes.length === 0) return [buildNote('No materials are listed for this.')]
   const usesByMaterial = groupBy(
     recipes.flatMap(({ materials }) => materials),
     ({ materialId }) => [materialId],
@@ -74,7 +75,7 @@ export function buildMaterialSection(title: string, itemIds: readonly string[]):
 }
 
 export function buildOriginSection(monsterId: string | null): Block[] {
-  return buildSection('Made from', monsterId ? [buildRow({ id: monsterId })] : [])
+  return buildSection('Monster', monsterId ? [buildRow({ id: monsterId })] : [])
 }
 
 function getResistanceEffect(value: number): Rating['effect'] {

@@ -2,12 +2,6 @@ import { DAMAGE_TYPES, ELEMENTS, getDamageRules, type Hitzone } from '../../../.
 import { groupBy } from '../../../../core/catalog/collections'
 import type { HitzoneRow } from '../model'
 
-export interface NamedHitzone extends Hitzone {
-  part: string
-}
-
-export const UNNAMED_PART = 'Unnamed zone'
-
 const VERY_WEAK_RAW = 65
 const WEAK_ELEMENT = 15
 const VERY_WEAK_ELEMENT = 25
@@ -29,36 +23,30 @@ const HEAD_TO_TAIL_PATTERNS = [
   /Tail/,
 ]
 
-function isPermanent({ part }: NamedHitzone): boolean {
-  return part !== UNNAMED_PART && !TEMPORARY_PATTERN.test(part)
+function isPermanent({ part }: Hitzone): boolean {
+  return !TEMPORARY_PATTERN.test(part)
 }
 
-function getDisplayOrder(hitzone: NamedHitzone): number {
+function getDisplayOrder(hitzone: Hitzone): number {
   const lastIndex = HEAD_TO_TAIL_PATTERNS.length
-  if (!isPermanent(hitzone)) return lastIndex + (hitzone.part === UNNAMED_PART ? 2 : 1)
+  if (!isPermanent(hitzone)) return lastIndex + 1
   const index = HEAD_TO_TAIL_PATTERNS.findIndex((pattern) => pattern.test(hitzone.part))
   return index === -1 ? lastIndex : index
 }
 
-/** Merges left and right parts that take equal damage, drops unnamed copies of named parts, and orders head to tail. */
-export function mergeHitzones(hitzones: readonly Hitzone[]): NamedHitzone[] {
-  const getValuesKey = ({ values }: Hitzone): string => Object.values(values).join()
-  const getBaseName = ({ part }: Hitzone): string => part?.replace(SIDE_PATTERN, '') ?? UNNAMED_PART
-  const namedKeys = hitzones.filter(({ part }) => part).map(getValuesKey)
-  const distinct = hitzones.filter(
-    (hitzone) => hitzone.part ?? !namedKeys.includes(getValuesKey(hitzone)),
-  )
-  const groups = groupBy(distinct, (hitzone) => [
-    `${getBaseName(hitzone)}/${getValuesKey(hitzone)}`,
+/** Merges left and right parts that take equal damage, and orders the parts from head to tail. */
+export function mergeHitzones(hitzones: readonly Hitzone[]): Hitzone[] {
+  const getBaseName = ({ part }: Hitzone): string => part.replace(SIDE_PATTERN, '')
+  const groups = groupBy(hitzones, (hitzone) => [
+    `${getBaseName(hitzone)}/${Object.values(hitzone.values).join()}`,
   ])
-  return Array.from(groups.values(), ([first, ...others]) => {
-    const part = others.length > 0 ? getBaseName(first).replace(LIMB_PATTERN, '$1s') : first.part
-    return { ...first, part: part ?? UNNAMED_PART }
-  }).sort((a, b) => getDisplayOrder(a) - getDisplayOrder(b))
+  return Array.from(groups.values(), ([first, ...others]) =>
+    others.length > 0 ? { ...first, part: getBaseName(first).replace(LIMB_PATTERN, '$1s') } : first,
+  ).sort((a, b) => getDisplayOrder(a) - getDisplayOrder(b))
 }
 
 /** Returns the permanent parts, softest first by the sum of the three damage types. */
-export function rankTargets(hitzones: readonly NamedHitzone[]): NamedHitzone[] {
+export function rankTargets(hitzones: readonly Hitzone[]): Hitzone[] {
   const sumRaw = ({ values }: Hitzone): number => values.sever + values.blunt + values.shot
   return hitzones.filter(isPermanent).sort((a, b) => sumRaw(b) - sumRaw(a))
 }
@@ -72,7 +60,7 @@ function getHeat(
   return value >= weakValue ? 'weak' : 'none'
 }
 
-export function buildHitzoneRow({ part, values }: NamedHitzone): HitzoneRow {
+export function buildHitzoneRow({ part, values }: Hitzone): HitzoneRow {
   const { weakPointHitzone } = getDamageRules()
   return {
     part,

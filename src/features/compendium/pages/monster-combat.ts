@@ -8,6 +8,7 @@ import {
   STATUSES,
   TRAPS,
   type FieldGuide,
+  type Hitzone,
   type Monster,
   type MonsterDetails,
   type Threat,
@@ -16,7 +17,7 @@ import { buildNote, buildRowBlocks, buildSection } from '../blocks'
 import { joinParts } from '../format'
 import type { Block, Rating, RowModel } from '../model'
 import { buildRow } from '../rows'
-import { buildHitzoneRow, type NamedHitzone } from './hitzones'
+import { buildHitzoneRow } from './hitzones'
 
 const MAX_STATUS_LEVEL = 3
 
@@ -81,7 +82,7 @@ function buildFieldGuideSections({ trapImmunities, isCapturable, threats }: Fiel
 export function buildCombatBlocks(
   monster: Monster,
   details: MonsterDetails,
-  hitzones: NamedHitzone[],
+  hitzones: Hitzone[],
 ): Block[] {
   const fieldGuide = findFieldGuide(monster.id)
   return [
@@ -94,7 +95,7 @@ export function buildCombatBlocks(
     ...buildRowBlocks([
       {
         title: 'Weapons that hit its weakness',
-        weaknesses: monster.weakElements,
+        subtitle: `${monster.weakElements.map((element) => ELEMENT_LABELS[element]).join(' or ')}, strongest first`,
         link: {
           listing: { category: 'weapons', filters: { strongAgainst: monster.id }, sort: 'attack' },
         },

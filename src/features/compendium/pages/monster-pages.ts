@@ -10,6 +10,7 @@ import {
   REWARD_SOURCE_LABELS,
   type Encounter,
   type LocaleId,
+  type Hitzone,
   type Monster,
   type MonsterDetails,
   type RewardTable,
@@ -20,7 +21,7 @@ import { buildNote, buildSection, createLocaleLink, createTab } from '../blocks'
 import { formatCount, formatInteger, formatSpecies } from '../format'
 import type { Block, PageModel, PageTab, RowModel, Tile } from '../model'
 import { buildRow } from '../rows'
-import { mergeHitzones, rankTargets, type NamedHitzone } from './hitzones'
+import { mergeHitzones, rankTargets } from './hitzones'
 import { buildCombatBlocks } from './monster-combat'
 
 const EXTRACT_LABELS = { red: 'Red', white: 'White', orange: 'Orange', green: 'Green' }
@@ -29,7 +30,7 @@ export function formatRewardSource({ source, part }: RewardTable): string {
   return part && source === 'broken-part' ? `Break: ${part}` : REWARD_SOURCE_LABELS[source]
 }
 
-function buildTiles({ weakElements }: Monster, hitzones: NamedHitzone[]): Tile[] {
+function buildTiles({ weakElements }: Monster, hitzones: Hitzone[]): Tile[] {
   const [element, ...otherElements] = weakElements
   const [target, nextTarget] = rankTargets(hitzones)
   const alternatives = otherElements.map((other) => ELEMENT_LABELS[other]).join(', ')
@@ -110,7 +111,7 @@ export function buildLocaleRow(localeId: LocaleId): RowModel {
 function buildProfile(
   monster: Monster,
   { size, baseHealth }: MonsterDetails,
-  hitzones: NamedHitzone[],
+  hitzones: Hitzone[],
 ): Block[] {
   const formatLength = (centimeters: number): string => `${centimeters.toFixed(2)} cm`
   const extractRows = Object.entries(EXTRACT_LABELS).flatMap(([extract, title]) => {

@@ -6,6 +6,7 @@ import {
   RANK_LABELS,
   type Quest,
 } from '../../../../core/catalog'
+import { isGroupQuest } from '../../../../core/hunts/quests'
 import { buildNote, buildSection, createTab } from '../blocks'
 import { joinParts } from '../format'
 import type { Block, PageModel, Tile } from '../model'
@@ -60,9 +61,8 @@ export function buildQuestPage(quest: Quest): PageModel {
       ...(timeLimitMinutes ? [{ label: 'Time', value: `${timeLimitMinutes} min` }] : []),
     ],
     tabs: [createTab('Details', () => buildDetails(quest))],
-    action:
-      quest.maxPlayers === 1
-        ? undefined
-        : { type: 'find-party', label: 'Find a party', target: { questId: quest.id } },
+    action: isGroupQuest(quest)
+      ? { type: 'find-party', label: 'Find a party', target: { questId: quest.id } }
+      : undefined,
   }
 }

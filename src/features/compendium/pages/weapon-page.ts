@@ -1,6 +1,5 @@
 import {
   ELEMENT_LABELS,
-  findRecipe,
   getTopSharpnessColor,
   GOGMA_FOCUS_LABELS,
   listUpgradePath,
@@ -12,7 +11,7 @@ import {
 import { buildNote, buildSection, createTab } from '../blocks'
 import { formatCount, formatSigned, joinParts, getDisplayedElement } from '../format'
 import type { Block, PageModel, PageTab, RowModel, Tile } from '../model'
-import { buildSiblingRows } from '../rows'
+import { buildSiblingRow, buildSiblingSection } from '../rows'
 import {
   buildGearHero,
   buildMaterialSection,
@@ -21,7 +20,7 @@ import {
   createEquipAction,
 } from './gear-sections'
 import { buildTraitRows, buildTraitSections } from './weapon-traits'
-import { layOutWeaponTree } from './weapon-tree'
+import { layOutWeaponTree, type TreeRow } from './weapon-tree'
 
 function buildElementTile({ element, artian, traits }: Weapon): Tile {
   if (element)
@@ -73,29 +72,34 @@ function buildStats(weapon: Weapon): Block[] {
   ]
 }
 
-function buildTree(weapon: Weapon): Block[] {
+function buildTree(weapon: Weapon, tree: TreeRow[]): Block[] {
+  const rows = tree.map(({ weapon: member, node }) => ({
+    ...buildSiblingRow(member, weapon.id),
+    subtitle: `Rarity ${member.rarity}`,
+    sockets: undefined,
+    treeNode: node,
+  }))
+  return buildSection(`${weapon.treeName} tree`, rows, formatCount(tree.length, 'weapon'))
+}
+
+function createTreeTab(weapon: Weapon): PageTab {
   if (weapon.artian) {
     const artians = listWeaponsOfType(weapon.type).filter(({ artian }) => artian)
-    return buildSection('Artian weapons', buildSiblingRows(artians, weapon.id))
+    return createTab('Tree', () => buildSiblingSection('Artian weapons', artians, weapon.id))
   }
-  const tree = layOutWeaponTree(weapon)
-  const rows = tree.flatMap(({ weapon: member, node }) =>
-    buildSiblingRows([member], weapon.id).map((row) => ({
-      ...row,
-      subtitle: joinParts(member.treeName, `Rarity\u00a0${member.rarity}`),
-      sockets: undefined,
-      treeNode: node,
-    })),
-  )
-  return buildSection('Upgrade tree', rows, formatCount(tree.length, 'weapon'))
+  const line = layOutWeaponTree(weapon, 'line')
+  const tree = layOutWeaponTree(weapon, 'tree')
+  const views = [{ label: 'This line', buildBlocks: () => buildTree(weapon, line) }]
+  if (tree.length > line.length)
+    views.push({ label: 'All branches', buildBlocks: () => buildTree(weapon, tree) })
+  return { label: 'Tree', views }
 }
 
 function createMaterialsTab(weapon: Weapon): PageTab {
-  if (!findRecipe(weapon.id)) {
-    const reason = weapon.artian
-      ? 'Artian weapons are made from the parts you find, so they have no fixed recipe.'
-      : 'This starting weapon takes no materials.'
-    return createTab('Materials', () => [buildNote(reason)])
+  if (weapon.artian) {
+    return createTab('Materials', () => [
+      buildNote('Artian weapons are made from the parts you find, so they have no fixed recipe.'),
+    ])
   }
   const pathIds = listUpgradePath(weapon.id)
   if (pathIds.length === 1)
@@ -125,7 +129,7 @@ export function buildWeaponPage(weapon: Weapon): PageModel {
     ],
     tabs: [
       createTab('Stats', () => buildStats(weapon)),
-      createTab('Tree', () => buildTree(weapon)),
+      createTreeTab(weapon),
       createMaterialsTab(weapon),
     ],
     action: createEquipAction([weapon.id]),
