@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { View, type ScrollViewProps } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
 import { Page, type PageProps } from './Page'
@@ -11,14 +11,16 @@ const FOCUSED_FIELD_CLEARANCE = 120
 /** A scrolling column of blocks, 16 apart, that keeps the focused field above the keyboard. */
 export function ScrollPage({
   children,
+  onScroll,
   ...pageProps
-}: PageProps & { children: ReactNode }): ReactElement {
+}: PageProps & Pick<ScrollViewProps, 'onScroll'> & { children: ReactNode }): ReactElement {
   const contentPadding = useContentPadding(Boolean(pageProps.footer))
   return (
     <Page {...pageProps}>
       <KeyboardAwareScrollView
         bottomOffset={FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        onScroll={onScroll}
       >
         <View className="gap-4" style={contentPadding}>
           {children}
