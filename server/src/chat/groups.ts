@@ -1,3 +1,4 @@
+import { getPartyRoomId } from '../../../core/chat/room-id'
 import type { GroupKind } from '../../../core/chat/room-id'
 import type { RoomIdentity } from '../../../core/contract/chat'
 import type { Context } from '../kernel/context'
@@ -9,13 +10,18 @@ export interface RoomMember {
 }
 
 export async function listGroupMembers(
-  _context: Context,
-  _kind: GroupKind,
-  _groupId: string,
+  { stores }: Context,
+  kind: GroupKind,
+  groupId: string,
 ): Promise<RoomMember[]> {
-  return []
+  if (kind === 'guild') return []
+  const party = await stores.parties.find(groupId)
+  return party?.members.map(({ userId }) => ({ userId, authority: 0 })) ?? []
 }
 
-export async function listGroupRooms(_context: Context, _userId: string): Promise<RoomIdentity[]> {
-  return []
+export async function listGroupRooms({ stores }: Context, userId: string): Promise<RoomIdentity[]> {
+  const rooms: RoomIdentity[] = []
+  const seat = await stores.parties.findMember(userId)
+  if (seat) rooms.push({ id: getPartyRoomId(seat.partyId), peer: null, groupName: null })
+  return rooms
 }

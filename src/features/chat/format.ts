@@ -60,7 +60,7 @@ export function formatNotice({ sender, body }: Message): string {
 }
 
 /** One line for a list of rooms. */
-export function formatPreview(message: Message, userId: string): string {
+export function formatPreview(message: Message, userId: string | undefined): string {
   if (message.status !== 'visible') return STATUS_PLACEHOLDERS[message.status]
   if (message.kind === 'notice') return formatNotice(message)
   const text = message.body.replace(/\s+/g, ' ') || 'Shared a build'

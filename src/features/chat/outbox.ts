@@ -3,7 +3,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand'
 import { MESSAGE_INTERVAL_MS } from '../../../core/contract/chat'
 import { hasErrorCode } from '../../../core/contract/errors'
 import { getStoredOutbox, type OutboxEntry } from '../../storage/chat-outbox'
-import { describeError, sendClientEvent } from '../connection'
+import { describeError, getServerTime, sendClientEvent } from '../connection'
 import { applyMessage } from './timeline'
 import { updateTimeline } from './timeline-query'
 
@@ -18,7 +18,7 @@ export interface OutboxState {
   userId: string | null
   /** Unacknowledged messages of every room, oldest first. */
   entries: OutboxEntry[]
-  /** When the server's rate limit lapses, on the phone's clock. Null when it does not apply. */
+  /** When the server's rate limit lapses, on the server's clock. Null when it does not apply. */
   cooldownEndsAt: number | null
   /** Switches to that hunter's stored outbox, and resumes sending it. */
   load: (userId: string | null) => Promise<void>
@@ -70,7 +70,7 @@ export function createOutboxStore(): UseBoundStore<StoreApi<OutboxState>> {
         }
         if (hasErrorCode(error, 'rate_limited')) {
           const delayMs = error.details.retryAfterMs ?? MESSAGE_INTERVAL_MS
-          set({ cooldownEndsAt: Date.now() + delayMs })
+          set({ cooldownEndsAt: getServerTime() + delayMs })
           return delayMs
         }
         failEntries((entry) => entry.message.clientId === message.clientId, describeError(error))

@@ -27,8 +27,8 @@ export interface TimelineRowInput {
   messages: readonly Message[]
   outbox: readonly OutboxEntry[]
   viewer: HunterSummary
-  /** The viewer's read marker when they opened the room, and the last sequence at that moment. */
-  unreadRange: { after: number; upTo: number }
+  /** The viewer's read marker when they opened the room, and that moment. */
+  unreadRange: { afterSequence: number; openedAt: number }
   peerReadSequence: number
   now: number
 }
@@ -81,8 +81,8 @@ export function buildTimelineRows(input: TimelineRowInput): TimelineRow[] {
     (message) =>
       message.kind === 'text' &&
       !isOwn(message) &&
-      message.sequence > unreadRange.after &&
-      message.sequence <= unreadRange.upTo,
+      message.sequence > unreadRange.afterSequence &&
+      message.sentAt <= unreadRange.openedAt,
   )
 
   function getReceipt(message: Message): TimelineRow['receipt'] {

@@ -24,6 +24,20 @@ export const EMPTY_TIMELINE: Timeline = {
 export const MAX_TIMELINE_LENGTH = 400
 const TRIMMED_TIMELINE_LENGTH = 200
 
+/** Lets a room show its unsent messages before the server has described it. */
+export function createUnloadedRoom(id: string): RoomDetails {
+  return {
+    id,
+    peer: null,
+    groupName: null,
+    readSequence: null,
+    peerReadSequence: 0,
+    isPeerBlocked: false,
+    mutedUntil: null,
+    protectedUserIds: null,
+  }
+}
+
 /** One copy of each message, the highest version, in sequence. */
 function mergeMessages(current: readonly Message[], incoming: readonly Message[]): Message[] {
   const [message] = incoming
@@ -106,7 +120,7 @@ export function applyReadReceipt(timeline: Timeline, { userId, sequence }: ReadR
 
 /** Bounds the memory and the work for each message in a busy room that stays open. */
 export function trimTimeline(timeline: Timeline): Timeline {
-  if (timeline.messages.length <= MAX_TIMELINE_LENGTH) return timeline
+  if (timeline.messages.length <= TRIMMED_TIMELINE_LENGTH) return timeline
   return {
     ...timeline,
     hasOlder: true,

@@ -1,17 +1,9 @@
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 
 import { isPublicRoom } from '../../../core/chat/room-id'
 import type { Message, RoomDetails } from '../../../core/contract/chat'
-import { getServices } from '../../services'
 import { sendClientEvent, useConnectionStore } from '../connection'
-
-export function useIsForeground(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => getServices().appState.isForeground())
-}
-
-function subscribeToAppState(listener: () => void): () => void {
-  return getServices().appState.subscribe(listener)
-}
+import { useIsForeground } from './use-is-foreground'
 
 /** Reports `seenMessage` as read while its screen is focused and the app is in front. */
 export function useReadMarker(

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+
+import { useBottomInset } from '../../components/templates'
+import { useSessionStore } from '../../features/account/session-store'
+import { useOutboxStore } from '../../features/chat/outbox'
+import { createUnloadedRoom, EMPTY_TIMELINE } from '../../features/chat/timeline'
+import { useTimeline } from '../../features/chat/timeline-query'
+import { Conversation } from './room/Conversation'
+import { ComposerGate } from './room/ComposerGate'
+import { Composer } from './room/Composer'
+import { isRoomRefused, RoomPlaceholder } from './room/RoomPlaceholder'
+
+const KEYBOARD_GAP = 8
+
+/** A room's messages and composer. It fills its parent, which must reach the screen's bottom edge. */
+export function RoomView({ roomId }: { roomId: string }): ReactElement | null {
+  const account = useSessionStore((state) => state.account)
+  const bottomInset = useBottomInset()
+  const { data, error, refetch } = useTimeline(roomId)
+  const hasUnsent = useOutboxStore(({ entries }) =>
+    entries.some(({ message }) => message.roomId === roomId),
+  )
+  if (!account) return null
+
+  const isRefused = isRoomRefused(error)
+  const { room, messages, hasOlder } = data && !isRefused ? data : EMPTY_TIMELINE
+  return (
+    <View className="flex-1 overflow-hidden">
+      <KeyboardAvoidingView
+        behavior="translate-with-padding"
+        automaticOffset
+        keyboardVerticalOffset={KEYBOARD_GAP - bottomInset}
+        style={{ flex: 1 }}
+      >
+        {room || hasUnsent ? (
+          <Conversation
+            key={room?.id}
+            room={room ?? createUnloadedRoom(roomId)}
+            messages={messages}
+            hasOlder={hasOlder}
+            account={account}
+          />
+        ) : (
+          <View className="flex-1 justify-center overflow-hidden">
+            <RoomPlaceholder error={error} onRetry={() => void refetch()} />
+          </View>
+        )}
+        {!isRefused && (
+          <View
+            className="border-t border-raised bg-page px-4 pt-2"
+            style={{ paddingBottom: bottomInset }}
+          >
+            <ComposerGate room={room} account={account}>
+              <Composer roomId={roomId} />
+            </ComposerGate>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  )
+}

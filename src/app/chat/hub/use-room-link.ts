@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native'
+
+import { parseRoomId } from '../../../../core/chat/room-id'
+import type { RoomSummary } from '../../../../core/contract/chat'
+import { useSessionStore } from '../../../features/account/session-store'
+import { useChatDraftStore } from '../../../features/chat/drafts'
+import { formatPreview, formatTimeOrDay, getRoomTitle } from '../../../features/chat/format'
+import { getServerTime } from '../../../features/connection'
+import type { RootNavigation } from '../../../navigation/routes'
+
+interface RoomLink {
+  title: string
+  /** The hunter's unsent draft, or else the last message. */
+  preview: string | null
+  timeLabel: string | null
+  pressProps: { accessibilityLabel: string; onPress: () => void }
+}
+
+export function useRoomLink(room: RoomSummary): RoomLink {
+  const navigation = useNavigation<RootNavigation>()
+  const userId = useSessionStore((state) => state.account?.id)
+  const draft = useChatDraftStore((drafts) => drafts[room.id]?.trim())
+  const { id: roomId, lastMessage, unreadCount } = room
+  const title = getRoomTitle(roomId, room)
+  const preview = draft ? `Draft: ${draft}` : lastMessage && formatPreview(lastMessage, userId)
+
+  function openRoom(): void {
+    const address = parseRoomId(roomId)
+    if (address?.kind === 'party') navigation.navigate('PartyRoom', { partyId: address.groupId })
+    else navigation.navigate('ChatRoom', { roomId })
+  }
+
+  return {
+    title,
+    preview,
+    timeLabel: lastMessage && formatTimeOrDay(lastMessage.sentAt, getServerTime()),
+    pressProps: {
+      accessibilityLabel: [title, unreadCount > 0 && `${unreadCount} unread`, preview]
+        .filter(Boolean)
+        .join(', '),
+      onPress: openRoom,
+    },
+  }
+}

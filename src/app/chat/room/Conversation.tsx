@@ -1,0 +1,80 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import { useMemo, useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+
+import type { Message, MessagePage, RoomDetails } from '../../../../core/contract/chat'
+import type { Account } from '../../../../core/contract/hunter'
+import { EmptyView } from '../../../components/molecules'
+import { useServerTime } from '../../../features/card/use-server-time'
+import { useOutboxStore } from '../../../features/chat/outbox'
+import { buildTimelineRows } from '../../../features/chat/timeline-rows'
+import { ImageSheet } from './ImageSheet'
+import { MessageActions } from './MessageActions'
+import { MessageList } from './MessageList'
+
+const DAY_CHECK_INTERVAL_MS = 60_000
+
+interface ConversationProps extends MessagePage {
+  room: RoomDetails
+  account: Account
+}
+
+export function Conversation({
+  room,
+  messages,
+  hasOlder,
+  account,
+}: ConversationProps): ReactElement {
+  const outbox = useOutboxStore((state) => state.entries)
+  const now = useServerTime(DAY_CHECK_INTERVAL_MS)
+  const [selectedMessage, setSelectedMessage] = useState<Message | null>(null)
+  const [uploadId, setUploadId] = useState<string | null>(null)
+  const [unreadRange] = useState({ afterSequence: room.readSequence ?? Infinity, openedAt: now })
+  const { id: roomId, peerReadSequence } = room
+  const rows = useMemo(
+    () =>
+      buildTimelineRows({
+        roomId,
+        messages,
+        outbox,
+        viewer: account,
+        unreadRange,
+        peerReadSequence,
+        now,
+      }),
+    [roomId, messages, outbox, account, unreadRange, peerReadSequence, now],
+  )
+
+  return (
+    <>
+      {rows.length > 0 ? (
+        <MessageList
+          room={room}
+          rows={rows}
+          hasOlder={hasOlder}
+          onOpenActions={setSelectedMessage}
+          onOpenImage={setUploadId}
+        />
+      ) : (
+        <View className="flex-1 justify-center overflow-hidden">
+          <EmptyView
+            icon={MessageCircle}
+            title={room.isPeerBlocked ? 'Messages hidden' : 'No messages yet'}
+            hint={
+              room.isPeerBlocked
+                ? 'You don’t see messages from hunters you block.'
+                : 'Say hello, or ask who is up for a hunt.'
+            }
+          />
+        </View>
+      )}
+      <MessageActions
+        message={selectedMessage}
+        room={room}
+        userId={account.id}
+        onClose={() => setSelectedMessage(null)}
+      />
+      <ImageSheet uploadId={uploadId} onClose={() => setUploadId(null)} />
+    </>
+  )
+}
