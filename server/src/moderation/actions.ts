@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 import type { RouteInput } from '../../../core/contract'
 import { ApiError } from '../../../core/contract/errors'
 import type { Account } from '../../../core/contract/hunter'
-import type { Decision } from '../../../core/contract/moderation'
 import { listProtectedUserIds, requireRoomAccess } from '../chat/members'
 import type { MessageRow } from '../chat/tables'
 import type { Context } from '../kernel/context'
@@ -32,14 +31,21 @@ async function performAction(
   })
 }
 
-function getDecidedState(decision: Decision, now: number, muteMinutes = 0): ModeratedState {
+function getDecidedState(
+  { decision, muteMinutes = 0 }: RouteInput<'decideCase'>,
+  { target }: Subject,
+  now: number,
+): ModeratedState {
   switch (decision) {
     case 'restore':
       return { messageStatus: 'visible' }
     case 'remove':
       return { messageStatus: 'removed' }
     case 'mute':
-      return { messageStatus: 'removed', mutedUntil: now + muteMinutes * MINUTE_MS }
+      return {
+        messageStatus: 'removed',
+        mutedUntil: Math.max(target?.mutedUntil ?? 0, now + muteMinutes * MINUTE_MS),
+      }
     case 'ban':
       return { messageStatus: 'removed', bannedAt: now }
   }
@@ -48,8 +54,9 @@ function getDecidedState(decision: Decision, now: number, muteMinutes = 0): Mode
 export function decideCase(
   context: Context,
   actorId: string,
-  { id, subjectId, decision, muteMinutes }: RouteInput<'decideCase'>,
+  input: RouteInput<'decideCase'>,
 ): Promise<void> {
+  const { id, subjectId, decision, muteMinutes } = input
   return context.transaction(async (tx) => {
     const { reports, moderationActions } = tx.stores
     const [report] = await reports.listOpen(subjectId)
@@ -65,7 +72,7 @@ export function decideCase(
     if (subject.target?.id === actorId || (isSanction && subject.target?.role === 'mod')) {
       throw new ApiError('target_protected')
     }
-    const state = getDecidedState(decision, tx.clock.now(), muteMinutes)
+    const state = getDecidedState(input, subject, tx.clock.now())
     await performAction(tx, subject, state, { id, kind: decision, actorId, muteMinutes })
     await reports.close(subjectId, id)
   })

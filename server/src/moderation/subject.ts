@@ -2,6 +2,7 @@ import type { Account } from '../../../core/contract/hunter'
 import { updateHunter } from '../accounts/hunters'
 import { refreshRooms, setMessageStatus } from '../chat/rooms'
 import type { MessageRow } from '../chat/tables'
+import { withdrawHunter } from '../hunt/membership'
 import type { Context } from '../kernel/context'
 import type { ModeratedState } from './tables'
 
@@ -62,6 +63,7 @@ export async function applyState(
     await updateHunter(tx, target.id, hunterChanges)
   }
   if (target && state.bannedAt) {
+    await withdrawHunter(tx, target.id)
     tx.events.disconnectHunter(target.id)
   }
   return previousState

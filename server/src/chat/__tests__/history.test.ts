@@ -1,0 +1,89 @@
+import { createBodies, insertMessages } from '../../../../test/server/chat'
+import { describeOnEachStore } from '../../../../test/server/suite'
+import { deleteAccount, exportAccountData } from '../../accounts/hunters'
+import { MAX_CATCH_UP_COUNT, PAGE_SIZE } from '../history'
+import { setMessageStatus } from '../rooms'
+
+describeOnEachStore('room history', (backend) => {
+  let sender, reader
+  beforeEach(async () => {
+    ;[sender, reader] = await backend.createHunters(2)
+  })
+  const insert = (count) => insertMessages(backend, sender, 'world', createBodies(count))
+  const joinWorld = async (afterSequence?) =>
+    (await reader.connect()).request('join', { roomId: 'world', afterSequence })
+  const getWorldSummary = async () =>
+    (await reader.call('listRooms', { conversationLimit: 1 })).rooms[0]
+
+  it('pages backward without overlap', async () => {
+    const messages = await insert(PAGE_SIZE + 5)
+    const newest = await joinWorld()
+    const oldest = await reader.call('listMessages', {
+      roomId: 'world',
+      beforeSequence: newest.messages[0].sequence,
+    })
+
+    expect([...oldest.messages, ...newest.messages]).toEqual(messages)
+    expect([oldest.hasOlder, newest.hasOlder]).toEqual([false, true])
+  })
+
+  it('catches up from a sequence', async () => {
+    const messages = await insert(5)
+    expect(await joinWorld(3)).toMatchObject({
+      isCatchUp: true,
+      lastSequence: 5,
+      messages: messages.slice(3),
+    })
+  })
+
+  it('includes an earlier message that was removed meanwhile in a catch-up', async () => {
+    const [first] = await insert(3)
+    await backend.context.transaction((tx) => setMessageStatus(tx, first, 'removed'))
+    expect((await joinWorld(3)).messages).toMatchObject([
+      { id: first.id, status: 'removed', body: '', version: 2 },
+    ])
+  })
+
+  it('answers with the newest page when too much was missed', async () => {
+    const messages = await insert(MAX_CATCH_UP_COUNT + 2)
+    expect(await joinWorld(1)).toMatchObject({
+      isCatchUp: false,
+      hasOlder: true,
+      messages: messages.slice(-PAGE_SIZE),
+    })
+  })
+
+  it('counts unread messages in a public room only once it has been read', async () => {
+    const [first] = await insert(3)
+    expect(await getWorldSummary()).toMatchObject({
+      unreadCount: 0,
+      lastMessage: { body: 'Message 3' },
+    })
+    await (await reader.connect()).request('read', { roomId: 'world', messageId: first.id })
+    expect(await getWorldSummary()).toMatchObject({ unreadCount: 2 })
+  })
+
+  it.each([
+    [false, { sender: null, status: 'visible', body: 'Message 1' }],
+    [true, { sender: null, status: 'erased', body: '' }],
+  ])(
+    'anonymizes a deleted account’s messages with eraseMessages=%s',
+    async (eraseMessages, expected) => {
+      const [{ id }] = await insert(1)
+      await deleteAccount(backend.context, sender.id, { eraseMessages })
+      expect((await joinWorld(1)).messages).toMatchObject([expected])
+      expect(await backend.stores.messages.findById(id)).toMatchObject({
+        senderId: null,
+        body: expected.body,
+      })
+    },
+  )
+
+  it('exports only the hunter’s own messages', async () => {
+    await insert(1)
+    await insertMessages(backend, reader, 'world', ['Not theirs'])
+    expect((await exportAccountData(backend.context, sender)).messages).toMatchObject([
+      { roomId: 'world', body: 'Message 1' },
+    ])
+  })
+})
