@@ -8,12 +8,15 @@ import { createDeviceServices } from '../src/native/adapters/device-services'
 import { DevFrame } from './panel/DevFrame'
 import { createBrowserServices } from './phone/browser-services'
 import { applyPhoneConditions, listenForConditionEvents } from './phone/conditions'
+import { localBillingService } from './phone/local-billing-service'
 import { DEV_SERVER_URL, SERVER_URL } from './phone/server-url'
 
 const App = createApp(
   applyPhoneConditions({
     ...createDeviceServices(),
     ...createServerServices(SERVER_URL),
+    billing: localBillingService,
+    communityUrl: process.env.EXPO_PUBLIC_COMMUNITY_URL ?? 'https://community.example.test',
     ...(Platform.OS === 'web' && createBrowserServices()),
   }),
 )

@@ -66,3 +66,10 @@ export function listUnlockedItems(
     ({ milestone }) => milestone.count > previousCount && milestone.count <= count,
   )
 }
+
+export function findNextMilestoneItem(
+  kind: MilestoneKind,
+  count: number,
+): MilestoneItem | undefined {
+  return listUnlockedItems(kind, count, Infinity)[0]
+}

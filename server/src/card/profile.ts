@@ -5,6 +5,8 @@ import type { HunterCard } from '../../../core/contract/card'
 import { ApiError } from '../../../core/contract/errors'
 import type { Account } from '../../../core/contract/hunter'
 import { updateHunter } from '../accounts/hunters'
+import type { HunterChanges } from '../accounts/stores'
+import { refreshPartyMember } from '../hunt/membership'
 import type { Context } from '../kernel/context'
 import { assertTextAllowed, isTextAllowed } from '../moderation/text-filter'
 
@@ -34,6 +36,19 @@ export async function getHunterCard(context: Context, hunterId: string): Promise
   }
 }
 
+/** Applies changes that other hunters can see, and shows them to the hunter's party. */
+export function updatePublicFields(
+  context: Context,
+  userId: string,
+  changes: HunterChanges,
+): Promise<Account> {
+  return context.transaction(async (tx) => {
+    const account = await updateHunter(tx, userId, changes)
+    await refreshPartyMember(tx, account)
+    return account
+  })
+}
+
 export function updateProfile(
   context: Context,
   userId: string,
@@ -41,5 +56,5 @@ export function updateProfile(
 ): Promise<Account> {
   if (changes.displayName) assertTextAllowed(changes.displayName, 'displayName')
   if (changes.discordName) assertTextAllowed(changes.discordName, 'discordName')
-  return updateHunter(context, userId, changes)
+  return updatePublicFields(context, userId, changes)
 }

@@ -5,6 +5,7 @@ import { findCosmetic, isCosmeticOwned } from '../../../core/progression'
 import { lockHunter, updateHunter } from '../accounts/hunters'
 import { runOnce } from '../accounts/run-once'
 import type { Context } from '../kernel/context'
+import { updatePublicFields } from './profile'
 
 export async function listPurchasedIds({ stores }: Context, userId: string): Promise<string[]> {
   const purchases = await stores.purchases.list(userId)
@@ -47,6 +48,6 @@ export function equipCosmetic(
         throw new ApiError('item_not_owned')
       }
     }
-    return updateHunter(tx, userId, { equipped: { ...hunter.equipped, [slot]: itemId } })
+    return updatePublicFields(tx, userId, { equipped: { ...hunter.equipped, [slot]: itemId } })
   })
 }

@@ -15,6 +15,7 @@ const GRADIENT_END = { x: 1, y: 0.5 }
 
 const SIZES = {
   regular: { height: 24, variant: 'label' },
+  medium: { height: 32, variant: 'label' },
   large: { height: 36, variant: 'title' },
 } as const
 

@@ -1,4 +1,5 @@
 export { Avatar } from './Avatar'
 export { ParticleEffect } from './effects/ParticleEffect'
+export { LevelMedal } from './LevelMedal'
 export { Nameplate } from './Nameplate'
 export { ThemeBackdrop, ThemeScene } from './ThemeArt'

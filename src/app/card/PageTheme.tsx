@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react'
+
+import { ThemeBackdrop } from '../../components/cosmetics'
+import { resolveThemeId, ThemeScope, type ColorMode } from '../../theme'
+
+interface PageThemeProps {
+  themeId: string | null
+  mode?: ColorMode
+  children: ReactNode
+}
+
+/** Gives the pages inside it a theme's colors and backdrop. */
+export function PageTheme({ themeId, mode, children }: PageThemeProps): ReactElement {
+  return (
+    <ThemeScope
+      themeId={resolveThemeId(themeId)}
+      mode={mode}
+      Backdrop={ThemeBackdrop}
+      className="flex-1 overflow-hidden bg-page"
+    >
+      {children}
+    </ThemeScope>
+  )
+}

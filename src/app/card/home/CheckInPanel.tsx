@@ -1,0 +1,40 @@
+import Flame from 'lucide-react-native/icons/flame'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import type { CheckInHistory } from '../../../../core/progression'
+import { Icon } from '../../../components/atoms'
+import { StatTile } from '../../../components/molecules'
+import { getCheckInView } from '../../../features/card/check-in-view'
+import { useServerTime } from '../../../features/card/use-server-time'
+import { CheckInTile } from './CheckInTile'
+import { RewardWeek } from './RewardWeek'
+
+const COUNTDOWN_INTERVAL_MS = 60_000
+
+interface CheckInPanelProps {
+  history: CheckInHistory
+  onStreakPress?: () => void
+}
+
+export function CheckInPanel({ history, onStreakPress }: CheckInPanelProps): ReactElement {
+  const view = getCheckInView(history, useServerTime(COUNTDOWN_INTERVAL_MS))
+  const tone = view.isStreakActive ? 'accent' : 'muted'
+  return (
+    <View className="gap-2">
+      <View className="flex-row gap-3">
+        <View className="flex-1 flex-row">
+          <StatTile
+            label={view.streakLabel}
+            value={view.streakText}
+            tone={tone}
+            leading={<Icon source={Flame} tone={tone} />}
+            onPress={onStreakPress}
+          />
+        </View>
+        <CheckInTile view={view} />
+      </View>
+      <RewardWeek week={view.week} />
+    </View>
+  )
+}

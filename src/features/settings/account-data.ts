@@ -1,0 +1,28 @@
+import { hasErrorCode } from '../../../core/contract/errors'
+import { getServices } from '../../services'
+import { forgetAccountAfter } from '../account/sign-out'
+import { callApi, getServerTime } from '../connection'
+
+const EXPORT_FORMAT_VERSION = 1
+
+export async function exportAccountData(): Promise<void> {
+  const contents = {
+    formatVersion: EXPORT_FORMAT_VERSION,
+    exportedAt: getServerTime(),
+    ...(await callApi('exportAccount', {})),
+  }
+  await getServices().documentExporter.shareJson({
+    fileName: 'whetstone-data.json',
+    text: JSON.stringify(contents, null, 2),
+  })
+}
+
+export async function deleteAccount(options: { eraseMessages: boolean }): Promise<void> {
+  // Proves that the session is valid, so `unauthorized` below is the retry of a lost reply.
+  await callApi('getAccount', {})
+  await forgetAccountAfter(() =>
+    callApi('deleteAccount', options).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'unauthorized')) throw error
+    }),
+  )
+}
