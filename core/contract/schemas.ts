@@ -1,6 +1,12 @@
 import { number, string } from 'yup'
 import type { NumberSchema, StringSchema } from 'yup'
-import { countCharacters, hasVisibleText, isSingleLine, isStorableText } from './text'
+import {
+  countCharacters,
+  countRenderedCharacters,
+  hasVisibleText,
+  isSingleLine,
+  isStorableText,
+} from './text'
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/
 
@@ -25,9 +31,8 @@ function findTextError(text: string, { min = 1, max, isMultiline }: TextRules): 
   if (!isStorableText(text) || !(isMultiline || isSingleLine(text))) {
     return 'Remove line breaks and hidden characters.'
   }
-  const length = countCharacters(text)
-  if (length > max) return `Use at most ${max} characters.`
-  if (length >= min && hasVisibleText(text)) return null
+  if (countCharacters(text) > max) return `Use at most ${max} characters.`
+  if (countRenderedCharacters(text) >= min && hasVisibleText(text)) return null
   return min > 1 ? `Use at least ${min} characters.` : 'Type something first.'
 }
 

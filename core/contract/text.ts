@@ -15,6 +15,11 @@ export function isStorableText(text: string): boolean {
   return !text.includes('\0') && !LONE_SURROGATE.test(text)
 }
 
+/** Like `countCharacters`, without the zero-width ones that could pad text to a minimum length. */
+export function countRenderedCharacters(text: string): number {
+  return countCharacters(text.replace(/\p{Default_Ignorable_Code_Point}/gu, ''))
+}
+
 export function hasVisibleText(text: string): boolean {
   return VISIBLE_CHARACTER.test(text)
 }

@@ -12,5 +12,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       primary key (user_id, id),
       unique (user_id, revision)
     );
+
+    create table build_totals (
+      user_id uuid primary key references hunters on delete cascade,
+      latest_revision bigint not null,
+      row_count integer not null
+    );
   `.execute(database)
 }

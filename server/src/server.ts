@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events'
 import type { FastifyInstance } from 'fastify'
-import { createHttpApp } from './http/app'
+import { closeHttpApp, createHttpApp } from './http/app'
 import type { HttpOptions } from './http/app'
 import { registerRoutes } from './http/routes'
 import type { Bus } from './kernel/bus'
@@ -88,7 +88,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     },
     async close() {
       tasks.stopTimers()
-      await Promise.all([http.close(), sockets.close()])
+      await Promise.all([closeHttpApp(http), sockets.close()])
       await tasks.waitUntilIdle()
       await Promise.all(modules.map((module) => module.close?.()))
       await bus.close()

@@ -21,7 +21,7 @@ const settingsSchema = object({
   DATABASE_POOL_SIZE: number().integer().min(1),
   SMTP_URL: string()
     .required()
-    .test((value) => hasProtocol(value, 'smtp:', 'smtps:')),
+    .test((value) => hasProtocol(value, 'smtp:', 'smtps:') && new URL(value).host !== ''),
   MAIL_FROM: string().required().matches(ADDRESS_WITH_OPTIONAL_NAME),
   HOST: string().default('127.0.0.1'),
   PORT: number().integer().min(0).max(65_535).default(3000),

@@ -65,13 +65,11 @@ function createSessionStore(database: MemoryDatabase): SessionStore {
   const sessions = database.open(sessionsTable)
   return {
     insert: async (session) => sessions.insert(session),
-    listByTokenHashes: async (tokenHashes) =>
-      sessions
-        .list((row) => tokenHashes.includes(row.tokenHash))
-        .flatMap(({ id, tokenHash, expiresAt, userId }) => {
-          const hunter = hunters.get(userId)
-          return hunter ? [{ sessionId: id, tokenHash, expiresAt, hunter }] : []
-        }),
+    async findByTokenHash(tokenHash) {
+      const session = sessions.find((row) => row.tokenHash === tokenHash)
+      const hunter = session && hunters.get(session.userId)
+      return hunter && { sessionId: session.id, expiresAt: session.expiresAt, hunter }
+    },
     filterActiveIds: async (sessionIds, now) =>
       sessions
         .getMany(sessionIds)

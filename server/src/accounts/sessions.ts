@@ -38,7 +38,7 @@ export async function createSession(
 }
 
 export async function authenticate({ stores, clock }: Context, token: string): Promise<Caller> {
-  const [session] = await stores.sessions.listByTokenHashes([hashToken(token)])
+  const session = await stores.sessions.findByTokenHash(hashToken(token))
   const now = clock.now()
   if (!session || session.expiresAt <= now) throw new ApiError('unauthorized')
   const { hunter, sessionId, expiresAt } = session

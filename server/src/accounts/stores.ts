@@ -21,14 +21,13 @@ export interface HunterStore {
 
 export interface SessionWithHunter {
   sessionId: string
-  tokenHash: string
   expiresAt: number
   hunter: Account
 }
 
 export interface SessionStore {
   insert(session: SessionRow): Promise<void>
-  listByTokenHashes(tokenHashes: readonly string[]): Promise<SessionWithHunter[]>
+  findByTokenHash(tokenHash: string): Promise<SessionWithHunter | undefined>
   /** Those of `sessionIds` that are unexpired and whose hunter is not banned. */
   filterActiveIds(sessionIds: readonly string[], now: number): Promise<string[]>
   extend(sessionId: string, expiresAt: number): Promise<void>

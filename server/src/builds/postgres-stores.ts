@@ -16,19 +16,18 @@ export function createBuildsStores(database: Database): BuildsStores {
           .execute(),
       listByIds: (userId, buildIds) =>
         selectBuilds(userId).selectAll().where('id', '=', anyOf(buildIds)).execute(),
-      async getLatestRevision(userId) {
-        const row = await selectBuilds(userId)
-          .select('revision')
-          .orderBy('revision', 'desc')
-          .limit(1)
-          .executeTakeFirst()
-        return row?.revision ?? 0
-      },
-      async count(userId) {
-        const { rowCount } = await selectBuilds(userId)
-          .select((eb) => eb.fn.countAll<number>().as('rowCount'))
-          .executeTakeFirstOrThrow()
-        return rowCount
+      findTotals: (userId) =>
+        database
+          .selectFrom('buildTotals')
+          .selectAll()
+          .where('userId', '=', userId)
+          .executeTakeFirst(),
+      async putTotals(totals) {
+        await database
+          .insertInto('buildTotals')
+          .values(totals)
+          .onConflict((conflict) => conflict.column('userId').doUpdateSet(totals))
+          .execute()
       },
       async putMany(rows) {
         await database

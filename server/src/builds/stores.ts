@@ -1,13 +1,12 @@
-import type { BuildRow } from './tables'
+import type { BuildRow, BuildTotalsRow } from './tables'
 
 export interface BuildStore {
   /** In revision order. */
   listAfter(userId: string, revision: number, limit: number): Promise<BuildRow[]>
   listByIds(userId: string, buildIds: readonly string[]): Promise<BuildRow[]>
-  /** 0 for a hunter without builds. */
-  getLatestRevision(userId: string): Promise<number>
-  count(userId: string): Promise<number>
   putMany(rows: readonly BuildRow[]): Promise<void>
+  findTotals(userId: string): Promise<BuildTotalsRow | undefined>
+  putTotals(totals: BuildTotalsRow): Promise<void>
 }
 
 export interface BuildsStores {

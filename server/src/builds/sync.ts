@@ -5,7 +5,7 @@ import { MAX_SYNCED_BUILDS, SYNC_PAGE_SIZE } from '../../../core/contract/builds
 import { ApiError } from '../../../core/contract/errors'
 import { lockHunter } from '../accounts/hunters'
 import type { Context } from '../kernel/context'
-import type { BuildRow } from './tables'
+import type { BuildRow, BuildTotalsRow } from './tables'
 
 type Change = Pick<BuildRow, 'id' | 'updatedAt' | 'content'>
 
@@ -21,13 +21,17 @@ function shouldReplace(stored: BuildRow, change: Change, cursor: number): boolea
   return stored.revision <= cursor || change.updatedAt >= stored.updatedAt
 }
 
+async function getTotals({ stores }: Context, userId: string): Promise<BuildTotalsRow> {
+  return (await stores.builds.findTotals(userId)) ?? { userId, latestRevision: 0, rowCount: 0 }
+}
+
 export async function pullBuilds(
-  { stores }: Context,
+  context: Context,
   userId: string,
   cursor: number,
 ): Promise<RouteOutput<'pullBuilds'>> {
-  const rows = await stores.builds.listAfter(userId, cursor, SYNC_PAGE_SIZE)
-  if (rows.length === 0 && cursor > (await stores.builds.getLatestRevision(userId))) {
+  const rows = await context.stores.builds.listAfter(userId, cursor, SYNC_PAGE_SIZE)
+  if (rows.length === 0 && cursor > (await getTotals(context, userId)).latestRevision) {
     throw new ApiError('sync_cursor_unknown')
   }
   return {
@@ -50,13 +54,11 @@ export function pushBuilds(
   return context.transaction(async (tx) => {
     // The lock makes revisions commit in order, so a pull never passes one that is still to come.
     await lockHunter(tx, userId)
-    const latestRevision = await tx.stores.builds.getLatestRevision(userId)
+    const { latestRevision, rowCount: storedRowCount } = await getTotals(tx, userId)
     if (cursor > latestRevision) throw new ApiError('sync_cursor_unknown')
     const storedRows = await tx.stores.builds.listByIds(userId, [...changes.keys()])
-    const addedCount = changes.size - storedRows.length
-    if (addedCount > 0 && (await tx.stores.builds.count(userId)) + addedCount > MAX_SYNCED_BUILDS) {
-      throw new ApiError('build_limit_reached')
-    }
+    const rowCount = storedRowCount + changes.size - storedRows.length
+    if (rowCount > MAX_SYNCED_BUILDS) throw new ApiError('build_limit_reached')
 
     const now = tx.clock.now()
     const storedById = new Map(storedRows.map((row) => [row.id, row]))
@@ -73,6 +75,7 @@ export function pushBuilds(
     }
     if (rows.length > 0) {
       await tx.stores.builds.putMany(rows)
+      await tx.stores.builds.putTotals({ userId, latestRevision: revision, rowCount })
       tx.events.sendToHunters([userId], 'builds.update', null)
     }
     return { cursor: cursor === latestRevision ? revision : cursor }

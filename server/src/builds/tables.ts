@@ -10,6 +10,14 @@ export interface BuildRow {
   content: NamedLoadout | null
 }
 
+/** Kept up to date by each push, which would otherwise count all of the hunter's builds. */
+export interface BuildTotalsRow {
+  userId: string
+  latestRevision: number
+  rowCount: number
+}
+
 export interface BuildsTables {
   builds: BuildRow
+  buildTotals: BuildTotalsRow
 }

@@ -59,8 +59,13 @@ export function createPostgresBus(
     const decodeNotice = createNoticeDecoder()
     connection.on('error', (error) => dropConnection(connection, error))
     connection.on('notification', ({ payload }) => {
-      const batch = payload && !payload.startsWith(senderId) && decodeNotice(payload)
-      if (batch) receiveBatch(batch)
+      if (!payload || payload.startsWith(senderId)) return
+      try {
+        const batch = decodeNotice(payload)
+        if (batch) receiveBatch(batch)
+      } catch (error) {
+        dropConnection(connection, error)
+      }
     })
     try {
       await connection.connect()

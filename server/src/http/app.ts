@@ -12,6 +12,7 @@ import { toApiError } from '../kernel/to-api-error'
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024
 const MAX_PATH_PARAMETER_LENGTH = 200
 const REQUEST_TIMEOUT_MS = 60_000
+const IDLE_CHECK_INTERVAL_MS = 50
 
 export interface HttpOptions {
   log: LogOptions
@@ -61,4 +62,12 @@ export async function createHttpApp(options: HttpOptions): Promise<FastifyInstan
   app.setErrorHandler(handleError)
   app.setNotFoundHandler((_request, reply) => sendError(reply, new ApiError('not_found')))
   return app
+}
+
+/** Resolves once the requests in progress have been answered. */
+export async function closeHttpApp(app: FastifyInstance): Promise<void> {
+  // Fastify closes idle connections only once, so a busy keep-alive one would linger afterward.
+  const timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS)
+  await app.close()
+  clearInterval(timer)
 }

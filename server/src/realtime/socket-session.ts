@@ -13,6 +13,7 @@ import { Connection, writeFrame } from './connection'
 
 const MAX_QUEUED_FRAMES = 100
 export const MAX_FRAMES_PER_HEARTBEAT = 600
+export const MAX_SOCKETS_PER_HUNTER = 20
 const TRY_AGAIN_LATER_CLOSE_CODE = 1013
 
 export type SocketHandler = (request: SocketRequest<unknown>) => unknown
@@ -103,6 +104,9 @@ export class SocketSession {
     if (event !== 'auth') throw new ApiError('unauthorized')
     const { token } = parseInput(clientEvents.auth, data) as ClientEventInput<'auth'>
     const { hunter, sessionId } = await authenticate(this.context, token)
+    if (this.context.hub.getHunterConnections(hunter.id).size >= MAX_SOCKETS_PER_HUNTER) {
+      throw new ApiError('rate_limited')
+    }
     const connection = new Connection(this.socket, hunter.id, sessionId)
     this.connection = connection
     this.isResponsive = true

@@ -11,6 +11,7 @@ import { ScrollPage } from '../../components/templates'
 import { submitNewAccount } from '../../features/account/sign-in-store'
 import { describeError } from '../../features/connection'
 import type { ScreenProps } from '../../navigation/routes'
+import { useDiscardGuard } from '../shell/use-discard-guard'
 import { RegionPicker } from './RegionPicker'
 import { SIGN_IN_STACK_DEPTH } from './routes'
 import { RulesConsent } from './RulesConsent'
@@ -26,7 +27,7 @@ export function NewAccountScreen({ navigation }: ScreenProps<'NewAccount'>): Rea
     control,
     handleSubmit,
     setError,
-    formState: { errors, isSubmitting },
+    formState: { errors, isDirty, isSubmitting },
   } = useForm({
     resolver: yupResolver(newAccountFormSchema),
     defaultValues: { displayName: '', acceptsRules: false },
@@ -37,10 +38,12 @@ export function NewAccountScreen({ navigation }: ScreenProps<'NewAccount'>): Rea
     control,
     name: 'acceptsRules',
   }).field
+  const markSaved = useDiscardGuard(isDirty)
 
   const submit = handleSubmit(async (fields) => {
     try {
       await submitNewAccount(fields)
+      markSaved()
       if (navigation.isFocused()) navigation.pop(SIGN_IN_STACK_DEPTH)
     } catch (error) {
       const fieldName = hasErrorCode(error, 'text_not_allowed') ? 'displayName' : 'root'

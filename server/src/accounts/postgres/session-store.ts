@@ -1,26 +1,38 @@
+import DataLoader from 'dataloader'
 import { anyOf } from '../../database/expressions'
 import type { Database } from '../../database/tables'
-import type { SessionStore } from '../stores'
+import type { SessionStore, SessionWithHunter } from '../stores'
 
 export function createSessionStore(database: Database): SessionStore {
   const joinHunters = () =>
     database.selectFrom('sessions').innerJoin('hunters', 'hunters.id', 'sessions.userId')
+  let loader: DataLoader<string, SessionWithHunter | undefined> | undefined
+
+  async function loadSessions(
+    tokenHashes: readonly string[],
+  ): Promise<(SessionWithHunter | undefined)[]> {
+    const rows = await joinHunters()
+      .selectAll('hunters')
+      .select(['sessions.id as sessionId', 'tokenHash', 'expiresAt'])
+      .where('tokenHash', '=', anyOf(tokenHashes))
+      .execute()
+    const sessions = new Map(
+      rows.map(({ tokenHash, sessionId, expiresAt, ...hunter }) => [
+        tokenHash,
+        { sessionId, expiresAt, hunter },
+      ]),
+    )
+    return tokenHashes.map((tokenHash) => sessions.get(tokenHash))
+  }
+
   return {
     async insert(session) {
       await database.insertInto('sessions').values(session).execute()
     },
-    async listByTokenHashes(tokenHashes) {
-      const rows = await joinHunters()
-        .selectAll('hunters')
-        .select(['sessions.id as sessionId', 'tokenHash', 'expiresAt'])
-        .where('tokenHash', '=', anyOf(tokenHashes))
-        .execute()
-      return rows.map(({ sessionId, tokenHash, expiresAt, ...hunter }) => ({
-        sessionId,
-        tokenHash,
-        expiresAt,
-        hunter,
-      }))
+    findByTokenHash(tokenHash) {
+      // Every request starts here, so those that arrive together share one query.
+      loader ??= new DataLoader(loadSessions, { cache: false, batchScheduleFn: setImmediate })
+      return loader.load(tokenHash)
     },
     async filterActiveIds(sessionIds, now) {
       const rows = await joinHunters()
