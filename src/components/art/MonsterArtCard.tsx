@@ -3,8 +3,7 @@ import { useWindowDimensions, View } from 'react-native'
 
 import { findMonster, findSmallMonster, type LocaleId } from '../../../core/catalog'
 import { ArtCard } from '../molecules/ArtCard/ArtCard'
-import { LocaleScene } from './LocaleScene'
-import { MonsterEmblem } from './MonsterEmblem'
+import { EmblemOnScene } from './EmblemOnScene'
 
 const DEFAULT_LOCALE_ID: LocaleId = 'windward-plains'
 const MAX_EMBLEM_SIZE_DP = 136
@@ -44,13 +43,12 @@ export function MonsterArtCard({
     <ArtCard
       {...cardProps}
       minHeight={minHeight}
-      background={
-        <LocaleScene localeId={localeId ?? findHomeLocaleId(monsterId) ?? DEFAULT_LOCALE_ID} />
-      }
       foreground={
-        <View className="flex-1 items-end justify-center pr-2">
-          <MonsterEmblem monsterId={monsterId} size={emblemSize} />
-        </View>
+        <EmblemOnScene
+          monsterId={monsterId}
+          localeId={localeId ?? findHomeLocaleId(monsterId) ?? DEFAULT_LOCALE_ID}
+          emblemSize={emblemSize}
+        />
       }
     >
       <View style={{ paddingRight: emblemSize }}>{children}</View>

@@ -6,9 +6,9 @@ import { useTheme } from '../../theme'
 import { getSocketColors } from './colors'
 import { GlyphCanvas } from './GlyphCanvas'
 
-/** Each dash period is half an edge and the offset is half a dash, so every corner is stroked. */
+/** The dash period divides an edge and the offset is half a dash, so every corner is stroked. */
 const OUTLINES: Record<SocketType, { path: string; dashes: number[]; dashOffset: number }> = {
-  weapon: { path: 'M12 .8 23.2 12 12 23.2 .8 12Z', dashes: [5, 2.92], dashOffset: 2.5 },
+  weapon: { path: 'M3 3H21V21H3Z', dashes: [3.8, 2.2], dashOffset: 1.9 },
   armor: {
     path: 'M12 1.2 21.35 6.6v10.8L12 22.8 2.65 17.4V6.6Z',
     dashes: [3.2, 2.2],
