@@ -22,7 +22,7 @@ export function getReinforcementValue(weapon: Weapon, { kind, level }: Reinforce
   return getArtianRules().weaponTypes[weapon.type][getArtianGrade(weapon)][kind]?.[level] ?? 0
 }
 
-function canAddReinforcement(
+export function canAddReinforcement(
   weapon: Weapon,
   existing: readonly Reinforcement[],
   added: Reinforcement,

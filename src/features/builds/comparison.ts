@@ -55,7 +55,7 @@ function compareLevels(
   })
 }
 
-export function getRoundedEffectiveRaw({ damage }: Pick<LoadoutFigures, 'damage'>): number {
+function getRoundedEffectiveRaw({ damage }: LoadoutFigures): number {
   return Math.round(damage?.effectiveRaw ?? 0)
 }
 
@@ -116,6 +116,10 @@ export function compareLoadouts(left: LoadoutFigures, right: LoadoutFigures): Co
   }
 }
 
+function listActiveTierNames({ bonuses }: LoadoutTotals): string[] {
+  return bonuses.flatMap(({ skill, level }) => skill.tiers.slice(0, level).map(({ name }) => name))
+}
+
 /** What replacing `before` with `after` changes, gains first. Levels past a cap do not count. */
 export function listSwapChanges(before: LoadoutFigures, after: LoadoutFigures): SwapChange[] {
   const changes: SwapChange[] = []
@@ -125,11 +129,13 @@ export function listSwapChanges(before: LoadoutFigures, after: LoadoutFigures): 
   }
 
   addChange('Eff. raw', getRoundedEffectiveRaw(after) - getRoundedEffectiveRaw(before))
-  const listLevels = ({ totals }: LoadoutFigures): { skill: Skill; level: number }[] => [
-    ...totals.bonuses,
-    ...totals.skills,
-  ]
-  for (const { label, values } of compareLevels(listLevels(before), listLevels(after))) {
+  const tiersBefore = listActiveTierNames(before.totals)
+  const tiersAfter = listActiveTierNames(after.totals)
+  for (const name of new Set([...tiersBefore, ...tiersAfter])) {
+    if (!tiersBefore.includes(name)) changes.push({ label: `Gains ${name}`, isIncrease: true })
+    if (!tiersAfter.includes(name)) changes.push({ label: `Loses ${name}`, isIncrease: false })
+  }
+  for (const { label, values } of compareLevels(before.totals.skills, after.totals.skills)) {
     addChange(label, values[1] - values[0])
   }
   addChange('Defense', after.totals.defense - before.totals.defense)

@@ -8,6 +8,7 @@ import type { Build, Loadout } from '../../../core/builds'
 import { storedDrafts } from '../../storage/builds-drafts'
 import type { Draft } from '../../storage/builds-drafts'
 import { showToast } from '../feedback/toasts'
+import { useInventoryStore } from '../inventory/inventory-store'
 import { useBuildsStore } from './builds-store'
 
 export type { Draft }
@@ -39,11 +40,12 @@ interface DraftState {
 function createUneditedDraft(buildId: string): Draft {
   const { ownerId, records } = useBuildsStore.getState()
   const build = records.get(buildId)?.build
+  const { isTranscended } = useInventoryStore.getState()
   return {
     buildId,
     ownerId,
     name: build?.name ?? '',
-    loadout: extractLoadout(build ?? EMPTY_LOADOUT),
+    loadout: extractLoadout(build ?? { ...EMPTY_LOADOUT, isTranscended }),
   }
 }
 
@@ -131,7 +133,7 @@ export const useDraftStore = create<DraftState>((set, get) => {
     },
 
     equipItem(itemId) {
-      const loadout = equipCatalogItem(get().draft?.loadout ?? EMPTY_LOADOUT, itemId)
+      const loadout = equipCatalogItem(getOrCreateDraft().loadout, itemId)
       if (loadout) get().applyLoadout(loadout)
       return loadout !== null
     },

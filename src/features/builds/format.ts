@@ -7,7 +7,7 @@ import {
   GOGMA_FOCUS_LABELS,
   WEAPON_TYPE_LABELS,
 } from '../../../core/catalog'
-import type { SkillLevel, Weapon, WeaponElement } from '../../../core/catalog'
+import type { ReinforcementKind, SkillLevel, Weapon, WeaponElement } from '../../../core/catalog'
 
 const ELEMENT_DISPLAY_FACTOR = 10
 
@@ -15,6 +15,15 @@ export const PIECE_LABELS: Record<PieceKind, string> = {
   weapon: 'Weapon',
   ...ARMOR_PART_LABELS,
   talisman: 'Talisman',
+}
+
+/** Names the stat of a reinforcement or of a Gogma focus. */
+export const ARTIAN_STAT_LABELS: Record<ReinforcementKind, string> = {
+  attack: 'Attack',
+  affinity: 'Affinity',
+  element: 'Element',
+  sharpness: 'Sharpness',
+  ammo: 'Ammo',
 }
 
 /** Rounds to at most `fractionDigits`, and uses a true minus sign. */
@@ -46,11 +55,11 @@ export function formatSkillLevels(skills: readonly SkillLevel[]): string {
 }
 
 export function describeWeapon(weapon: Weapon, rolledElement?: WeaponElement | null): string {
-  const focus = weapon.artian?.gogmaFocus
-  const element = weapon.element?.kind ?? rolledElement
+  const { artian, element } = weapon
   const details = [
-    focus && GOGMA_FOCUS_LABELS[focus],
-    element && ELEMENT_LABELS[element],
+    artian && (artian.gogmaFocus ? GOGMA_FOCUS_LABELS[artian.gogmaFocus] : 'Artian'),
+    artian && rolledElement && ELEMENT_LABELS[rolledElement],
+    element && `${ELEMENT_LABELS[element.kind]} ${getDisplayedElement(element.value)}`,
     formatSkillLevels(weapon.skills),
   ]
   return details.filter(Boolean).join(' · ') || 'No element'

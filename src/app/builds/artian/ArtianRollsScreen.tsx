@@ -12,7 +12,6 @@ import {
   ELEMENT_LABELS,
   getArtianRules,
   getSkill,
-  GOGMA_FOCUS_LABELS,
   listWeaponsOfType,
   WEAPON_ELEMENTS,
 } from '../../../../core/catalog'
@@ -23,6 +22,7 @@ import { Row, RowGroup, Section, Stepper, ToggleRow } from '../../../components/
 import type { SheetOption } from '../../../components/organisms'
 import { ScrollPage } from '../../../components/templates'
 import { editDraft } from '../../../features/builds/draft-store'
+import { ARTIAN_STAT_LABELS } from '../../../features/builds/format'
 import { useDraftFigures } from '../../../features/builds/use-draft-figures'
 import { HeadlineFigures } from '../parts/HeadlineFigures'
 import { MissingEquipmentPage } from '../parts/MissingEquipmentPage'
@@ -55,7 +55,7 @@ function FocusChips({ weapon }: { weapon: Weapon }): ReactElement {
             <Chip
               key={variant.id}
               role="radio"
-              label={GOGMA_FOCUS_LABELS[variant.artian.gogmaFocus]}
+              label={ARTIAN_STAT_LABELS[variant.artian.gogmaFocus]}
               isSelected={variant === weapon}
               onPress={() => editDraft((loadout) => equipWeapon(loadout, variant))}
             />
@@ -80,13 +80,13 @@ export function ArtianRollsScreen(): ReactElement {
   const isGogma = weapon.artian.gogmaFocus !== null
 
   return (
-    <ScrollPage title="Artian rolls" subtitle={weapon.name} toolbar={<HeadlineFigures />}>
-      {isGogma && <FocusChips weapon={weapon} />}
+    <ScrollPage title={weapon.name} toolbar={<HeadlineFigures />}>
+      {isGogma && <Section title="Focus" action={<FocusChips weapon={weapon} />} />}
       <Section title="Parts">
         <RowGroup>
           <Row
             title="Attack parts"
-            subtitle={`+${rolls.attackPartCount * partBonus.attack} attack, +${(partCount - rolls.attackPartCount) * partBonus.affinity}% affinity`}
+            subtitle={`+${rolls.attackPartCount * partBonus.attack} attack\n+${(partCount - rolls.attackPartCount) * partBonus.affinity}% affinity`}
             trailing={
               <Stepper
                 label="attack parts"

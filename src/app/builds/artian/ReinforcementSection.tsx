@@ -2,28 +2,24 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { getReinforcementValue, listReinforcementOptions } from '../../../../core/builds'
+import {
+  canAddReinforcement,
+  getReinforcementValue,
+  listReinforcementOptions,
+} from '../../../../core/builds'
 import type { Reinforcement } from '../../../../core/builds'
 import { getArtianRules } from '../../../../core/catalog'
-import type { ReinforcementKind, Weapon } from '../../../../core/catalog'
+import type { Weapon } from '../../../../core/catalog'
 import { groupBy } from '../../../../core/catalog/collections'
 import { Chip, Text } from '../../../components/atoms'
 import { RowGroup, Section } from '../../../components/molecules'
-import { getDisplayedElement } from '../../../features/builds/format'
-
-const KIND_LABELS: Record<ReinforcementKind, string> = {
-  attack: 'Attack',
-  affinity: 'Affinity',
-  element: 'Element',
-  sharpness: 'Sharpness',
-  ammo: 'Ammo',
-}
+import { ARTIAN_STAT_LABELS, getDisplayedElement } from '../../../features/builds/format'
 
 function describeReinforcement(weapon: Weapon, reinforcement: Reinforcement): string {
   const { kind, level } = reinforcement
   const value = getReinforcementValue(weapon, reinforcement)
   const amount = kind === 'element' ? getDisplayedElement(value) : value
-  return `${KIND_LABELS[kind]} ${level} +${amount}${kind === 'affinity' ? '%' : ''}`
+  return `${ARTIAN_STAT_LABELS[kind]} ${level} +${amount}${kind === 'affinity' ? '%' : ''}`
 }
 
 interface ReinforcementSectionProps {
@@ -32,14 +28,13 @@ interface ReinforcementSectionProps {
   onChange: (reinforcements: Reinforcement[]) => void
 }
 
+/** An option at its limit is disabled rather than removed, so the others stay under the finger. */
 export function ReinforcementSection({
   weapon,
   reinforcements,
   onChange,
 }: ReinforcementSectionProps): ReactElement {
-  const optionsByKind = groupBy(listReinforcementOptions(weapon, reinforcements), ({ kind }) => [
-    kind,
-  ])
+  const optionsByKind = groupBy(listReinforcementOptions(weapon, []), ({ kind }) => [kind])
   return (
     <Section
       title="Reinforcements"
@@ -48,13 +43,14 @@ export function ReinforcementSection({
       <RowGroup>
         {[...optionsByKind].map(([kind, options]) => (
           <View key={kind} className="flex-row flex-wrap items-center justify-between">
-            <Text variant="label">{KIND_LABELS[kind]}</Text>
+            <Text variant="label">{ARTIAN_STAT_LABELS[kind]}</Text>
             <View className="flex-row gap-1">
               {options.map((option) => (
                 <Chip
                   key={option.level}
                   label={option.level}
                   accessibilityLabel={`Add ${describeReinforcement(weapon, option)}`}
+                  isDisabled={!canAddReinforcement(weapon, reinforcements, option)}
                   onPress={() => onChange([...reinforcements, option])}
                 />
               ))}

@@ -3,14 +3,33 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { resolveLoadout } from '../../../../core/builds'
 import type { NamedLoadout } from '../../../../core/builds'
 import { Card, Icon, Text } from '../../../components/atoms'
 import { ScrollPage } from '../../../components/templates'
 import { useBuildsStore } from '../../../features/builds/builds-store'
 import { useDraftLoadout } from '../../../features/builds/draft-store'
 import type { ScreenProps } from '../../../navigation/routes'
+import { PieceGlyph } from '../parts/PieceGlyph'
 import { ComparisonPickerPage } from './ComparisonPickerPage'
 import { ComparisonTable } from './ComparisonTable'
+
+function ColumnTitle({ build }: { build: NamedLoadout }): ReactElement {
+  const { weapon } = resolveLoadout(build)
+  return (
+    <>
+      <PieceGlyph
+        kind="weapon"
+        weaponType={weapon?.type}
+        rarity={weapon?.rarity ?? null}
+        size={26}
+      />
+      <Text variant="caption" weight="semibold" numberOfLines={2} className="flex-1">
+        {build.name}
+      </Text>
+    </>
+  )
+}
 
 export function CompareBuildsScreen({ route }: ScreenProps<'CompareBuilds'>): ReactElement {
   const leftBuildId = route.params?.buildId
@@ -36,10 +55,8 @@ export function CompareBuildsScreen({ route }: ScreenProps<'CompareBuilds'>): Re
       title="Compare"
       toolbar={
         <View className="flex-row gap-2">
-          <Card padding="tile" className="flex-1 justify-center">
-            <Text variant="label" numberOfLines={2}>
-              {left.name}
-            </Text>
+          <Card padding="tile" className="flex-1 flex-row items-center gap-1">
+            <ColumnTitle build={left} />
           </Card>
           <Card
             padding="tile"
@@ -47,9 +64,7 @@ export function CompareBuildsScreen({ route }: ScreenProps<'CompareBuilds'>): Re
             accessibilityLabel={`${right.name}, choose another build`}
             onPress={() => setRightBuildId(null)}
           >
-            <Text variant="label" numberOfLines={2} className="flex-1">
-              {right.name}
-            </Text>
+            <ColumnTitle build={right} />
             <Icon source={ChevronDown} size={16} tone="brand" />
           </Card>
         </View>

@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { resolveLoadout } from '../../../../core/builds'
 import type { Loadout, ResolvedPiece } from '../../../../core/builds'
-import { Badge, Text } from '../../../components/atoms'
+import { Badge, Text, Touchable } from '../../../components/atoms'
 import { RowGroup, Section } from '../../../components/molecules'
 import { compareLoadouts, computeFigures } from '../../../features/builds/comparison'
 import type { ComparedFigure } from '../../../features/builds/comparison'
@@ -14,6 +15,7 @@ import {
   formatSigned,
   PIECE_LABELS,
 } from '../../../features/builds/format'
+import type { RootNavigation } from '../../../navigation/routes'
 import { PieceGlyph } from '../parts/PieceGlyph'
 import { SocketMarks } from '../parts/SocketMarks'
 
@@ -22,21 +24,33 @@ function FigureCell({ figure, side }: { figure: ComparedFigure; side: 0 | 1 }): 
   const lead = value - figure.values[side === 0 ? 1 : 0]
   return (
     <View
-      className={`flex-1 flex-wrap items-center gap-1.5 ${side === 0 ? 'flex-row' : 'flex-row-reverse'}`}
+      className={`flex-1 flex-wrap items-center gap-1 ${side === 0 ? 'flex-row' : 'flex-row-reverse'}`}
     >
       <Text variant="label" tone={lead < 0 ? 'muted' : 'default'} isTabular>
         {formatNumber(value)}
         {figure.unit}
       </Text>
-      {lead > 0 && <Badge label={formatSigned(lead)} tone="increase" />}
+      {lead > 0 && (
+        <View className="rounded-full bg-increase-wash px-1.5 py-0.5">
+          <Text variant="micro" weight="bold" tone="increase" isTabular>
+            {formatSigned(lead)}
+          </Text>
+        </View>
+      )}
     </View>
   )
 }
 
 function PieceCell({ loadout, piece }: { loadout: Loadout; piece: ResolvedPiece }): ReactElement {
   const decorationNames = piece.sockets.flatMap(({ decoration }) => decoration?.name ?? [])
+  const navigation = useNavigation<RootNavigation>()
+  const entryId = piece.isUnknown ? null : piece.itemId
   return (
-    <View className="flex-1 gap-0.5">
+    <Touchable
+      disabled={entryId === null}
+      onPress={() => entryId && navigation.navigate('CompendiumEntry', { id: entryId })}
+      className="flex-1 gap-0.5"
+    >
       {piece.name !== null && (
         <>
           <View className="flex-row items-center gap-2">
@@ -55,7 +69,7 @@ function PieceCell({ loadout, piece }: { loadout: Loadout; piece: ResolvedPiece 
       <Text variant="caption" tone="muted">
         {[describePiece(loadout, piece), ...decorationNames].join('\n')}
       </Text>
-    </View>
+    </Touchable>
   )
 }
 

@@ -45,7 +45,7 @@ function EffectRow({ skillEffect, title, leading }: EffectRowProps): ReactElemen
       switchId={id}
       leading={leading}
       title={title}
-      subtitle={condition === title ? effectText : `${condition}: ${effectText}`}
+      subtitle={condition === title ? effectText : `${condition}\n${effectText}`}
     />
   )
 }

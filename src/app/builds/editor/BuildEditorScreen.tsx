@@ -59,7 +59,9 @@ export function BuildEditorScreen({ navigation }: ScreenProps<'BuildEditor'>): R
           <Text variant="title" numberOfLines={1} className="shrink">
             {title}
           </Text>
-          <Icon source={Pencil} size={14} tone="muted" />
+          <View className="shrink-0">
+            <Icon source={Pencil} size={14} tone="muted" />
+          </View>
         </Touchable>
       }
       actions={
@@ -77,7 +79,15 @@ export function BuildEditorScreen({ navigation }: ScreenProps<'BuildEditor'>): R
           />
         </>
       }
-      toolbar={<HeadlineFigures />}
+      toolbar={
+        <Touchable
+          accessibilityHint="Opens the damage breakdown"
+          disabled={!damage}
+          onPress={() => navigation.navigate('BuildDamage')}
+        >
+          <HeadlineFigures />
+        </Touchable>
+      }
       footer={
         <View className="flex-row gap-2.5">
           <Button

@@ -13,7 +13,7 @@ import { formatSigned } from '../../../features/builds/format'
 export function DefenseSection({ totals }: { totals: LoadoutTotals }): ReactElement {
   const { isTranscended } = useDraftLoadout()
   return (
-    <Section title="Defense" detail={`${totals.defense} fully upgraded, before skills`}>
+    <Section title="Defense" detail="Fully upgraded, before skills">
       <RowGroup>
         <View className="flex-row py-3">
           {ELEMENTS.map((element) => (

@@ -5,7 +5,7 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { resolveLoadout } from '../../../../core/builds'
+import { listFreeSockets, resolveLoadout } from '../../../../core/builds'
 import { Icon, Text, Touchable } from '../../../components/atoms'
 import { RowGroup } from '../../../components/molecules'
 import { useDraftLoadout } from '../../../features/builds/draft-store'
@@ -13,6 +13,7 @@ import { describePiece, PIECE_LABELS } from '../../../features/builds/format'
 import type { RootNavigation } from '../../../navigation/routes'
 import { PieceGlyph } from '../parts/PieceGlyph'
 import { SocketMarks } from '../parts/SocketMarks'
+import { FillForDamageRow } from './FillForDamageRow'
 import { OptimizerRuleMark } from './OptimizerRules'
 import { PieceSheet } from './PieceSheet'
 
@@ -21,6 +22,7 @@ export function EquipmentCard(): ReactElement {
   const loadout = useDraftLoadout()
   const [openPieceIndex, setOpenPieceIndex] = useState<number | null>(null)
   const { weapon, pieces } = resolveLoadout(loadout)
+  const freeSocketCount = listFreeSockets(loadout).length
 
   return (
     <>
@@ -75,6 +77,7 @@ export function EquipmentCard(): ReactElement {
             </View>
           )
         })}
+        {freeSocketCount > 0 && <FillForDamageRow freeSocketCount={freeSocketCount} />}
       </RowGroup>
       <PieceSheet
         piece={pieces.find(({ pieceIndex }) => pieceIndex === openPieceIndex)}

@@ -34,14 +34,14 @@ export function OptimizerRuleSwitches({ armor }: { armor: Armor }): ReactElement
       <ToggleRow
         icon={Pin}
         title="Pin"
-        subtitle="The optimizer always wears it"
+        subtitle="In every optimizer result"
         isChecked={isPinned}
         onChange={(isChecked) => setArmorPinned(armor.id, isChecked)}
       />
       <ToggleRow
         icon={Ban}
         title="Exclude"
-        subtitle="The optimizer never wears it"
+        subtitle="In no optimizer result"
         isChecked={isExcluded}
         onChange={(isChecked) => setArmorExcluded([armor.id], isChecked)}
       />

@@ -2,46 +2,37 @@ import { useIsFocused, useNavigation } from '@react-navigation/native'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import Trash from 'lucide-react-native/icons/trash'
-import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 
 import { removePiece, resolveLoadout, setDecoration } from '../../../../core/builds'
 import type { ResolvedPiece, ResolvedSocket } from '../../../../core/builds'
 import { SocketMark } from '../../../components/art'
-import { IconButton } from '../../../components/atoms'
 import { Row, RowGroup } from '../../../components/molecules'
 import { Sheet } from '../../../components/organisms'
 import { editDraft, useDraftLoadout } from '../../../features/builds/draft-store'
 import { formatSkillLevels } from '../../../features/builds/format'
 import type { RootNavigation } from '../../../navigation/routes'
+import { RemovableRow } from '../parts/RemovableRow'
 import { OptimizerRuleSwitches } from './OptimizerRules'
 
 function SocketRow({ socket }: { socket: ResolvedSocket }): ReactElement {
   const navigation = useNavigation<RootNavigation>()
   const { type, size, pieceIndex, slot, decoration } = socket
+  const rowProps = {
+    leading: <SocketMark kind={type} size={size} color={decoration?.color} width={26} />,
+    onPress: () => navigation.navigate('DecorationPicker', { pieceIndex, slot }),
+  }
+  if (!decoration) {
+    return <Row {...rowProps} title="Add a decoration" subtitle={`Size ${size} ${type} slot`} />
+  }
   return (
-    <View className="flex-row items-center">
-      <View className="flex-1">
-        <Row
-          leading={<SocketMark kind={type} size={size} color={decoration?.color} width={26} />}
-          title={decoration?.name ?? 'Add a decoration'}
-          subtitle={decoration ? formatSkillLevels(decoration.skills) : `Size ${size} ${type} slot`}
-          trailing={decoration ? null : undefined}
-          onPress={() => navigation.navigate('DecorationPicker', { pieceIndex, slot })}
-        />
-      </View>
-      {decoration && (
-        <IconButton
-          icon={X}
-          label={`Remove ${decoration.name}`}
-          tone="muted"
-          size={18}
-          className="-mr-3"
-          onPress={() => editDraft((loadout) => setDecoration(loadout, socket, null))}
-        />
-      )}
-    </View>
+    <RemovableRow
+      {...rowProps}
+      title={decoration.name}
+      subtitle={formatSkillLevels(decoration.skills)}
+      removeLabel={`Remove ${decoration.name}`}
+      onRemove={() => editDraft((loadout) => setDecoration(loadout, socket, null))}
+    />
   )
 }
 

@@ -21,6 +21,7 @@ import { useBuildsStore } from '../../../features/builds/builds-store'
 import { useDamageSwitches } from '../../../features/builds/damage-switches-store'
 import { formatCount } from '../../../features/builds/format'
 import type { RootNavigation } from '../../../navigation/routes'
+import { HomeTiles } from '../../card/HomeTiles'
 import { SavedBuildCard } from '../parts/SavedBuildCard'
 import { WeaponTypeChip } from '../parts/WeaponTypeChip'
 import { BuildMenu } from './BuildMenu'
@@ -75,6 +76,7 @@ export function BuildsScreen(): ReactElement {
 
   const header = (
     <View className="gap-3 pb-1">
+      {!isSearching && <HomeTiles />}
       {unreadableCount > 0 && (
         <Notice
           tone="highlight"
@@ -91,7 +93,7 @@ export function BuildsScreen(): ReactElement {
           }
           action={
             <View className="flex-row gap-1.5">
-              <WeaponTypeChip value={weaponType} onChange={setWeaponType} />
+              <WeaponTypeChip label="Weapon" value={weaponType} onChange={setWeaponType} />
               <SelectChip
                 label="Sort"
                 options={SORT_OPTIONS}

@@ -1,15 +1,14 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line'
-import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 
-import { Button, IconButton } from '../../../components/atoms'
-import { Row, RowGroup } from '../../../components/molecules'
+import { Button } from '../../../components/atoms'
+import { RowGroup } from '../../../components/molecules'
 import { confirmAndDiscardDraft } from '../../../features/builds/build-actions'
 import { useBuildsStore } from '../../../features/builds/builds-store'
 import { useDraftStore } from '../../../features/builds/draft-store'
 import { suggestBuildName } from '../../../features/builds/format'
+import { RemovableRow } from '../parts/RemovableRow'
 import { useOpenEditor } from './use-open-editor'
 
 const COLLAPSED_DRAFT_COUNT = 2
@@ -29,25 +28,15 @@ export function DraftList(): ReactElement | null {
       {listedDrafts.map(({ buildId, name, loadout }) => {
         const title = name || suggestBuildName(loadout)
         return (
-          <View key={buildId} className="flex-row items-center">
-            <View className="flex-1">
-              <Row
-                icon={PencilLine}
-                title={title}
-                subtitle="Unsaved draft"
-                trailing={null}
-                onPress={() => openEditor(buildId)}
-              />
-            </View>
-            <IconButton
-              icon={X}
-              label={`Discard the draft of ${title}`}
-              tone="muted"
-              size={18}
-              className="-mr-4"
-              onPress={() => void confirmAndDiscardDraft(buildId)}
-            />
-          </View>
+          <RemovableRow
+            key={buildId}
+            icon={PencilLine}
+            title={title}
+            subtitle="Unsaved draft"
+            onPress={() => openEditor(buildId)}
+            removeLabel={`Discard the draft of ${title}`}
+            onRemove={() => void confirmAndDiscardDraft(buildId)}
+          />
         )
       })}
       {listedDrafts.length < drafts.length && (

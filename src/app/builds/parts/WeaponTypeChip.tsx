@@ -15,10 +15,11 @@ const OPTIONS = [
 ]
 
 interface WeaponTypeChipProps {
+  label: string
   value: WeaponType | null
   onChange: (value: WeaponType | null) => void
 }
 
 export function WeaponTypeChip(props: WeaponTypeChipProps): ReactElement {
-  return <SelectChip<WeaponType | null> label="Weapon" options={OPTIONS} {...props} />
+  return <SelectChip<WeaponType | null> options={OPTIONS} {...props} />
 }

@@ -53,7 +53,9 @@ export function EquipmentPickerScreen({
       loadout={loadout}
       options={options}
       leadingChip={
-        pieceKind === 'weapon' && <WeaponTypeChip value={weaponType} onChange={setWeaponType} />
+        pieceKind === 'weapon' && (
+          <WeaponTypeChip label="Type" value={weaponType} onChange={setWeaponType} />
+        )
       }
     />
   )

@@ -9,6 +9,7 @@ interface ChipProps {
   label: string
   onPress: () => void
   isSelected?: boolean
+  isDisabled?: boolean
   /** A `checkbox` or `radio` chip announces `isSelected`; a `button` chip only shows it. */
   role?: 'button' | 'checkbox' | 'radio'
   leading?: ReactNode
@@ -20,6 +21,7 @@ export function Chip({
   label,
   onPress,
   isSelected = false,
+  isDisabled = false,
   role = 'button',
   leading,
   trailingIcon,
@@ -32,7 +34,8 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      className="max-w-full justify-center"
+      disabled={isDisabled}
+      className={`max-w-full justify-center ${isDisabled ? 'opacity-30' : ''}`}
     >
       <View
         className={`min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${isSelected ? 'border-brand bg-brand-wash' : 'border-border bg-surface'}`}

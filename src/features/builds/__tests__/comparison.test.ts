@@ -20,7 +20,7 @@ test('a swap lists its gains, then its losses', () => {
     ),
   ).toEqual([
     'Divine Blessing +1',
-    "Gore Magala's Tyranny −1",
+    'Loses Black Eclipse I',
     'Evade Window −1',
     'Agitator −1',
     'Coalescence −1',
