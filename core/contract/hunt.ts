@@ -1,5 +1,6 @@
 import { boolean, object, string } from 'yup'
 import { WEAPON_TYPES } from '../catalog/enums'
+import { getQuestMinRank } from '../hunts/quests'
 import type {
   LfgPost,
   Party,
@@ -57,11 +58,11 @@ const rankFieldSchema = hunterRankSchema
 export const postFormSchema = object({
   questId: questIdSchema,
   rankMin: rankFieldSchema,
-  rankMax: rankFieldSchema.test(
-    'rank-order',
-    'Must not be below the lowest rank.',
-    (rankMax, { parent }) => !(rankMax < (parent as { rankMin: number }).rankMin),
-  ),
+  rankMax: rankFieldSchema.test('rank-order', (rankMax, { parent, createError }) => {
+    const { rankMin, questId } = parent as { rankMin: number; questId: string }
+    const lowestRank = Math.max(rankMin, getQuestMinRank(questId))
+    return rankMax < lowestRank ? createError({ message: `Use HR ${lowestRank} or above.` }) : true
+  }),
   weaponWanted: weaponTypeSchema.nullable().defined(),
   note: textSchema({ min: 0, max: MAX_NOTE_LENGTH }).transform((value: unknown) =>
     typeof value === 'string' ? value.replace(/\s+/g, ' ') : value,

@@ -67,6 +67,7 @@ export interface Vote {
   starterId: string
   yes: string[]
   no: string[]
+  /** The deadline, or the time at which the vote was decided early. */
   endsAt: number
   result: 'pending' | 'passed' | 'failed'
 }

@@ -30,11 +30,7 @@ export function tallyVote(vote: Vote, memberIds: readonly string[], now: number)
   const yes = vote.yes.filter((id) => memberIds.includes(id))
   const no = vote.no.filter((id) => memberIds.includes(id))
   const majority = getMajority(memberIds.length)
-  if (yes.length >= majority) return { ...vote, yes, no, result: 'passed' }
-  return {
-    ...vote,
-    yes,
-    no,
-    result: memberIds.length - no.length < majority ? 'failed' : 'pending',
-  }
+  const isPassed = yes.length >= majority
+  if (!isPassed && memberIds.length - no.length >= majority) return { ...vote, yes, no }
+  return { ...vote, yes, no, result: isPassed ? 'passed' : 'failed', endsAt: now }
 }

@@ -2,7 +2,8 @@ import type { Region } from '../../contract/hunter'
 import { canPlayTogether, isWithinOneBand } from '../compatibility'
 import type { BlockCheck } from '../compatibility'
 import { getPartyCapacity, getQuestMinRank } from '../quests'
-import type { Player, SearchCriteria } from '../types'
+import { getCompatibleRanks } from '../rank-bands'
+import type { Player, RankRange, SearchCriteria } from '../types'
 
 /** How long the oldest ticket waits for a full party before a smaller one forms. */
 export const SMALL_PARTY_DELAY_MS = 5_000
@@ -29,6 +30,12 @@ export interface Queue<Ticket extends WaitingTicket = WaitingTicket> {
   /** Oldest first. */
   openParties: readonly OpenParty[]
   isBlocked: BlockCheck
+}
+
+/** The ranks of the hunters whom a search at `hunterRank` for `questId` can match. */
+export function getMatchableRanks(hunterRank: number, questId: string | null): RankRange {
+  const { rankMin, rankMax } = getCompatibleRanks(hunterRank)
+  return { rankMin: Math.max(rankMin, getQuestMinRank(questId)), rankMax }
 }
 
 function arePlayersCompatible(left: Player, right: Player, isBlocked: BlockCheck): boolean {

@@ -48,7 +48,6 @@ export async function createPost(
 ): Promise<Party> {
   const { requestId, questId, rankMax, weaponWanted, note } = input
   const rankMin = Math.max(input.rankMin, getQuestMinRank(questId))
-  if (rankMax < rankMin) throw new ApiError('invalid_request', { field: 'rankMax' })
   assertTextAllowed(note, 'note')
 
   const partyId = await runOnce(context, { userId, requestId }, async (tx) => {

@@ -1,4 +1,8 @@
+import type { PostDraft } from '../../features/hunt/post-form'
+
 export type HuntRoutes = {
   Matchmaker: { questId?: string; monsterId?: string } | undefined
   PartyRoom: { partyId: string }
+  CreatePost: PostDraft | undefined
+  SoloRoll: undefined
 }

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '../../../../core/contract'
 import { MAX_HUNTER_RANK } from '../../../../core/contract/hunter'
 import type { Region } from '../../../../core/contract/hunter'
-import { findPeers, getCompatibleRanks, matchTickets } from '../../../../core/hunts'
+import { findPeers, getMatchableRanks, matchTickets } from '../../../../core/hunts'
 import type { Queue, Ticket } from '../../../../core/hunts'
 import type { Context } from '../../kernel/context'
 import { saveParties } from '../save-party'
@@ -23,7 +23,9 @@ function getQueueFilter({ region, arrivals, isFullPass }: PassRequest): QueueFil
   const regions = [region]
   if (isFullPass) return { regions, arrivals, questIds: null, rankMin: 1, rankMax: MAX_HUNTER_RANK }
 
-  const rankRanges = arrivals.map(({ hunterRank }) => getCompatibleRanks(hunterRank))
+  const rankRanges = arrivals.map(({ hunterRank, questId }) =>
+    getMatchableRanks(hunterRank, questId),
+  )
   const questIds = arrivals.map(({ questId }) => questId)
   return {
     regions,

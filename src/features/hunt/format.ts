@@ -1,0 +1,63 @@
+import {
+  findQuest,
+  findQuestMonster,
+  formatQuestTargets,
+  LOCALE_LABELS,
+  WEAPON_TYPE_LABELS,
+  type LocaleId,
+} from '../../../core/catalog'
+import { MAX_HUNTER_RANK, PLATFORM_NAMES } from '../../../core/contract/hunter'
+import type { PartyMember, RankRange } from '../../../core/hunts'
+import { joinParts } from '../compendium/format'
+
+export interface QuestView {
+  /** The targets, by which hunters know a quest. */
+  title: string
+  /** The stars and the quest's own name. */
+  subtitle: string
+  stars?: string
+  localeName?: string
+  localeId?: LocaleId
+  monsterId?: string
+}
+
+/** `questId` is null for any quest. */
+export function getQuestView(questId: string | null): QuestView {
+  if (questId === null) return { title: 'Any quest', subtitle: 'The quickest way to a party' }
+  const quest = findQuest(questId)
+  if (!quest) return { title: 'New quest', subtitle: 'Update the app to see its details' }
+  const stars = `${quest.stars}★`
+  return {
+    title: formatQuestTargets(quest) || quest.name,
+    subtitle: joinParts(stars, quest.name),
+    stars,
+    localeName: LOCALE_LABELS[quest.localeId],
+    localeId: quest.localeId,
+    monsterId: findQuestMonster(quest)?.id ?? quest.targets[0]?.monsterId,
+  }
+}
+
+export function formatRankRange({ rankMin, rankMax }: RankRange): string {
+  if (rankMin === rankMax) return `HR ${rankMin}`
+  if (rankMax < MAX_HUNTER_RANK) return `HR ${rankMin}–${rankMax}`
+  return rankMin > 1 ? `HR ${rankMin}+` : 'Any rank'
+}
+
+/** As m:ss. A negative duration, from clock skew, reads as zero. */
+export function formatTimer(durationMs: number): string {
+  const totalSeconds = Math.max(0, Math.floor(durationMs / 1000))
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`
+}
+
+export function formatMemberDetails({ mainWeapon, hunterRank, platform }: PartyMember): string {
+  return joinParts(
+    mainWeapon && WEAPON_TYPE_LABELS[mainWeapon],
+    `HR ${hunterRank}`,
+    PLATFORM_NAMES[platform],
+  )
+}
+
+export function formatHoursOrMinutes(durationMs: number): string {
+  const minutes = Math.ceil(durationMs / 60_000)
+  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h`
+}
