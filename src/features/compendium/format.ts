@@ -14,3 +14,7 @@ export function formatInteger(value: number): string {
 export function formatSpecies(species: Species | null): string {
   return species ? SPECIES_LABELS[species] : 'Unclassified'
 }
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1)
+}

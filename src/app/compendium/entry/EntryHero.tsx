@@ -19,6 +19,9 @@ const MIN_HEIGHT = 128
 const GLYPH_SIZE = 54
 const MAX_LARGE_NAME_LENGTH = 22
 
+/** A gear name runs farther over the scene than a monster's does. */
+const DIMMED_SCENE_STYLE = [StyleSheet.absoluteFill, { opacity: 0.6 }]
+
 function getGlyphColor({ kind, record }: CatalogEntry): string {
   if (kind === 'skill') return getSkillColor(record.category, 'dark')
   if ('color' in record) return getIconColor(record.color, 'dark')
@@ -63,7 +66,7 @@ export function EntryHero({ entry, eyebrow, badge, caption, localeId }: Hero): R
       minHeight={MIN_HEIGHT}
       background={
         localeId ? (
-          <LocaleScene localeId={localeId} />
+          <LocaleScene localeId={localeId} style={DIMMED_SCENE_STYLE} />
         ) : (
           <LinearGradient
             colors={[`${color}22`, `${color}aa`]}

@@ -8,7 +8,7 @@ import { StatTile } from '../../../components/molecules'
 import type { Tile } from '../../../features/compendium/model'
 import { useTheme } from '../../../theme'
 
-const MARK_SIZE = 20
+const MARK_SIZE = 18
 
 function EntryTile({ mark, ...tile }: Tile): ReactElement {
   const { mode } = useTheme()

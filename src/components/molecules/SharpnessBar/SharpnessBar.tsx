@@ -14,7 +14,7 @@ const SEGMENT_COLORS: Record<SharpnessColor, string> = {
   yellow: '#ecc94b',
   green: '#6cbf4b',
   blue: '#4a86e8',
-  white: '#ffffff',
+  white: '#e6eef5',
   purple: '#b36be8',
 }
 
@@ -30,7 +30,7 @@ export function SharpnessBar({ points }: { points: readonly number[] }): ReactEl
       accessible
       role="img"
       aria-label={`Sharpness: ${segments.map(({ color, length }) => `${length} ${color}`).join(', ')}`}
-      className="h-3.5 flex-row rounded p-0.5"
+      className="h-4 flex-row rounded-md p-1"
       style={{ backgroundColor: TRACK_COLOR }}
     >
       {segments.map(({ color, length }) => (

@@ -35,7 +35,7 @@ export function buildDecorationPage(decoration: Decoration): PageModel {
       createTab('Details', () => [
         ...buildSkillSection('Skills', decoration.skills),
         buildNote('Decorations are found, not forged, so they take no materials.'),
-        ...buildSiblingSection('With the same skill', alternatives, decoration.id),
+        ...buildSiblingSection('With the same main skill', alternatives, decoration.id),
       ]),
     ],
     action: createEquipAction([decoration.id]),

@@ -21,21 +21,17 @@ import {
   rateResistances,
 } from './gear-sections'
 
-function sumOver(pieces: Armor[], getValue: (piece: Armor) => number): number {
-  return pieces.reduce((sum, piece) => sum + getValue(piece), 0)
-}
-
 function canTranscend({ defense }: Armor): boolean {
   return defense.transcended > defense.max
 }
 
 function buildDefenseTiles(pieces: Armor[]): Tile[] {
-  const buildTile = (label: string, stage: keyof Armor['defense']): Tile => ({
-    label,
-    value: String(sumOver(pieces, ({ defense }) => defense[stage])),
-  })
-  const tiles = [buildTile('Defense', 'base'), buildTile('Upgraded', 'max')]
-  return pieces.some(canTranscend) ? [...tiles, buildTile('Transcended', 'transcended')] : tiles
+  const sumDefense = (stage: keyof Armor['defense']): number =>
+    pieces.reduce((sum, { defense }) => sum + defense[stage], 0)
+  const tiles = [{ label: 'Defense', value: `${sumDefense('base')}–${sumDefense('max')}` }]
+  if (pieces.some(canTranscend))
+    tiles.push({ label: 'Transcended', value: `Up to ${sumDefense('transcended')}` })
+  return tiles
 }
 
 function buildSocketRow(title: string, sizes: number[]): RowModel {
@@ -56,7 +52,7 @@ function buildBonusRows(pieces: Armor[]): RowModel[] {
         subtitle: skill.tiers
           .map(({ name, pieceCount }) => `${pieceCount} pieces: ${name}`)
           .join('\n'),
-        value: formatCount(carriers.length, 'piece'),
+        value: pieces.length > 1 ? `On ${carriers.length} of ${pieces.length}` : undefined,
       }
     },
   )

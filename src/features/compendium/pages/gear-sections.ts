@@ -3,6 +3,7 @@ import {
   ELEMENTS,
   findMonster,
   findRecipe,
+  getMonster,
   getSkill,
   RANK_LABELS,
   type Armor,
@@ -15,6 +16,7 @@ import { buildNote, buildSection } from '../blocks'
 import { formatInteger, formatSigned } from '../format'
 import type { Block, Hero, PageAction, Rating } from '../model'
 import { buildRow } from '../rows'
+import { formatRewardSource, rankDrops } from './drops'
 
 type GearEntry = CatalogEntry & { record: { rarity: number; rank: Rank } }
 
@@ -56,6 +58,14 @@ export function buildSkillSection(title: string, skills: readonly SkillLevel[]):
   return buildSection(title, rows)
 }
 
+function describeBestDrop(materialId: string): string | undefined {
+  const [drop] = rankDrops(materialId)
+  return (
+    drop &&
+    `${getMonster(drop.monsterId).name} · ${formatRewardSource(drop.table)}\u00a0${drop.chance}%`
+  )
+}
+
 /** Sums the recipes of `itemIds`. */
 export function buildMaterialSection(title: string, itemIds: readonly string[]): Block[] {
   const recipes = itemIds.flatMap((id) => findRecipe(id) ?? [])
@@ -69,7 +79,11 @@ export function buildMaterialSection(title: string, itemIds: readonly string[]):
     amount: uses.reduce((sum, { amount }) => sum + amount, 0),
   }))
     .sort((a, b) => b.amount - a.amount)
-    .map((total) => ({ ...buildRow(total), value: `×${total.amount}` }))
+    .map((total) => ({
+      ...buildRow(total),
+      subtitle: describeBestDrop(total.id),
+      value: `×${total.amount}`,
+    }))
   const zenny = recipes.reduce((sum, recipe) => sum + recipe.zenny, 0)
   return buildSection(title, rows, `${formatInteger(zenny)} zenny`)
 }

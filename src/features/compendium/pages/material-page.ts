@@ -9,23 +9,21 @@ import { buildNote, buildSection, createTab } from '../blocks'
 import { formatCount, joinParts } from '../format'
 import type { Block, PageModel } from '../model'
 import { buildEntryRow, buildRow } from '../rows'
-import { formatRewardSource } from './monster-pages'
+import { formatRewardSource, rankDrops } from './drops'
 
 const CRAFTED_KIND_TITLES = { armor: 'Armor', talisman: 'Talismans', weapon: 'Weapons' }
 
 function buildSources(material: Material): Block[] {
-  const rows = [...listDropsOfMaterial(material.id)]
-    .sort((a, b) => b.chance - a.chance || b.amount - a.amount)
-    .map(({ monsterId, table, amount, chance }) => ({
-      ...buildRow({ id: monsterId }),
-      subtitle: joinParts(
-        RANK_LABELS[table.rank],
-        formatRewardSource(table),
-        amount > 1 && `×${amount}`,
-      ),
-      value: `${chance}%`,
-      weaknesses: undefined,
-    }))
+  const rows = rankDrops(material.id).map(({ monsterId, table, amount, chance }) => ({
+    ...buildRow({ id: monsterId }),
+    subtitle: joinParts(
+      RANK_LABELS[table.rank],
+      formatRewardSource(table),
+      amount > 1 && `×${amount}`,
+    ),
+    value: `${chance}%`,
+    weaknesses: undefined,
+  }))
   if (rows.length > 0) return buildSection('Dropped by', rows, 'Best chance first')
   return [
     buildNote(

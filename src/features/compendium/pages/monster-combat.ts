@@ -63,6 +63,16 @@ function buildThreatRow({ name, skillName, itemName }: Threat): RowModel {
   }
 }
 
+/** Lists each threat once, even if several monsters pose it. */
+export function buildThreatSection(threats: readonly Threat[]): Block[] {
+  const threatsByName = new Map(threats.map((threat) => [threat.name, threat]))
+  return buildSection(
+    'Watch out for',
+    Array.from(threatsByName.values(), buildThreatRow),
+    'And what helps',
+  )
+}
+
 function buildFieldGuideSections({ trapImmunities, isCapturable, threats }: FieldGuide): Block[] {
   const traps = TRAPS.map((trap) => ({
     label: trap,
@@ -75,7 +85,7 @@ function buildFieldGuideSections({ trapImmunities, isCapturable, threats }: Fiel
       detail: isCapturable ? 'Can be captured' : 'Can’t be captured',
     },
     { type: 'ratings', rows: [traps] },
-    ...buildSection('Watch out for', threats.map(buildThreatRow), 'And what helps'),
+    ...buildThreatSection(threats),
   ]
 }
 

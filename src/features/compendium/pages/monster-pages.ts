@@ -7,7 +7,6 @@ import {
   LOCALE_LABELS,
   MONSTER_VARIANT_LABELS,
   RANK_LABELS,
-  REWARD_SOURCE_LABELS,
   type Encounter,
   type LocaleId,
   type Hitzone,
@@ -21,14 +20,12 @@ import { buildNote, buildSection, createLocaleLink, createTab } from '../blocks'
 import { formatCount, formatInteger, formatSpecies } from '../format'
 import type { Block, PageModel, PageTab, RowModel, Tile } from '../model'
 import { buildRow } from '../rows'
+import { formatRewardSource } from './drops'
 import { mergeHitzones, rankTargets } from './hitzones'
 import { buildCombatBlocks } from './monster-combat'
 
+const MAX_BUTTON_NAME_LENGTH = 12
 const EXTRACT_LABELS = { red: 'Red', white: 'White', orange: 'Orange', green: 'Green' }
-
-export function formatRewardSource({ source, part }: RewardTable): string {
-  return part && source === 'broken-part' ? `Break: ${part}` : REWARD_SOURCE_LABELS[source]
-}
 
 function buildTiles({ weakElements }: Monster, hitzones: Hitzone[]): Tile[] {
   const [element, ...otherElements] = weakElements
@@ -165,7 +162,10 @@ export function buildMonsterPage(monster: Monster): PageModel {
     ],
     action: {
       type: 'find-party',
-      label: `Find a party for ${monster.name}`,
+      label:
+        monster.name.length > MAX_BUTTON_NAME_LENGTH
+          ? 'Find a party'
+          : `Find a party for ${monster.name}`,
       target: { monsterId: monster.id },
     },
   }

@@ -1,4 +1,5 @@
 import {
+  findFieldGuide,
   formatQuestTarget,
   LOCALE_LABELS,
   QUEST_GOAL_LABELS,
@@ -11,6 +12,7 @@ import { buildNote, buildSection, createTab } from '../blocks'
 import { joinParts } from '../format'
 import type { Block, PageModel, Tile } from '../model'
 import { buildRow } from '../rows'
+import { buildThreatSection } from './monster-combat'
 import { buildLocaleRow } from './monster-pages'
 
 function buildPartyTile({ maxPlayers }: Quest): Tile {
@@ -36,8 +38,15 @@ function buildDetails(quest: Quest): Block[] {
     ...(quest.isInGameFiles
       ? []
       : [buildNote('Players list this quest, but the current game may not offer it.')]),
-    ...buildSection('Objective', targetRows.length > 0 ? targetRows : [fallbackRow]),
+    ...buildSection(
+      'Objective',
+      targetRows.length > 0 ? targetRows : [fallbackRow],
+      quest.timeLimitMinutes ? `${quest.timeLimitMinutes} minutes` : undefined,
+    ),
     ...buildSection('Locale', [buildLocaleRow(quest.localeId)]),
+    ...buildThreatSection(
+      quest.targets.flatMap(({ monsterId }) => findFieldGuide(monsterId)?.threats ?? []),
+    ),
     ...(quest.kind === 'event'
       ? [buildNote('Event quests come and go. Check the schedule in the game.')]
       : []),
@@ -45,7 +54,6 @@ function buildDetails(quest: Quest): Block[] {
 }
 
 export function buildQuestPage(quest: Quest): PageModel {
-  const { timeLimitMinutes } = quest
   return {
     title: 'Quest',
     hero: {
@@ -55,11 +63,7 @@ export function buildQuestPage(quest: Quest): PageModel {
       caption: LOCALE_LABELS[quest.localeId],
       localeId: quest.localeId,
     },
-    tiles: [
-      { label: 'Needs', value: `HR ${quest.minHunterRank}` },
-      buildPartyTile(quest),
-      ...(timeLimitMinutes ? [{ label: 'Time', value: `${timeLimitMinutes} min` }] : []),
-    ],
+    tiles: [{ label: 'Needs', value: `HR ${quest.minHunterRank}` }, buildPartyTile(quest)],
     tabs: [createTab('Details', () => buildDetails(quest))],
     action: isGroupQuest(quest)
       ? { type: 'find-party', label: 'Find a party', target: { questId: quest.id } }

@@ -6,6 +6,7 @@ import {
   type WeaponType,
 } from '../../../../core/catalog'
 import { describeEffect } from '../../builds/damage-text'
+import { capitalize } from '../format'
 
 export function listSkillModifiers(skill: Skill): DamageModifier[] {
   return listDamageModifiers().filter(({ skillId }) => skillId === skill.id)
@@ -34,6 +35,6 @@ export function describeSkillLevels(skill: Skill, weaponType: WeaponType): strin
     const text = [primary && describeLevel(primary, index), ...extras, levelNotes[index]]
       .filter(Boolean)
       .join(', ')
-    return text.charAt(0).toUpperCase() + text.slice(1)
+    return capitalize(text)
   })
 }

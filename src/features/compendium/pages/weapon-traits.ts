@@ -1,6 +1,12 @@
-import { listHornMelodies, type Ammo, type Weapon } from '../../../../core/catalog'
+import {
+  getArtianRules,
+  listHornMelodies,
+  REINFORCEMENT_KINDS,
+  type Ammo,
+  type Weapon,
+} from '../../../../core/catalog'
 import { buildSection } from '../blocks'
-import { formatCount, joinParts, getDisplayedElement } from '../format'
+import { capitalize, formatCount, joinParts, getDisplayedElement } from '../format'
 import type { Block, RowModel } from '../model'
 
 /** What is particular to the weapon's type and fits on one line each. */
@@ -30,7 +36,26 @@ function buildAmmoRow({ name, level, capacity, isRapid }: Ammo): RowModel {
   }
 }
 
-export function buildTraitSections({ traits: { horn, ammo = [] } }: Weapon): Block[] {
+function buildReinforcementSection({ type, artian }: Weapon): Block[] {
+  if (!artian) return []
+  const { weaponTypes, reinforcementCount, maxReinforcements } = getArtianRules()
+  const grade = artian.gogmaFocus ? 'gogma' : 'artian'
+  const rows = REINFORCEMENT_KINDS.flatMap((kind) => {
+    const amounts = Object.values(weaponTypes[type][grade][kind] ?? {}).map((amount) =>
+      kind === 'element' ? getDisplayedElement(amount) : amount,
+    )
+    if (amounts.length === 0) return []
+    return {
+      title: capitalize(kind),
+      subtitle: `At most ${maxReinforcements[grade][kind]}`,
+      value: `+${amounts.join(' / ')}${kind === 'affinity' ? '%' : ''}`,
+    }
+  })
+  return buildSection('Reinforcements', rows, `It takes ${reinforcementCount}`)
+}
+
+export function buildTraitSections(weapon: Weapon): Block[] {
+  const { horn, ammo = [] } = weapon.traits
   const songs = (horn && listHornMelodies()[horn.melodyIndex]?.songs) ?? []
   return [
     ...buildSection(
@@ -38,5 +63,6 @@ export function buildTraitSections({ traits: { horn, ammo = [] } }: Weapon): Blo
       songs.map(({ name, notes }) => ({ title: name, notes })),
     ),
     ...buildSection('Ammo', ammo.map(buildAmmoRow), 'Per magazine'),
+    ...buildReinforcementSection(weapon),
   ]
 }
