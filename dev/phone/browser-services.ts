@@ -1,5 +1,5 @@
 import type { DeviceServices } from '../../src/native/ports'
-import { browserImageExporter } from './browser-image-exporter'
+import { browserFileExporter } from './browser-file-exporter'
 import { createBrowserStorage } from './browser-storage'
 import { readPageSetting } from './page-settings'
 
@@ -9,6 +9,6 @@ export function createBrowserServices(): Partial<DeviceServices> {
   return {
     keyValueStore: createBrowserStorage(phoneName),
     secureStore: createBrowserStorage(`${phoneName}-secure`),
-    imageExporter: browserImageExporter,
+    fileExporter: browserFileExporter,
   }
 }

@@ -23,9 +23,10 @@ export interface PngImage {
   base64: string
 }
 
-export interface ImageExporter {
+export interface FileExporter {
   shareImage(image: PngImage): Promise<void>
   saveImage(image: PngImage): Promise<'saved' | 'permission-denied'>
+  shareJson(file: { fileName: string; text: string }): Promise<void>
 }
 
 export interface DeviceServices {
@@ -33,5 +34,5 @@ export interface DeviceServices {
   secureStore: SecureStore
   network: NetworkMonitor
   appState: AppStateMonitor
-  imageExporter: ImageExporter
+  fileExporter: FileExporter
 }

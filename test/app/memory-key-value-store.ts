@@ -1,4 +1,8 @@
-export function createMemoryKeyValueStore(entries = new Map()) {
+import type { KeyValueStore } from '../../src/storage/key-value-store'
+
+export function createMemoryKeyValueStore(
+  entries = new Map<string, string>(),
+): KeyValueStore & { entries: Map<string, string> } {
   return {
     entries,
     getItem: async (key) => entries.get(key) ?? null,

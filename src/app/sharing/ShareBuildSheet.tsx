@@ -6,6 +6,7 @@ import { encodeBuildCode } from '../../../core/builds/code'
 import { Button } from '../../components/atoms'
 import { Sheet } from '../../components/organisms'
 import { copyText } from '../../features/feedback/clipboard'
+import { PostBuildTargets } from '../chat/PostBuildTargets'
 import { BuildPoster } from './BuildPoster'
 import { ShareImagePanel } from './ShareImagePanel'
 
@@ -25,7 +26,16 @@ export function ShareBuildSheet({ build, onClose }: ShareBuildSheetProps): React
             icon={Copy}
             onPress={() => void copyText(encodeBuildCode(build), 'Build code')}
           />
-          <ShareImagePanel fileName="whetstone-build.png">
+          <ShareImagePanel
+            fileName="whetstone-build.png"
+            renderActions={(capturePng) => (
+              <PostBuildTargets
+                buildCode={encodeBuildCode(build)}
+                capturePng={capturePng}
+                onPosted={onClose}
+              />
+            )}
+          >
             <BuildPoster build={build} hasQrCode />
           </ShareImagePanel>
         </>

@@ -9,12 +9,12 @@ export async function exportImage(
   fileName: string,
   capturePng: () => Promise<string>,
 ): Promise<void> {
-  const { imageExporter } = getServices()
+  const { fileExporter } = getServices()
   try {
     const image = { fileName, base64: await capturePng() }
-    if (action === 'share') return await imageExporter.shareImage(image)
+    if (action === 'share') return await fileExporter.shareImage(image)
     showToast(
-      (await imageExporter.saveImage(image)) === 'saved'
+      (await fileExporter.saveImage(image)) === 'saved'
         ? { tone: 'success', message: 'Saved to your photos' }
         : {
             tone: 'error',

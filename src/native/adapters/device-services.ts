@@ -4,7 +4,7 @@ import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
 import { AppState } from 'react-native'
 
 import type { AppStateMonitor, DeviceServices, NetworkMonitor } from '../ports'
-import { imageExporter } from './image-exporter'
+import { fileExporter } from './file-exporter'
 
 function createNetworkMonitor(): NetworkMonitor {
   // The default reachability check polls a third-party host on iOS.
@@ -31,6 +31,6 @@ export function createDeviceServices(): DeviceServices {
     secureStore: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
     network: createNetworkMonitor(),
     appState,
-    imageExporter,
+    fileExporter,
   }
 }
