@@ -1,6 +1,6 @@
 import { expect, getButton, test } from '../support/browser'
 import { captureScreen } from '../support/capture-screen'
-import { addTargets, openOptimizer, openSetDetails } from '../support/optimizer'
+import { addTargets, openOptimizer, openSetDetails, slowDownSearch } from '../support/optimizer'
 
 function getSeeAllButton(page) {
   return page.getByRole('button', { name: /^See all/ }).and(page.locator('[aria-busy="false"]'))
@@ -36,4 +36,20 @@ test('optimizer without a solution', async ({ page }) => {
   await getButton(page, 'Increase Defense Boost').click()
   await expect(getButton(page, 'Defense Boost 8 to 7')).toBeVisible()
   await captureScreen(page, 'optimizer-no-solution')
+})
+
+test('optimizer during a long search', async ({ page }) => {
+  await openOptimizer(page)
+  await addTargets(page, 'Agitator')
+  const clock = await slowDownSearch(page, { pauseMs: 600_000, tickMs: 100 })
+  await getButton(page, 'Decrease Agitator').click()
+  await expect(getButton(page, 'Cancel')).toBeVisible()
+  await clock.evaluate((state) => Object.assign(state, { pauseMs: 0, tickMs: 0 }))
+  await captureScreen(page, 'optimizer-searching')
+
+  await clock.evaluate((state) => (state.tickMs = 10_000))
+  await getButton(page, 'Decrease Agitator').click()
+  await expect(getButton(page, 'Retry')).toBeVisible()
+  await clock.evaluate((state) => (state.tickMs = 0))
+  await captureScreen(page, 'optimizer-timeout')
 })

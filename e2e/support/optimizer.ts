@@ -26,3 +26,18 @@ export async function openSetDetails(page, rank) {
   await page.getByRole('button', { name: new RegExp(`^Details of set ${rank}:`) }).click()
   return page.getByRole('dialog', { name: `Set #${rank}`, exact: true })
 }
+
+/** Adds `tickMs` to each reading of the clock and `pauseMs` to each pause between slices. */
+export function slowDownSearch(page, { pauseMs, tickMs }) {
+  return page.evaluateHandle(
+    (clock) => {
+      const getRealNow = performance.now.bind(performance)
+      const setRealTimeout = window.setTimeout
+      performance.now = () => getRealNow() + (clock.offsetMs += clock.tickMs)
+      window.setTimeout = (handler, delayMs, ...args) =>
+        setRealTimeout(handler, delayMs === 0 ? clock.pauseMs : delayMs, ...args)
+      return clock
+    },
+    { offsetMs: 0, pauseMs, tickMs },
+  )
+}

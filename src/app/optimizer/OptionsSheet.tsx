@@ -67,7 +67,7 @@ function Options({ editorLoadout, onClose }: Omit<OptionsSheetProps, 'isVisible'
         />
         <ToggleRow
           title="Transcended armor"
-          subtitle="Extra slots and defense, from HR 100"
+          subtitle="From HR 100: extra slots and defense"
           isChecked={isTranscended}
           onChange={(isChecked) => updateInventory({ isTranscended: isChecked })}
         />

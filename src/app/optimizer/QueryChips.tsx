@@ -34,7 +34,7 @@ export function QueryChips({
   const { minFreeSlots, excludedArmorIds } = request
 
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <View className="flex-row flex-wrap gap-x-1.5">
       <WeaponChip
         choice={request.pinnedWeapon ? 'kept' : request.weaponType}
         editorWeaponId={editorWeaponId}
@@ -44,7 +44,10 @@ export function QueryChips({
         label={formatCount(request.talismans.length, 'talisman')}
         onPress={() => navigation.navigate('TalismanBox')}
       />
-      <Chip label={`${minFreeSlots}+ free slots`} onPress={onOpenOptions} />
+      <Chip
+        label={minFreeSlots > 0 ? `${minFreeSlots}+ free slots` : 'Free slots'}
+        onPress={onOpenOptions}
+      />
       {request.isLowRankOnly && <Chip isSelected label="Low rank" onPress={onOpenOptions} />}
       {request.isTranscended && <Chip isSelected label="Transcended" onPress={onOpenOptions} />}
       {hasDecorationCounts && (

@@ -56,24 +56,17 @@ function ScoreLine({ summary }: { summary: SetSummary }): ReactElement {
 function ArmorLine({ armor }: Pick<SetSummary, 'armor'>): ReactElement {
   return (
     <View className="-mx-2 flex-row">
-      {armor.map(({ piece, family, variant }) => (
+      {armor.map(({ piece, shortName, variant }) => (
         <View key={piece.part} className="w-1/5 items-center gap-0.5 px-0.5">
-          <ArmorGlyph part={piece.part} rarity={piece.rarity} size={32} />
-          <View className="max-w-full flex-row gap-0.5">
-            <Text
-              variant="micro"
-              weight="regular"
-              tone="muted"
-              numberOfLines={1}
-              isFixedSize
-              className="shrink"
-            >
-              {family}
-            </Text>
-            <Text variant="micro" weight="regular" tone="muted" isFixedSize>
+          <View className="flex-row items-end pl-2">
+            <ArmorGlyph part={piece.part} rarity={piece.rarity} size={32} />
+            <Text variant="caption" weight="semibold" isFixedSize className="min-w-2">
               {variant}
             </Text>
           </View>
+          <Text variant="micro" weight="regular" tone="muted" numberOfLines={1} isFixedSize>
+            {shortName}
+          </Text>
         </View>
       ))}
     </View>

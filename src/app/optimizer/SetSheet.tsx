@@ -78,7 +78,7 @@ function SetDetails({
   return (
     <>
       <Text variant="caption" tone="muted">
-        Pin a piece to have it in every result, or exclude it from all of them.
+        Pin a piece to keep it in every set, or exclude it.
       </Text>
       <RowGroup>
         {pieces
@@ -102,8 +102,11 @@ function SetDetails({
                     <SocketMarks sockets={piece.sockets} />
                   </View>
                   <Text variant="caption" tone="muted">
-                    {[describePiece(loadout, piece), ...decorationNames].join(' · ')}
+                    {describePiece(loadout, piece)}
                   </Text>
+                  {decorationNames.length > 0 && (
+                    <Text variant="caption">{decorationNames.join(' · ')}</Text>
+                  )}
                 </View>
                 {armorPiece && <ArmorRuleButtons armor={armorPiece} onClose={onClose} />}
               </View>

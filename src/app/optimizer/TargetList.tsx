@@ -23,7 +23,7 @@ const TargetRow = memo(function TargetRow({ skill, level }: { skill: Skill; leve
             {tier.pieceCount} pieces · {tier.name}
           </Text>
         ) : (
-          <Pips level={level} maxLevel={skill.maxLevel} />
+          <Pips level={Math.min(level, skill.maxLevel)} maxLevel={skill.maxLevel} />
         )}
         {isOverCap && (
           <Text variant="caption" tone="accent">

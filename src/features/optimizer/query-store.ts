@@ -33,14 +33,12 @@ export async function loadQuery(): Promise<void> {
 
 export function updateQuery(changes: Partial<SavedQuery>): void {
   useQueryStore.setState(changes)
-  storedQuery
-    .write(useQueryStore.getState())
-    .catch(() =>
-      showToast({
-        tone: 'error',
-        message: 'Your targets could not be stored, so they last only until the app closes.',
-      }),
-    )
+  storedQuery.write(useQueryStore.getState()).catch(() =>
+    showToast({
+      tone: 'error',
+      message: 'Your targets could not be stored, so they last only until the app closes.',
+    }),
+  )
 }
 
 /** Level 0 removes the target. */

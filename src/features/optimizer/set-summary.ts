@@ -17,7 +17,7 @@ export interface SetSummary extends Pick<FoundSet, 'freeSlotSize' | 'defense'> {
   loadout: Loadout
   weapon: Weapon
   /** `variant` is α, β, γ or empty. It is kept apart so that truncation never hides it. */
-  armor: { piece: Armor; family: string; variant: string }[]
+  armor: { piece: Armor; shortName: string; variant: string }[]
   talisman: { label: string; rarity: number | null }
   freeSockets: (Socket & { count: number })[]
 }
@@ -27,7 +27,7 @@ function summarizePiece(armorId: string): SetSummary['armor'][number] {
   const { name, family } = getArmorSet(piece.setId)
   return {
     piece,
-    family: family.replace('Guardian ', 'G. '),
+    shortName: family.replace(/^Guardian /, 'G. ').replace(/ (Armor|Attire)$/, ''),
     variant: name.slice(family.length).trim(),
   }
 }
