@@ -6,7 +6,9 @@ export type CosmeticSlot = (typeof COSMETIC_SLOTS)[number]
 
 const DEFINITIONS = { theme: THEMES, effect: EFFECTS, halo: HALOS, banner: BANNERS }
 
-export type CosmeticId<Slot extends CosmeticSlot> = keyof (typeof DEFINITIONS)[Slot] & string
+export type CosmeticId<Slot extends CosmeticSlot> = {
+  [Key in CosmeticSlot]: keyof (typeof DEFINITIONS)[Key]
+}[Slot]
 export type CosmeticItem = CosmeticDefinition & { id: string; slot: CosmeticSlot }
 export type MilestoneItem = CosmeticItem & { milestone: Milestone }
 

@@ -1,3 +1,81 @@
-import type { SeedContext } from './seed-context'
+import { randomUUID } from 'node:crypto'
+import type { Loadout } from '../../core/builds'
+import { EMPTY_LOADOUT, equipCatalogItem } from '../../core/builds'
+import { listArmorSets, listWeaponsOfType } from '../../core/catalog'
+import { COSMETIC_ITEMS, getLevel } from '../../core/progression'
+import type { CosmeticId, CosmeticSlot } from '../../core/progression'
+import { updateHunter } from '../../server/src/accounts/hunters'
+import type { SeedContext, SeededHunter } from './seed-context'
 
-export async function seedCard(_seed: SeedContext): Promise<void> {}
+const FAVORITE_SET_NAME = 'Arkvulcan β'
+
+interface CardSeed {
+  xp: number
+  huntsCompleted: number
+  /** The balance after buying `itemIds`. */
+  currency: number
+  itemIds: CosmeticId<CosmeticSlot>[]
+}
+
+async function seedCosmetics(
+  { context }: SeedContext,
+  hunter: SeededHunter,
+  { itemIds, currency, ...progress }: CardSeed,
+): Promise<void> {
+  const items = COSMETIC_ITEMS.filter((item) => itemIds.some((itemId) => itemId === item.id))
+  const totalPrice = items.reduce((sum, item) => sum + (item.price ?? 0), 0)
+  await updateHunter(context, hunter.id, {
+    ...progress,
+    level: getLevel(progress.xp),
+    currency: currency + totalPrice,
+  })
+  for (const { id: itemId, slot, price } of items) {
+    if (price) await hunter.call('buyCosmetic', { itemId, requestId: randomUUID() })
+    await hunter.call('equipCosmetic', { slot, itemId })
+  }
+}
+
+async function seedFavoriteBuild({ context }: SeedContext, hunter: SeededHunter): Promise<void> {
+  const weapon = listWeaponsOfType('hammer').find(({ rarity, artian }) => rarity === 8 && !artian)
+  const armorSet = listArmorSets().find(({ name }) => name === FAVORITE_SET_NAME)
+  if (!weapon || !armorSet)
+    throw new Error('The catalog lacks the gear of the seeded favorite build')
+  const loadout = [weapon.id, armorSet.id].reduce<Loadout>(
+    (current, itemId) => equipCatalogItem(current, itemId) ?? current,
+    EMPTY_LOADOUT,
+  )
+  // The id is the same at each start, so a phone that kept the build does not gain a copy.
+  const build = { ...loadout, id: hunter.id, name: 'Comfy hammer', updatedAt: context.clock.now() }
+  await hunter.call('pushBuilds', { cursor: 0, builds: [build], deletions: [] })
+  await hunter.call('updateProfile', { favoriteBuildId: build.id })
+}
+
+export async function seedCard(seed: SeedContext): Promise<void> {
+  const { kestrel, osprey, heron, warden } = seed.logins
+  await seedCosmetics(seed, kestrel, {
+    xp: 3150,
+    huntsCompleted: 8,
+    currency: 340,
+    itemIds: ['drifting-embers', 'guild-laurel', 'well-done'],
+  })
+  await seedCosmetics(seed, osprey, {
+    xp: 8820,
+    huntsCompleted: 63,
+    currency: 1200,
+    itemIds: ['blossom-festival', 'falling-petals', 'gold-crown', 'moonlit-flight'],
+  })
+  await seedFavoriteBuild(seed, osprey)
+  // One check-in short of level 3, which unlocks an effect.
+  await seedCosmetics(seed, heron, {
+    xp: 350,
+    huntsCompleted: 0,
+    currency: 30,
+    itemIds: ['palico-ears', 'paw-prints'],
+  })
+  await seedCosmetics(seed, warden, {
+    xp: 21_400,
+    huntsCompleted: 140,
+    currency: 2600,
+    itemIds: ['rimechain-peak', 'snowfall', 'storm-charge', 'elders-gaze'],
+  })
+}

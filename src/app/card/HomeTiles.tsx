@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { useSessionStore } from '../../features/account/session-store'
 import type { RootNavigation } from '../../navigation/routes'
+import { DailyHuntCard } from '../hunt/DailyHuntCard'
 import { CheckInPanel } from './home/CheckInPanel'
 
 export function HomeTiles(): ReactElement {
@@ -18,6 +19,7 @@ export function HomeTiles(): ReactElement {
           onStreakPress={() => navigation.navigate('Rewards')}
         />
       )}
+      <DailyHuntCard />
     </View>
   )
 }

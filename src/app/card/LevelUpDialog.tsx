@@ -34,7 +34,7 @@ function UnlockedItem({ account, item }: AccountProps & { item: CosmeticItem }):
           </Text>
         </View>
         {account.equipped[slot] === itemId ? (
-          <OwnedStatus isEquipped />
+          <OwnedStatus label="Equipped" />
         ) : (
           <Button
             label="Equip"

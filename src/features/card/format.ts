@@ -1,4 +1,4 @@
-import type { CosmeticSlot, Milestone, Reward } from '../../../core/progression'
+import type { CosmeticItem, CosmeticSlot, Milestone, Reward } from '../../../core/progression'
 import { formatCount } from '../builds/format'
 import { formatInteger } from '../compendium/format'
 import { describeError } from '../connection/describe-error'
@@ -21,11 +21,17 @@ export function formatMilestone({ kind, count }: Milestone): string {
   return kind === 'level' ? `Reach level ${count}` : `Complete ${formatCount(count, 'party hunt')}`
 }
 
+export function describeOwnership({ milestone }: CosmeticItem): string {
+  if (!milestone) return 'Owned'
+  const { kind, count } = milestone
+  return `Earned at ${kind === 'level' ? `level ${count}` : formatCount(count, 'hunt')}`
+}
+
 export function formatMarks(amount: number): string {
   return `${formatInteger(amount)} marks`
 }
 
 export function describePurchaseError(error: unknown, shortfall: number): string {
-  const shortfallMessage = `Not enough marks: you need ${formatInteger(shortfall)} more. Check-ins and party hunts earn them.`
+  const shortfallMessage = `Not enough marks: you need ${formatInteger(shortfall)} more. Earn them with check-ins and party hunts.`
   return describeError(error, shortfall > 0 ? { insufficient_currency: shortfallMessage } : {})
 }

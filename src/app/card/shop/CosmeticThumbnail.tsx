@@ -40,7 +40,7 @@ function CosmeticSample({ slot, itemId, hunter }: CosmeticThumbnailProps): React
           <View className="absolute inset-0 opacity-40">
             <ThemeScene />
           </View>
-          <ParticleEffect effectId={itemId} isPlaying={false} />
+          <ParticleEffect effectId={itemId} isPlaying={false} density={0.5} />
         </ThemeScope>
       )
     case 'halo':

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
 import { isCosmeticOwned, type CosmeticItem } from '../../../../core/progression'
+import { describeOwnership } from '../../../features/card/format'
 import type { RootNavigation } from '../../../navigation/routes'
 import type { AccountProps } from '../AccountGate'
 import { CosmeticTile, TileGrid } from './CosmeticTile'
@@ -20,7 +21,7 @@ export function ItemGrid({ account, items, purchasedIds = [] }: ItemGridProps): 
 
   function renderStatus(item: CosmeticItem): ReactElement {
     if (isCosmeticOwned(item, account, purchasedIds))
-      return <OwnedStatus isEquipped={isEquipped(item)} />
+      return <OwnedStatus label={isEquipped(item) ? 'Equipped' : describeOwnership(item)} />
     if (item.milestone) return <MilestoneStatus milestone={item.milestone} hunter={account} />
     return <PriceStatus price={item.price} balance={account.currency} />
   }

@@ -12,12 +12,12 @@ import { MarksGlyph } from '../../../components/art'
 import { Icon, ProgressBar, Text } from '../../../components/atoms'
 import { formatMarks, formatMilestone } from '../../../features/card/format'
 
-export function OwnedStatus({ isEquipped }: { isEquipped: boolean }): ReactElement {
+export function OwnedStatus({ label }: { label: string }): ReactElement {
   return (
     <View className="flex-row items-center gap-1">
       <Icon source={Check} size={16} tone="brand" />
-      <Text variant="caption" weight="semibold" tone="brand">
-        {isEquipped ? 'Equipped' : 'Owned'}
+      <Text variant="caption" weight="semibold" tone="brand" className="shrink">
+        {label}
       </Text>
     </View>
   )

@@ -49,7 +49,7 @@ export function OwnedItemPicker({
         onPress={() => mutate({ slot, itemId })}
       >
         {isEquipped ? (
-          <OwnedStatus isEquipped />
+          <OwnedStatus label="Equipped" />
         ) : (
           <Text variant="caption" tone="muted">
             {isEquipping ? 'Saving…' : 'Tap to use'}

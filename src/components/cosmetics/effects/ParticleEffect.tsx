@@ -56,14 +56,20 @@ interface ParticleEffectProps {
   effectId: string | null
   /** When false, the effect is a still picture that does no work. */
   isPlaying: boolean
+  /** The share of particles to draw, for an area smaller than a card. */
+  density?: number
 }
 
 /** Fills its parent. One shared value drives every particle, so React renders nothing per frame. */
-export function ParticleEffect({ effectId, isPlaying }: ParticleEffectProps): ReactElement {
+export function ParticleEffect({
+  effectId,
+  isPlaying,
+  density,
+}: ParticleEffectProps): ReactElement {
   const [layout, setLayout] = useState<LayoutRectangle | null>(null)
   const particles = useMemo(
-    () => (isCosmeticId('effect', effectId) ? createParticles(effectId) : []),
-    [effectId],
+    () => (isCosmeticId('effect', effectId) ? createParticles(effectId, density) : []),
+    [effectId, density],
   )
   const progress = useLoopProgress(EFFECT_LOOP_MS, isPlaying && particles.length > 0)
 

@@ -94,9 +94,10 @@ function interpolateRange([min, max]: Range, fraction: number): number {
   return Math.round(min + (max - min) * fraction)
 }
 
-export function createParticles(effectId: CosmeticId<'effect'>): Particle[] {
-  return EMITTERS[effectId].flatMap(({ image, motion, count, size, lifetimesPerLoop }) =>
-    Array.from({ length: count }, (_, index) => {
+export function createParticles(effectId: CosmeticId<'effect'>, density = 1): Particle[] {
+  return EMITTERS[effectId].flatMap(({ image, motion, size, lifetimesPerLoop, ...emitter }) => {
+    const count = Math.ceil(emitter.count * density)
+    return Array.from({ length: count }, (_, index) => {
       const variation = ((index + 1) * VARIATION_STEP) % 1
       return {
         image,
@@ -107,6 +108,6 @@ export function createParticles(effectId: CosmeticId<'effect'>): Particle[] {
         spread: (index * SPREAD_STEP) % 1,
         variation,
       }
-    }),
-  )
+    })
+  })
 }
