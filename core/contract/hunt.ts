@@ -49,7 +49,7 @@ function normalizeCode(value: unknown): unknown {
 
 const questIdSchema = string().max(MAX_QUEST_ID_LENGTH).required('Choose a quest.')
 const weaponTypeSchema = string().oneOf(WEAPON_TYPES)
-const rankFieldSchema = hunterRankSchema
+export const rankFieldSchema = hunterRankSchema
   .typeError(RANK_MESSAGE)
   .required(RANK_MESSAGE)
   .min(1, RANK_MESSAGE)

@@ -3,12 +3,20 @@ import {
   findQuestMonster,
   formatQuestTargets,
   LOCALE_LABELS,
+  QUEST_KIND_LABELS,
   WEAPON_TYPE_LABELS,
   type LocaleId,
 } from '../../../core/catalog'
-import { MAX_HUNTER_RANK, PLATFORM_NAMES } from '../../../core/contract/hunter'
+import {
+  MAX_HUNTER_RANK,
+  PLATFORM_NAMES,
+  REGION_NAMES,
+  REGIONS,
+} from '../../../core/contract/hunter'
 import type { PartyMember, RankRange } from '../../../core/hunts'
 import { joinParts } from '../compendium/format'
+
+export const REGION_OPTIONS = REGIONS.map((value) => ({ value, label: REGION_NAMES[value] }))
 
 export interface QuestView {
   /** The targets, by which hunters know a quest. */
@@ -16,6 +24,8 @@ export interface QuestView {
   /** The stars and the quest's own name. */
   subtitle: string
   stars?: string
+  /** What sets it apart from a repeatable four-player quest. */
+  limits?: string
   localeName?: string
   localeId?: LocaleId
   monsterId?: string
@@ -23,7 +33,7 @@ export interface QuestView {
 
 /** `questId` is null for any quest. */
 export function getQuestView(questId: string | null): QuestView {
-  if (questId === null) return { title: 'Any quest', subtitle: 'The quickest way to a party' }
+  if (questId === null) return { title: 'Any quest', subtitle: 'Whatever others are hunting' }
   const quest = findQuest(questId)
   if (!quest) return { title: 'New quest', subtitle: 'Update the app to see its details' }
   const stars = `${quest.stars}★`
@@ -31,6 +41,10 @@ export function getQuestView(questId: string | null): QuestView {
     title: formatQuestTargets(quest) || quest.name,
     subtitle: joinParts(stars, quest.name),
     stars,
+    limits: joinParts(
+      quest.kind !== 'optional' && QUEST_KIND_LABELS[quest.kind],
+      quest.maxPlayers === 2 && '2 players',
+    ),
     localeName: LOCALE_LABELS[quest.localeId],
     localeId: quest.localeId,
     monsterId: findQuestMonster(quest)?.id ?? quest.targets[0]?.monsterId,

@@ -1,9 +1,11 @@
 import type { UseMutationResult } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
 
 import type { RouteInput, RouteName, RouteOutput } from '../../../core/contract'
 import type { Party, PartyMember } from '../../../core/hunts'
 import { callApi, showErrorToast, useApiMutation } from '../connection'
 import { requestConfirmation } from '../feedback/confirmation'
+import { getQuestView } from './format'
 import { applyParty, reloadHuntState, useHuntStore } from './hunt-store'
 import { describeLeaving } from './party-view'
 
@@ -50,6 +52,19 @@ export async function confirmTransfer(partyId: string, member: PartyMember): Pro
     confirmLabel: 'Make leader',
   })
   if (isConfirmed) await updateParty('transferLeadership', { partyId, userId: member.id })
+}
+
+/** Asks only when the roll would replace a quest that someone chose. */
+export async function confirmRoll(party: Party): Promise<void> {
+  const isConfirmed =
+    party.isQuestRolled ||
+    (await requestConfirmation({
+      title: 'Roll a random hunt?',
+      message: `It replaces ${getQuestView(party.questId).title} for the whole party.`,
+      confirmLabel: 'Roll',
+    }))
+  if (isConfirmed)
+    await updateParty('rollPartyQuest', { partyId: party.id, requestId: randomUUID() })
 }
 
 export async function confirmAbandonHunt(partyId: string): Promise<void> {

@@ -1,9 +1,4 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  type InfiniteData,
-  type UseMutationResult,
-} from '@tanstack/react-query'
+import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query'
 import { useEffect, useMemo, useRef } from 'react'
 
 import type { PostPage } from '../../../core/contract/hunt'
@@ -15,11 +10,11 @@ import {
   onConnected,
   queryClient,
   sendClientEvent,
-  showErrorToast,
   useServerEvent,
 } from '../connection'
 import { listVisiblePosts, mergePost } from './board'
 import { applyParty } from './hunt-store'
+import { useAction, type Action } from './use-action'
 
 export interface Board {
   /** Null until the first page has loaded. */
@@ -97,17 +92,12 @@ export function useBoard(filter: PostFilter, isVisible: boolean): Board {
 }
 
 /** The mutation's variable is the post's id. */
-export function useJoinPost(
-  onJoined?: (party: Party) => void,
-): UseMutationResult<void, Error, string> {
+export function useJoinPost(onJoined: (party: Party) => void): Action<string> {
   const requireProfile = useRequireHunterProfile()
-  return useMutation({
-    async mutationFn(id) {
-      if (!(await requireProfile())) return
-      const party = await callApi('joinPost', { id })
-      applyParty(party)
-      onJoined?.(party)
-    },
-    onError: showErrorToast,
+  return useAction(async (id) => {
+    if (!(await requireProfile())) return
+    const party = await callApi('joinPost', { id })
+    applyParty(party)
+    onJoined(party)
   })
 }

@@ -1,4 +1,3 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
 
 import type { Region } from '../../../core/contract/hunter'
@@ -7,8 +6,8 @@ import { applyAccount, useSessionStore } from '../account/session-store'
 import { useRequireHunterProfile } from '../card/profile-prompt'
 import {
   callApi,
+  queryClient,
   setApiQueryData,
-  showErrorToast,
   useApiQuery,
   useIsOffline,
   useServerEvent,
@@ -16,6 +15,7 @@ import {
 import { showToast } from '../feedback/toasts'
 import { applyTicketReply, useHuntStore } from './hunt-store'
 import { updateHuntPreferences } from './preferences'
+import { useAction, type Action } from './use-action'
 
 const HINTS_REFRESH_MS = 5_000
 const NO_HINTS: SearchHints = { peers: [], usualWaitMs: null, widenings: [], posts: [] }
@@ -32,44 +32,39 @@ async function cancelRunningSearch(): Promise<void> {
 }
 
 /** Replaces any running search, and remembers the choices for the next one. */
-export function useStartSearch(): UseMutationResult<void, Error, SearchChoices> {
+export function useStartSearch(): Action<SearchChoices> {
   const requireProfile = useRequireHunterProfile()
-  return useMutation({
-    async mutationFn({ questId, region }) {
-      const profile = await requireProfile()
-      if (!profile) return
-      await cancelRunningSearch()
-      // The search that was being replaced may have matched first.
-      if (useHuntStore.getState().party) return
+  return useAction(async ({ questId, region }) => {
+    const profile = await requireProfile()
+    if (!profile) return
+    await cancelRunningSearch()
+    // The search that was being replaced may have matched first.
+    if (useHuntStore.getState().party) return
 
-      const ticket = await callApi('startSearch', {
-        ticketId: randomUUID(),
-        questId,
-        region,
-        ...profile,
-      })
-      const isHomeRegion = region === useSessionStore.getState().account?.region
-      updateHuntPreferences({ questId, region: isHomeRegion ? null : region })
-      await applyTicketReply(ticket)
-    },
-    onError: showErrorToast,
+    const ticket = await callApi('startSearch', {
+      ticketId: randomUUID(),
+      questId,
+      region,
+      ...profile,
+    })
+    const isHomeRegion = region === useSessionStore.getState().account?.region
+    updateHuntPreferences({ questId, region: isHomeRegion ? null : region })
+    await applyTicketReply(ticket)
   })
 }
 
-export function useCancelSearch(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: cancelRunningSearch, onError: showErrorToast })
+export function useCancelSearch(): Action {
+  return useAction(cancelRunningSearch)
 }
 
-export function useWidenSearch(ticket: Ticket): UseMutationResult<void, Error, WidenedCriteria> {
-  return useMutation({
-    async mutationFn(criteria) {
-      if (criteria.crossplay !== ticket.crossplay) {
-        applyAccount(await callApi('updateProfile', { crossplay: criteria.crossplay }))
-        showToast({ tone: 'info', message: 'Turn crossplay on in the game’s options too.' })
-      }
-      await applyTicketReply(await callApi('widenSearch', { ticketId: ticket.id, ...criteria }))
-    },
-    onError: showErrorToast,
+export function useWidenSearch(ticket: Ticket): Action<WidenedCriteria> {
+  return useAction(async (criteria) => {
+    if (criteria.crossplay !== ticket.crossplay) {
+      applyAccount(await callApi('updateProfile', { crossplay: criteria.crossplay }))
+      showToast({ tone: 'info', message: 'Turn crossplay on in the game’s options too.' })
+    }
+    await applyTicketReply(await callApi('widenSearch', { ticketId: ticket.id, ...criteria }))
+    await queryClient.resetQueries({ queryKey: ['getSearchHints'] })
   })
 }
 

@@ -1,32 +1,47 @@
+import { yupResolver } from '@hookform/resolvers/yup'
 import { useState } from 'react'
+import { useForm, type Control } from 'react-hook-form'
+import { object, type InferType } from 'yup'
 
 import type { Quest } from '../../../core/catalog'
+import { rankFieldSchema } from '../../../core/contract/hunt'
 import { rollQuest } from '../../../core/hunts'
 import { useSessionStore } from '../account/session-store'
 import { updateHuntPreferences, useHuntPreferences } from './preferences'
 
-/** The rank that opens every hunt but the endgame's. */
+/** The rank at which the story ends. */
 const DEFAULT_RANK = 41
 const MAX_EARLIER_ROLLS = 4
 
+const formSchema = object({ hunterRank: rankFieldSchema })
+type FormValues = InferType<typeof formSchema>
+
 interface SoloRoll {
-  initialRank: number
+  control: Control<FormValues>
   quest: Quest
   earlierQuests: Quest[]
-  rollAgain: (hunterRank: number) => void
+  rollAgain: () => void
+}
+
+function getInitialRank(): number {
+  return (
+    useSessionStore.getState().account?.hunterRank ??
+    useHuntPreferences.getState().soloRank ??
+    DEFAULT_RANK
+  )
 }
 
 export function useSoloRoll(): SoloRoll {
-  const [initialRank] = useState(
-    () =>
-      useSessionStore.getState().account?.hunterRank ??
-      useHuntPreferences.getState().soloRank ??
-      DEFAULT_RANK,
+  const { control, handleSubmit } = useForm<FormValues>({
+    resolver: yupResolver(formSchema),
+    defaultValues: { hunterRank: getInitialRank() },
+  })
+  const [quest, setQuest] = useState(() =>
+    rollQuest({ lowestRank: getInitialRank(), partySize: 1 }),
   )
-  const [quest, setQuest] = useState(() => rollQuest({ lowestRank: initialRank, partySize: 1 }))
   const [earlierQuests, setEarlierQuests] = useState<Quest[]>([])
 
-  function rollAgain(hunterRank: number): void {
+  function rollForRank({ hunterRank }: FormValues): void {
     const nextQuest = rollQuest({ lowestRank: hunterRank, partySize: 1, previousQuestId: quest.id })
     setQuest(nextQuest)
     setEarlierQuests(
@@ -37,5 +52,5 @@ export function useSoloRoll(): SoloRoll {
     updateHuntPreferences({ soloRank: hunterRank })
   }
 
-  return { initialRank, quest, earlierQuests, rollAgain }
+  return { control, quest, earlierQuests, rollAgain: () => void handleSubmit(rollForRank)() }
 }

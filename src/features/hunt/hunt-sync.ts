@@ -27,7 +27,7 @@ function restoreHuntState(epoch = useConnectionStore.getState().epoch): void {
   reloadHuntState().catch(() => setTimeout(() => restoreHuntState(epoch), RELOAD_RETRY_MS))
 }
 
-export async function startHunt(): Promise<void> {
+export async function startHuntSync(): Promise<void> {
   useSessionStore.subscribe(({ account }, previous) => {
     if (!previous.account || account?.id === previous.account.id) return
     useHuntStore.setState(EMPTY_HUNT_MODEL)

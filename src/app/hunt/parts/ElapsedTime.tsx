@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react'
+
+import { Text, type TextProps } from '../../../components/atoms'
+import { useServerTime } from '../../../features/card/use-server-time'
+import { formatTimer } from '../../../features/hunt/format'
+
+/** A component of its own, so that only this text renders every second. */
+export function ElapsedTime({ since, ...textProps }: TextProps & { since: number }): ReactElement {
+  const now = useServerTime(1_000)
+  return (
+    <Text role="timer" isTabular {...textProps}>
+      {formatTimer(now - since)}
+    </Text>
+  )
+}

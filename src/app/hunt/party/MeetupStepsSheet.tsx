@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import type { Meetup } from '../../../../core/hunts'
+import { Badge, Card, Text } from '../../../components/atoms'
+import { Sheet, type SheetVisibility } from '../../../components/organisms'
+import { listMeetupSteps } from '../../../features/hunt/party-view'
+
+export function MeetupStepsSheet({
+  meetup,
+  ...visibility
+}: SheetVisibility & { meetup: Meetup }): ReactElement {
+  return (
+    <Sheet title="How to join" {...visibility}>
+      <Card className="gap-4">
+        {listMeetupSteps(meetup).map((step, index) => (
+          <View key={step} className="flex-row items-start gap-3">
+            <Badge label={String(index + 1)} />
+            <Text className="flex-1">{step}</Text>
+          </View>
+        ))}
+      </Card>
+    </Sheet>
+  )
+}

@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { ScrollView } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+
+import { getPartyCapacity } from '../../../../core/hunts'
+import { Touchable } from '../../../components/atoms'
+import { Notice } from '../../../components/molecules'
+import { getQuestView } from '../../../features/hunt/format'
+import { listPartyOccupants } from '../../../features/hunt/occupants'
+import { describeRankShortfall } from '../../../features/hunt/party-view'
+import { PartyEmblem } from '../parts/PartyEmblem'
+import { QuestPanel } from '../parts/QuestPanel'
+import { Seats } from '../parts/Seats'
+import { MeetupCard } from './MeetupCard'
+import type { PartyModal, PartyProps } from './party-props'
+import { PartyControls } from './PartyControls'
+import { VoteCard } from './VoteCard'
+import { VoteResult } from './VoteResult'
+
+/** Everything above the chat. It scrolls on a small phone, and gives way to the keyboard. */
+export function PartyOverview({
+  party,
+  userId,
+  onOpen,
+}: PartyProps & { onOpen: (modal: PartyModal) => void }): ReactElement {
+  const isFocused = useIsFocused()
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible)
+  const { vote, questId } = party
+  const isVoting = vote?.result === 'pending'
+  const rankShortfall = describeRankShortfall(party)
+
+  return (
+    <ScrollView
+      className="max-h-[68%] grow-0"
+      style={{ display: isKeyboardVisible ? 'none' : 'flex' }}
+      contentContainerClassName="gap-2 px-4 pb-2"
+    >
+      {isVoting && <VoteCard party={party} userId={userId} vote={vote} />}
+      {vote && !isVoting && <VoteResult key={vote.id} vote={vote} />}
+      <QuestPanel
+        questId={questId}
+        caption={getQuestView(questId).subtitle}
+        trailing={<PartyEmblem party={party} />}
+      >
+        <Touchable aria-label="Members" onPress={() => onOpen('members')}>
+          <Seats
+            occupants={listPartyOccupants(party, userId)}
+            capacity={getPartyCapacity(questId)}
+            isFilling={isFocused && party.isMatchmaking}
+            size={44}
+          />
+        </Touchable>
+      </QuestPanel>
+      {rankShortfall ? <Notice tone="highlight" message={rankShortfall} /> : null}
+      <MeetupCard
+        party={party}
+        userId={userId}
+        onEdit={() => onOpen('meetup')}
+        onShowSteps={() => onOpen('steps')}
+      />
+      {!isVoting && (
+        <PartyControls party={party} userId={userId} onAsk={() => onOpen('question')} />
+      )}
+    </ScrollView>
+  )
+}

@@ -1,0 +1,99 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import DoorClosed from 'lucide-react-native/icons/door-closed'
+import type { ReactElement } from 'react'
+
+import { hasErrorCode } from '../../../../core/contract/errors'
+import { REGION_NAMES } from '../../../../core/contract/hunter'
+import { getPartyCapacity, type PartyPreview } from '../../../../core/hunts'
+import { Card, Text } from '../../../components/atoms'
+import { EmptyView, ErrorView, LoadingView, Section } from '../../../components/molecules'
+import { ScrollPage } from '../../../components/templates'
+import { joinParts } from '../../../features/compendium/format'
+import { describeError, useApiQuery } from '../../../features/connection'
+import { formatRankRange } from '../../../features/hunt/format'
+import { useHuntStore } from '../../../features/hunt/hunt-store'
+import type { RootNavigation } from '../../../navigation/routes'
+import { OfflineBanner } from '../../account/OfflineBanner'
+import { JoinButton } from '../board/JoinButton'
+import { InPartyNotice } from '../parts/InPartyNotice'
+import { RolledQuestCard } from '../parts/RolledQuestCard'
+import { MemberList } from './MemberList'
+
+const REFRESH_INTERVAL_MS = 5_000
+
+function PreviewDetails({ party }: { party: PartyPreview }): ReactElement {
+  const ownPartyId = useHuntStore((state) => state.party?.id)
+  const { post, questId, members } = party
+  const status = party.huntStartedAt === null ? 'Forming' : 'Hunting'
+  return (
+    <>
+      {ownPartyId ? <InPartyNotice partyId={ownPartyId} /> : null}
+      <RolledQuestCard questId={questId} caption={joinParts(status, REGION_NAMES[party.region])} />
+      {post?.note ? (
+        <Card>
+          <Text>{post.note}</Text>
+        </Card>
+      ) : null}
+      <Section
+        title="Members"
+        detail={joinParts(
+          post && formatRankRange(post),
+          `${members.length} of ${getPartyCapacity(questId)}`,
+        )}
+      >
+        <MemberList party={party} />
+      </Section>
+    </>
+  )
+}
+
+function PreviewPlaceholder({
+  error,
+  onRetry,
+}: {
+  error: Error | null
+  onRetry: () => void
+}): ReactElement {
+  const navigation = useNavigation<RootNavigation>()
+  if (!error) return <LoadingView message="Finding the party" />
+  if (!hasErrorCode(error, 'party_closed')) {
+    return (
+      <ErrorView title="The party didn’t load" message={describeError(error)} onRetry={onRetry} />
+    )
+  }
+  return (
+    <EmptyView
+      icon={DoorClosed}
+      title="This party is closed"
+      hint="It has disbanded, or your seat or invite is gone."
+      action={{
+        label: 'Find another',
+        onPress: () => navigation.popTo('Tabs', { screen: 'Hunt' }),
+      }}
+    />
+  )
+}
+
+/** A party as a hunter outside it sees it, from the board or an invitation. */
+export function PartyPreviewPage({ partyId }: { partyId: string }): ReactElement {
+  const refetchInterval = useIsFocused() && REFRESH_INTERVAL_MS
+  const { data, error, refetch } = useApiQuery(
+    'getPartyPreview',
+    { partyId },
+    { gcTime: 0, refetchInterval: ({ state }) => state.data !== undefined && refetchInterval },
+  )
+  const party = hasErrorCode(error, 'party_closed') ? undefined : data
+  return (
+    <ScrollPage
+      title="Party"
+      toolbar={<OfflineBanner />}
+      footer={party?.post && <JoinButton postId={party.post.id} size="regular" />}
+    >
+      {party ? (
+        <PreviewDetails party={party} />
+      ) : (
+        <PreviewPlaceholder error={error} onRetry={() => void refetch()} />
+      )}
+    </ScrollPage>
+  )
+}
