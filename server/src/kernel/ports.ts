@@ -1,4 +1,4 @@
-import type { AppNotification } from '../../../core/contract/notification'
+import type { AddressedNotification } from '../../../core/contract/notification'
 
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
@@ -17,5 +17,5 @@ export interface Mailer {
 }
 
 export interface PushSender {
-  send(pushToken: string, notification: AppNotification): Promise<void>
+  send(pushToken: string, notification: AddressedNotification): Promise<void>
 }
