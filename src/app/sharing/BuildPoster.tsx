@@ -55,7 +55,7 @@ function PosterHeader({ build, defense }: { build: NamedLoadout; defense: number
         </View>
         {weapon && <WeaponGlyph type={weapon.type} rarity={weapon.rarity} size={56} />}
       </View>
-      <View className="flex-row flex-wrap items-end gap-x-3.5 gap-y-1">
+      <View className="flex-row flex-wrap items-end justify-between gap-x-1 gap-y-1">
         {damage && (
           <View>
             <Text variant="micro">Effective raw</Text>

@@ -1,0 +1,19 @@
+import { writeFileSync } from 'node:fs'
+
+import { ENDGAME_BUILD, ENDGAME_BUILD_CODE } from '../../test/fixtures/endgame-build'
+import { getButton, test } from '../support/browser'
+import { openWithBuilds } from '../support/builds'
+import { captureScreen } from '../support/capture-screen'
+import { chooseBuildAction, enterBuildCode, saveImage } from '../support/sharing'
+
+test('sharing screens', async ({ page }) => {
+  await openWithBuilds(page, [ENDGAME_BUILD])
+  await chooseBuildAction(page, ENDGAME_BUILD.name, 'Share')
+  await captureScreen(page, 'sharing-sheet')
+  writeFileSync('screenshots/sharing-png.png', await saveImage(page))
+  await getButton(page, 'Close').click()
+  await enterBuildCode(page, 'XYZ')
+  await captureScreen(page, 'sharing-import-error')
+  await page.getByRole('textbox').fill(ENDGAME_BUILD_CODE)
+  await captureScreen(page, 'sharing-import')
+})
