@@ -11,13 +11,13 @@ import type {
   Ticket,
 } from '../hunts/types'
 import { defineClientEvent, defineRoute, emptySchema } from './define'
-import { hunterRankSchema, MAX_HUNTER_RANK, platformSchema, regionSchema } from './hunter'
+import { hunterRankSchema, platformSchema, regionSchema } from './hunter'
+import { rankFieldSchema } from './rank-field'
 import { textSchema, timestampSchema, uuidSchema } from './schemas'
 
 export const MAX_NOTE_LENGTH = 140
 export const MAX_QUESTION_LENGTH = 80
 const MAX_QUEST_ID_LENGTH = 40
-const RANK_MESSAGE = `Enter a rank from 1 to ${MAX_HUNTER_RANK}.`
 
 export const huntErrors = {
   hunter_profile_required: 409,
@@ -49,11 +49,6 @@ function normalizeCode(value: unknown): unknown {
 
 const questIdSchema = string().max(MAX_QUEST_ID_LENGTH).required('Choose a quest.')
 const weaponTypeSchema = string().oneOf(WEAPON_TYPES)
-export const rankFieldSchema = hunterRankSchema
-  .typeError(RANK_MESSAGE)
-  .required(RANK_MESSAGE)
-  .min(1, RANK_MESSAGE)
-  .max(MAX_HUNTER_RANK, RANK_MESSAGE)
 
 export const postFormSchema = object({
   questId: questIdSchema,

@@ -26,7 +26,7 @@ export function listWidenings(
   ticket: WaitingTicket,
   { tickets, openParties, isBlocked }: Queue,
 ): Widening[] {
-  const reachable: WidenedCriteria[] = []
+  const reachable: Widening[] = []
   for (const other of tickets) {
     if (other.userId === ticket.userId) continue
     const nearest = widenToward(ticket, other)
@@ -34,18 +34,21 @@ export function listWidenings(
     const criteria = [nearest, { ...nearest, questId: null }].find((option) =>
       areTicketsCompatible({ ...ticket, ...option }, other, isBlocked),
     )
-    if (criteria) reachable.push(criteria)
+    if (criteria) reachable.push({ criteria, hunterCount: 1 })
   }
   for (const party of openParties) {
     const crossplay = party.members.every((member) => member.crossplay)
     const criteria = widenToward(ticket, { ...party, crossplay })
     if (canFillSeat({ ...ticket, ...criteria }, party, isBlocked)) {
-      reachable.push(...party.members.map(() => criteria))
+      reachable.push({ criteria, hunterCount: party.members.length })
     }
   }
 
-  return [...groupBy(reachable, (criteria) => [JSON.stringify(criteria)]).values()]
-    .map((group) => ({ criteria: group[0], hunterCount: group.length }))
+  return [...groupBy(reachable, ({ criteria }) => [JSON.stringify(criteria)]).values()]
+    .map((group) => ({
+      criteria: group[0].criteria,
+      hunterCount: group.reduce((sum, { hunterCount }) => sum + hunterCount, 0),
+    }))
     .filter(({ criteria }) => countChanges(ticket, criteria) > 0)
     .sort(
       (left, right) =>

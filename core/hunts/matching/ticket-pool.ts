@@ -13,23 +13,17 @@ export interface QueueEntry<Ticket extends WaitingTicket> {
 
 /** Entries with the oldest last, so that seated ones are removed from the end in constant time. */
 type Stack<Ticket extends WaitingTicket> = QueueEntry<Ticket>[]
-type EntryPredicate<Ticket extends WaitingTicket> = (entry: QueueEntry<Ticket>) => boolean
 
-/** Three would fill a party; the rest are substitutes for hunters who have blocked each other. */
-const MAX_CANDIDATES_PER_STACK = 6
-
-function listOldest<Ticket extends WaitingTicket>(
+/** The unseated entry that has `olderCount` older ones. Call it with 0, 1, 2 and so on. */
+export function getOldest<Ticket extends WaitingTicket>(
   stack: Stack<Ticket>,
-  isEligible: EntryPredicate<Ticket>,
-): Stack<Ticket> {
-  const oldest: Stack<Ticket> = []
-  for (let index = stack.length - 1; oldest.length < MAX_CANDIDATES_PER_STACK; index--) {
-    const entry = stack[index]
-    if (!entry) break
-    if (entry.isSeated) stack.splice(index, 1)
-    else if (isEligible(entry)) oldest.push(entry)
+  olderCount: number,
+): QueueEntry<Ticket> | undefined {
+  for (let index = stack.length - 1 - olderCount; index >= 0; index--) {
+    if (!stack[index]?.isSeated) return stack[index]
+    stack.splice(index, 1)
   }
-  return oldest
+  return undefined
 }
 
 /**
@@ -37,40 +31,27 @@ function listOldest<Ticket extends WaitingTicket>(
  * compatible, quests and blocks aside, so a party is always drawn from a single pool.
  */
 export class TicketPool<Ticket extends WaitingTicket> {
+  readonly allEntries: Stack<Ticket> = []
   private readonly stacksByQuestId = new Map<string | null, Stack<Ticket>>()
   private readonly anyQuestStacksByMinRank = new Map<number, Stack<Ticket>>()
 
   /** Entries must be added newest first. */
   add(entry: QueueEntry<Ticket>): void {
+    this.allEntries.push(entry)
     const stack = this.stacksByQuestId.get(entry.ticket.questId)
     if (stack) stack.push(entry)
     else this.stacksByQuestId.set(entry.ticket.questId, [entry])
   }
 
-  /** The quests, null included, that unseated tickets ask for, longest-waiting first. */
-  listQuestIds(): (string | null)[] {
-    const heads: Stack<Ticket> = []
-    for (const stack of this.stacksByQuestId.values()) {
-      while (stack.at(-1)?.isSeated) stack.pop()
-      const head = stack.at(-1)
-      if (head) heads.push(head)
-    }
-    return heads.sort(comparePositions).map(({ ticket }) => ticket.questId)
+  getQuestStack(questId: string | null): Stack<Ticket> {
+    return this.stacksByQuestId.get(questId) ?? []
   }
 
-  /** The oldest unseated entries that would hunt `questId`, oldest first. */
-  listCandidates(questId: string | null, isEligible: EntryPredicate<Ticket>): Stack<Ticket> {
-    const questStack = questId === null ? [] : (this.stacksByQuestId.get(questId) ?? [])
-    return listOldest(questStack, isEligible)
-      .concat(listOldest(this.getAnyQuestStack(getQuestMinRank(questId)), isEligible))
-      .sort(comparePositions)
-  }
-
-  private getAnyQuestStack(minRank: number): Stack<Ticket> {
+  /** The entries for any quest whose rank is at least `minRank`. */
+  getAnyQuestStack(minRank: number): Stack<Ticket> {
     let stack = this.anyQuestStacksByMinRank.get(minRank)
     if (!stack) {
-      const entries = this.stacksByQuestId.get(null) ?? []
-      stack = entries.filter(({ ticket }) => ticket.hunterRank >= minRank)
+      stack = this.getQuestStack(null).filter(({ ticket }) => ticket.hunterRank >= minRank)
       this.anyQuestStacksByMinRank.set(minRank, stack)
     }
     return stack
@@ -81,24 +62,25 @@ export function comparePositions(left: { position: number }, right: { position: 
   return left.position - right.position
 }
 
-/** Returns an entry for each ticket, oldest first, filed in the one or two pools it belongs to. */
+/** For each band, the one or two new pools that hold it. */
+function createPoolsByBand<Ticket extends WaitingTicket>(): TicketPool<Ticket>[][] {
+  // The pool at index i holds bands i and i + 1.
+  const pools = RANK_BANDS.slice(1).map(() => new TicketPool<Ticket>())
+  return RANK_BANDS.map((_, bandIndex) => pools.slice(Math.max(0, bandIndex - 1), bandIndex + 1))
+}
+
+/** Returns an entry for each ticket, oldest first, filed in its pools. */
 export function indexTickets<Ticket extends WaitingTicket>(
   tickets: readonly Ticket[],
 ): QueueEntry<Ticket>[] {
-  const poolsByKey = new Map<string, TicketPool<Ticket>[]>()
-
-  function getPools(ticket: Ticket): TicketPool<Ticket>[] {
-    const key = `${ticket.region}:${getNetwork(ticket)}`
-    // The pool at index i holds bands i and i + 1.
-    const pools = poolsByKey.get(key) ?? RANK_BANDS.slice(1).map(() => new TicketPool<Ticket>())
-    poolsByKey.set(key, pools)
-    const bandIndex = getBandIndex(ticket.hunterRank)
-    return pools.slice(Math.max(0, bandIndex - 1), bandIndex + 1)
-  }
-
+  const poolsByKey: Record<string, TicketPool<Ticket>[][]> = {}
   const entries = [...tickets]
     .sort((left, right) => left.createdAt - right.createdAt)
-    .map((ticket, position) => ({ ticket, position, isSeated: false, pools: getPools(ticket) }))
+    .map((ticket, position) => {
+      const poolsByBand = (poolsByKey[ticket.region + getNetwork(ticket)] ??= createPoolsByBand())
+      const pools = poolsByBand[getBandIndex(ticket.hunterRank)] ?? []
+      return { ticket, position, isSeated: false, pools }
+    })
   for (const entry of [...entries].reverse()) {
     for (const pool of entry.pools) pool.add(entry)
   }

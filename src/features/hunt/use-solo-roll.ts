@@ -4,7 +4,7 @@ import { useForm, type Control } from 'react-hook-form'
 import { object, type InferType } from 'yup'
 
 import type { Quest } from '../../../core/catalog'
-import { rankFieldSchema } from '../../../core/contract/hunt'
+import { rankFieldSchema } from '../../../core/contract/rank-field'
 import { rollQuest } from '../../../core/hunts'
 import { useSessionStore } from '../account/session-store'
 import { updateHuntPreferences, useHuntPreferences } from './preferences'
