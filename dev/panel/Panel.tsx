@@ -3,11 +3,9 @@ import { Platform, ScrollView } from 'react-native'
 
 import { useSessionStore } from '../../src/features/account/session-store'
 import { usePhoneConditions } from '../phone/conditions'
-import { TEST_LOGINS } from '../seed/test-logins'
-import type { TestLoginName } from '../seed/test-logins'
-import { erasePhone, openNextPhone, signInAs } from './actions'
+import { TEST_LOGIN_NAMES, TEST_LOGINS } from '../seed/test-logins'
+import { erasePhone, findTestLogin, openNextPhone, resetServer, signInAs } from './actions'
 import { Mailbox } from './Mailbox'
-import { reseedServer } from './panel-api'
 import { PanelButton, PanelSection } from './PanelControls'
 
 export function Panel(): ReactElement {
@@ -17,13 +15,13 @@ export function Panel(): ReactElement {
     <ScrollView contentContainerStyle={{ gap: 14, padding: 16 }}>
       <Mailbox />
       <PanelSection title="Sign in as">
-        {Object.entries(TEST_LOGINS).map(([name, { displayName, description }]) => (
+        {TEST_LOGIN_NAMES.map((name) => (
           <PanelButton
             key={name}
-            label={displayName}
-            detail={description}
-            isSelected={account?.email === `${name}@example.test`}
-            onPress={() => signInAs(name as TestLoginName)}
+            label={TEST_LOGINS[name].displayName}
+            detail={TEST_LOGINS[name].description}
+            isSelected={name === findTestLogin(account)}
+            onPress={() => signInAs(name)}
           />
         ))}
       </PanelSection>
@@ -43,7 +41,7 @@ export function Panel(): ReactElement {
         )}
       </PanelSection>
       <PanelSection title="Reset">
-        <PanelButton label="Reseed the server" onPress={reseedServer} />
+        <PanelButton label="Reseed the server" onPress={resetServer} />
         <PanelButton label="Erase this phone" onPress={erasePhone} />
       </PanelSection>
     </ScrollView>

@@ -1,16 +1,30 @@
 import { reloadAppAsync } from 'expo'
 
-import { beginSession } from '../../src/features/account/session-store'
+import type { Account } from '../../core/contract/hunter'
+import { beginSession, useSessionStore } from '../../src/features/account/session-store'
 import { signOut } from '../../src/features/account/sign-out'
 import { getServices } from '../../src/services'
 import { readPageSetting } from '../phone/page-settings'
+import { TEST_LOGIN_NAMES } from '../seed/test-logins'
 import type { TestLoginName } from '../seed/test-logins'
-import { createTestSession } from './panel-api'
+import { createTestSession, reseedServer } from './panel-api'
 
 export async function signInAs(name: TestLoginName): Promise<void> {
   const session = await createTestSession(name)
   await signOut()
   await beginSession(session)
+}
+
+export function findTestLogin(account: Account | null): TestLoginName | undefined {
+  return TEST_LOGIN_NAMES.find((name) => account?.email === `${name}@example.test`)
+}
+
+/** Reseeding deletes the test logins, so a phone that was on one signs in again. */
+export async function resetServer(): Promise<void> {
+  const loginName = findTestLogin(useSessionStore.getState().account)
+  if (loginName) await signOut()
+  await reseedServer()
+  if (loginName) await signInAs(loginName)
 }
 
 export async function erasePhone(): Promise<void> {

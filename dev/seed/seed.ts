@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto'
 import { HUNTER_ID_ALPHABET, HUNTER_ID_LENGTH } from '../../core/contract/hunter'
+import { DAY_MS, getUtcDate } from '../../core/progression/utc-day'
 import { buildAccount, deleteAccount } from '../../server/src/accounts/hunters'
 import { createSession } from '../../server/src/accounts/sessions'
 import type { ServerContext } from '../../server/src/kernel/context'
@@ -14,12 +15,8 @@ import { seedSocial } from './social'
 import { TEST_LOGINS } from './test-logins'
 import type { TestLoginName } from './test-logins'
 
-const DAY_MS = 24 * 60 * 60_000
-
-/** The same at each start, so that a phone stays signed in across restarts of the dev server. */
-function deriveIdentity(
-  displayName: string,
-): Record<'id' | 'hunterId' | 'email' | 'token', string> {
+/** The same at each start, so that a phone still holds a test login's builds after a restart. */
+function deriveIdentity(displayName: string): Record<'id' | 'hunterId' | 'email', string> {
   const digest = hash('md5', displayName, 'buffer')
   const characters = Array.from(
     digest,
@@ -29,14 +26,13 @@ function deriveIdentity(
     id: digest.toString('hex').replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-'),
     hunterId: characters.slice(0, HUNTER_ID_LENGTH).join(''),
     email: `${encodeURIComponent(displayName.replaceAll(' ', '.')).toLowerCase()}@example.test`,
-    token: `dev-${digest.toString('hex')}`,
   }
 }
 
 /** Recreates the test logins, and the starting state of each acceptance check. */
 export async function seedServer(context: ServerContext, serverUrl: string): Promise<SeedContext> {
   async function createHunter(fields: SeededHunterFields): Promise<SeededHunter> {
-    const { id, hunterId, email, token } = deriveIdentity(fields.displayName)
+    const { id, hunterId, email } = deriveIdentity(fields.displayName)
     const profile = {
       email,
       region: 'EU',
@@ -50,7 +46,7 @@ export async function seedServer(context: ServerContext, serverUrl: string): Pro
     if (!(await context.stores.hunters.tryInsert(account))) {
       throw new Error(`Cannot seed ${fields.displayName}: ${account.email} already has an account`)
     }
-    await createSession(context, id, token)
+    const { token } = await createSession(context, id)
     return {
       ...account,
       token,
@@ -61,7 +57,7 @@ export async function seedServer(context: ServerContext, serverUrl: string): Pro
 
   const createLogin = (name: TestLoginName, fields: Partial<SeededHunterFields>) =>
     createHunter({ ...fields, displayName: TEST_LOGINS[name].displayName, discordName: name })
-  const yesterday = new Date(context.clock.now() - DAY_MS).toISOString().slice(0, 10)
+  const yesterday = getUtcDate(context.clock.now() - DAY_MS)
   const logins = {
     kestrel: await createLogin('kestrel', {
       hunterRank: 74,

@@ -7,3 +7,5 @@ export const TEST_LOGINS = {
 } as const
 
 export type TestLoginName = keyof typeof TEST_LOGINS
+
+export const TEST_LOGIN_NAMES = Object.keys(TEST_LOGINS) as TestLoginName[]

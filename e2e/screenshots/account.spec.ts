@@ -1,5 +1,5 @@
 import { expect, test } from '../support/backend'
-import { getButton } from '../support/browser'
+import { getButton, openTab } from '../support/browser'
 import { captureScreen } from '../support/capture-screen'
 
 const LONG_EMAIL = 'a.hunter.with.a.remarkably.long.address.indeed@mail.example.test'
@@ -29,4 +29,13 @@ test('sign-up', async ({ openPhone, mailbox }) => {
   await page.getByRole('radio', { name: 'South America' }).click()
   await page.getByRole('checkbox').click()
   await captureScreen(page, 'account-new')
+})
+
+test('social tabs for a guest', async ({ page }) => {
+  await page.goto('/')
+  for (const tab of ['Card', 'Chat', 'Hunt']) {
+    await openTab(page, tab)
+    await expect(getButton(page, 'Sign up')).toBeVisible()
+    await captureScreen(page, `account-guest-${tab.toLowerCase()}`)
+  }
 })

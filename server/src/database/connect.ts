@@ -5,6 +5,7 @@ import type { Database, Tables } from './tables'
 
 const DEFAULT_POOL_SIZE = 10
 export const CONNECT_TIMEOUT_MS = 5_000
+const KEEP_ALIVE_DELAY_MS = 10_000
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000
 
 export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE): Database {
@@ -17,6 +18,7 @@ export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZ
     max: poolSize,
     types: typeParsers,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   })

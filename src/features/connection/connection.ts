@@ -32,10 +32,8 @@ function createSessionSocket(token: string): ReconnectingSocket {
       useConnectionStore.setState({ clockOffsetMs: serverTime - Date.now() })
       beginEpoch()
     },
-    onOffline(error) {
-      useConnectionStore.setState({ status: 'offline' })
-      void handleSessionRefusal(error, token)
-    },
+    onOffline: () => useConnectionStore.setState({ status: 'offline' }),
+    onAuthFailure: (error) => void handleSessionRefusal(error, token),
   })
 }
 

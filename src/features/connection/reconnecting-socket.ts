@@ -10,8 +10,8 @@ interface ReconnectingSocketOptions {
   client: SocketClient
   token: string
   onOnline(serverTime: number): void
-  /** `error` is the refusal when the server rejected `auth`. */
-  onOffline(error?: unknown): void
+  onOffline(): void
+  onAuthFailure(error: unknown): void
   onEvent: (frame: EventFrame) => void
 }
 
@@ -45,26 +45,32 @@ export function createReconnectingSocket(options: ReconnectingSocketOptions): Re
     isAuthenticated = false
   }
 
-  function scheduleRetry(error?: unknown): void {
+  function scheduleRetry(): void {
     disconnect()
     retryTimer = setTimeout(openConnection, getRetryDelayMs(failureCount++))
-    options.onOffline(error)
+    options.onOffline()
   }
 
   function authenticate(opened: SocketConnection): void {
-    const handleFailure = (error: unknown): void => {
-      if (connection === opened) scheduleRetry(error)
+    const handleFailure = (): void => {
+      if (connection === opened) scheduleRetry()
     }
-    opened.request('auth', { token: options.token }).then(({ serverTime }) => {
-      if (connection !== opened) return
-      isAuthenticated = true
-      failureCount = 0
-      heartbeatTimer = setInterval(
-        () => opened.request('ping', {}).catch(handleFailure),
-        HEARTBEAT_INTERVAL_MS,
-      )
-      options.onOnline(serverTime)
-    }, handleFailure)
+    opened.request('auth', { token: options.token }).then(
+      ({ serverTime }) => {
+        if (connection !== opened) return
+        isAuthenticated = true
+        failureCount = 0
+        heartbeatTimer = setInterval(
+          () => opened.request('ping', {}).catch(handleFailure),
+          HEARTBEAT_INTERVAL_MS,
+        )
+        options.onOnline(serverTime)
+      },
+      (error: unknown) => {
+        handleFailure()
+        options.onAuthFailure(error)
+      },
+    )
   }
 
   function openConnection(): void {
