@@ -1,7 +1,9 @@
-import { getPartyRoomId } from '../../../core/chat/room-id'
+import { getGuildRoomId, getPartyRoomId } from '../../../core/chat/room-id'
 import type { GroupKind } from '../../../core/chat/room-id'
 import type { RoomIdentity } from '../../../core/contract/chat'
+import { GUILD_AUTHORITY } from '../../../core/social/guild-roles'
 import type { Context } from '../kernel/context'
+import { listGuildMembers } from '../social/guild-reads'
 
 export interface RoomMember {
   userId: string
@@ -10,18 +12,25 @@ export interface RoomMember {
 }
 
 export async function listGroupMembers(
-  { stores }: Context,
+  context: Context,
   kind: GroupKind,
   groupId: string,
 ): Promise<RoomMember[]> {
-  if (kind === 'guild') return []
-  const party = await stores.parties.find(groupId)
+  if (kind === 'guild') {
+    const members = await listGuildMembers(context, groupId)
+    return members.map(({ userId, role }) => ({ userId, authority: GUILD_AUTHORITY[role] }))
+  }
+  const party = await context.stores.parties.find(groupId)
   return party?.members.map(({ userId }) => ({ userId, authority: 0 })) ?? []
 }
 
 export async function listGroupRooms({ stores }: Context, userId: string): Promise<RoomIdentity[]> {
-  const rooms: RoomIdentity[] = []
-  const seat = await stores.parties.findMember(userId)
-  if (seat) rooms.push({ id: getPartyRoomId(seat.partyId), peer: null, groupName: null })
-  return rooms
+  const [seat, guild] = await Promise.all([
+    stores.parties.findMember(userId),
+    stores.guilds.findByMember(userId),
+  ])
+  return [
+    seat && { id: getPartyRoomId(seat.partyId), peer: null, groupName: null },
+    guild && { id: getGuildRoomId(guild.id), peer: null, groupName: guild.name },
+  ].filter((room) => room !== undefined)
 }

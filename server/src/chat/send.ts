@@ -68,6 +68,7 @@ async function limitNewConversations(
   peerId: string,
 ): Promise<void> {
   if ((await tx.stores.rooms.getLastSequence(roomId)) > 0) return
+  if (await tx.stores.friendships.has(senderId, peerId)) return
   try {
     await enforceRateLimit(tx, `chat-stranger:${senderId}`, STRANGER_LIMITS)
   } catch (error) {

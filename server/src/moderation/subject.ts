@@ -4,6 +4,7 @@ import { refreshRooms, setMessageStatus } from '../chat/rooms'
 import type { MessageRow } from '../chat/tables'
 import { withdrawHunter } from '../hunt/membership'
 import type { Context } from '../kernel/context'
+import { suspendSocialActivity } from '../social/account-data'
 import type { ModeratedState } from './tables'
 
 export interface SubjectIds {
@@ -64,6 +65,7 @@ export async function applyState(
   }
   if (target && state.bannedAt) {
     await withdrawHunter(tx, target.id)
+    await suspendSocialActivity(tx, target.id)
     tx.events.disconnectHunter(target.id)
   }
   return previousState

@@ -27,7 +27,7 @@ export function RoomView({ roomId }: { roomId: string }): ReactElement | null {
   const isRefused = isRoomRefused(error)
   const { room, messages, hasOlder } = data && !isRefused ? data : EMPTY_TIMELINE
   return (
-    <View className="flex-1 overflow-hidden">
+    <View className="flex-1 overflow-hidden border-t border-raised">
       <KeyboardAvoidingView
         behavior="translate-with-padding"
         automaticOffset

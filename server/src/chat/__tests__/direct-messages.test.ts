@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { getDirectRoomId } from '../../../../core/chat/room-id'
 import { insertMessages, listDeliveredBodies, sendText } from '../../../../test/server/chat'
+import { makeFriends } from '../../../../test/server/social'
 import { describeOnEachStore } from '../../../../test/server/suite'
 import { MAX_STRANGER_CONVERSATIONS_PER_HOUR } from '../send'
 
@@ -95,11 +96,16 @@ describeOnEachStore('direct messages', (backend) => {
       }
     })
 
-    it('refuses another stranger, and continues an existing conversation', async () => {
-      const strangerRoomId = getDirectRoomId(sender.id, (await backend.createHunter()).id)
-      await expect(sendText(senderSocket, strangerRoomId, 'Hello')).rejects.toMatchObject({
-        code: 'too_many_conversations',
-      })
+    it('refuses another hunter until they are a friend', async () => {
+      const stranger = await backend.createHunter()
+      const sendGreeting = () =>
+        sendText(senderSocket, getDirectRoomId(sender.id, stranger.id), 'Hello')
+      await expect(sendGreeting()).rejects.toMatchObject({ code: 'too_many_conversations' })
+      await makeFriends(sender, [stranger])
+      await expect(sendGreeting()).resolves.toMatchObject({ sequence: 1 })
+    })
+
+    it('continues an existing conversation', async () => {
       await expect(sendText(senderSocket, roomId, 'Again')).resolves.toMatchObject({ sequence: 2 })
     })
   })

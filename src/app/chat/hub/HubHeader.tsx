@@ -27,7 +27,7 @@ export function HubHeader({ rooms }: { rooms: RoomSummary[] }): ReactElement {
             <Row
               icon={Flag}
               title="Join or start a guild"
-              subtitle="A room of your own for your regulars"
+              subtitle="A room for your regulars"
               onPress={() => navigation.navigate('Guild')}
             />
           </RowGroup>

@@ -40,7 +40,7 @@ function RegionTile({ room }: { room: RoomSummary }): ReactElement {
     <Card
       padding="none"
       isSelected={isHome}
-      className="grow basis-[30%] gap-0.5 p-2.5"
+      className="min-h-[72px] grow basis-[30%] gap-0.5 p-2.5"
       {...pressProps}
     >
       <View className="flex-row items-center gap-1">

@@ -57,7 +57,7 @@ export function CaseCard({ moderationCase, onMute, onOpenImage }: CaseCardProps)
         size="compact"
         isDisabled={decide.isPending}
         onPress={() => (decision === 'mute' ? onMute(moderationCase) : decide.mutate(decision))}
-        className="grow basis-[40%]"
+        className={message ? 'grow basis-[40%]' : 'grow'}
       />
     )
   }

@@ -57,7 +57,7 @@ export function Composer({ roomId }: { roomId: string }): ReactElement {
       )}
       <View className="flex-row items-end gap-2">
         <View
-          className={`max-h-32 min-h-11 flex-1 overflow-hidden rounded-[22px] border ${isOffline ? 'border-border bg-raised' : 'border-border-strong bg-surface'}`}
+          className={`max-h-[132px] min-h-11 flex-1 overflow-hidden rounded-[22px] border ${isOffline ? 'border-border bg-raised' : 'border-border-strong bg-surface'}`}
         >
           {/* An invisible copy of the draft sizes the field, so it grows and shrinks with its text. */}
           <Text aria-hidden variant="subtitle" weight="regular" className="px-4 py-2.5 opacity-0">

@@ -8,6 +8,7 @@ import { EmptyView } from '../../../components/molecules'
 import { useServerTime } from '../../../features/card/use-server-time'
 import { useOutboxStore } from '../../../features/chat/outbox'
 import { buildTimelineRows } from '../../../features/chat/timeline-rows'
+import { getServerTime } from '../../../features/connection'
 import { ImageSheet } from './ImageSheet'
 import { MessageActions } from './MessageActions'
 import { MessageList } from './MessageList'
@@ -29,7 +30,10 @@ export function Conversation({
   const now = useServerTime(DAY_CHECK_INTERVAL_MS)
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null)
   const [uploadId, setUploadId] = useState<string | null>(null)
-  const [unreadRange] = useState({ afterSequence: room.readSequence ?? Infinity, openedAt: now })
+  const [unreadRange] = useState(() => ({
+    afterSequence: room.readSequence ?? Infinity,
+    openedAt: getServerTime(),
+  }))
   const { id: roomId, peerReadSequence } = room
   const rows = useMemo(
     () =>

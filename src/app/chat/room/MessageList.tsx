@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query'
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react'
 import { View, type NativeScrollEvent } from 'react-native'
 
-import { parseRoomId } from '../../../../core/chat/room-id'
+import { isPublicRoom, parseRoomId } from '../../../../core/chat/room-id'
 import type { Message, RoomDetails } from '../../../../core/contract/chat'
 import { Button } from '../../../components/atoms'
 import { MAX_TIMELINE_LENGTH, trimTimeline } from '../../../features/chat/timeline'
@@ -38,8 +38,15 @@ function getRowType({ message, isOwn, isGroupStart }: TimelineRow): string {
   return message.buildCode ? 'build' : `${message.kind}-${isOwn}-${isGroupStart}`
 }
 
+/** A private room opens where the hunter stopped reading, and a public one at its newest message. */
+function findInitialIndex(roomId: string, rows: readonly TimelineRow[]): number | undefined {
+  const index = rows.findIndex((row) => row.isFirstUnread)
+  return index === -1 || isPublicRoom(roomId) ? undefined : index
+}
+
 export function MessageList({ room, rows, hasOlder, ...handlers }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<TimelineRow>>(null)
+  const [initialIndex] = useState(() => findInitialIndex(room.id, rows))
   const [isAtEnd, setIsAtEnd] = useState(true)
   const [seenMessage, setSeenMessage] = useState<Message | null>(null)
   const olderPage = useMutation({ mutationFn: () => loadOlderMessages(room.id) })
@@ -80,6 +87,7 @@ export function MessageList({ room, rows, hasOlder, ...handlers }: MessageListPr
         ref={listRef}
         testID="message-list"
         data={rows}
+        initialScrollIndex={initialIndex}
         keyExtractor={(row) => row.message.id}
         getItemType={getRowType}
         renderItem={({ item }) => <MessageRow {...item} {...handlers} isDirect={isDirect} />}

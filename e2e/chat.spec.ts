@@ -1,0 +1,152 @@
+import { getDirectRoomId } from '../core/chat/room-id'
+import { createBodies, insertMessages, sendText } from '../test/server/chat'
+import { expect, test } from './support/backend'
+import { getButton, getVisibleText, openTab } from './support/browser'
+import { getComposer, getRoomLink, openMessageActions, openRoom, sendMessage } from './support/chat'
+import { setBackground, setOffline } from './support/phone'
+
+async function createConversation(backend) {
+  const kestrel = await backend.createHunter({ displayName: 'Kestrel' })
+  const wren = await backend.createHunter({ displayName: 'Wren' })
+  const roomId = getDirectRoomId(kestrel.id, wren.id)
+  const wrenSocket = await wren.connect()
+  await sendText(wrenSocket, roomId, 'Hunting tonight?')
+  return { kestrel, wren, wrenSocket, roomId }
+}
+
+test('acceptance 08: the sender sees "Read" within 3 s of the chat being opened', async ({
+  backend,
+  openPhone,
+}) => {
+  const { kestrel, wren } = await createConversation(backend)
+  const [sender, recipient] = await Promise.all([openPhone(kestrel), openPhone(wren)])
+  await openRoom(sender, 'Wren')
+  await sendMessage(sender, 'Arkveld at nine')
+  await expect(getVisibleText(sender, /^Sent$/)).toBeVisible()
+  await expect(recipient.getByRole('tab', { name: /^Chat/ })).toContainText('1')
+
+  await openTab(recipient, 'Chat')
+  await expect(getRoomLink(recipient, 'Kestrel, 1 unread, Arkveld at nine')).toBeVisible()
+  await expect(getVisibleText(sender, /^Read$/)).toBeHidden()
+  await getRoomLink(recipient, 'Kestrel').click()
+  await expect(getVisibleText(sender, /^Read$/)).toBeVisible({ timeout: 3_000 })
+})
+
+test('a message that arrives in the background is read only on return', async ({
+  backend,
+  openPhone,
+}) => {
+  const { kestrel, wren, wrenSocket, roomId } = await createConversation(backend)
+  const page = await openPhone(kestrel)
+  await openRoom(page, 'Wren')
+  await wrenSocket.waitFor('read')
+
+  await setBackground(page, true)
+  await insertMessages(backend, wren, roomId, ['Still there?'])
+  await expect(getButton(page, 'Still there?')).toBeVisible()
+  await sendMessage(page, 'A socket handles its frames in order')
+  await expect(getVisibleText(page, /^Sent$/)).toBeVisible()
+  expect(wrenSocket.listReceived('read')).toHaveLength(1)
+
+  await setBackground(page, false)
+  expect(await wrenSocket.waitFor('read')).toMatchObject({ sequence: 2 })
+})
+
+test('acceptance 10: chat shows the offline banner, then catches up', async ({
+  backend,
+  openPhone,
+}) => {
+  const { kestrel, wren } = await createConversation(backend)
+  await insertMessages(backend, wren, 'world', ['Before the outage'])
+  const page = await openPhone(kestrel)
+  await openRoom(page, 'World')
+  await expect(getButton(page, 'Before the outage')).toBeVisible()
+  await getButton(page, 'Back').click()
+
+  await setOffline(page, true)
+  await expect(getVisibleText(page, 'Offline — reconnecting')).toBeVisible()
+  await getRoomLink(page, 'World').click()
+  await expect(getComposer(page)).toBeDisabled()
+
+  await insertMessages(backend, wren, 'world', ['During the outage'])
+  await setOffline(page, false)
+  await expect(getButton(page, 'During the outage')).toHaveCount(1)
+  await expect(getComposer(page)).toBeEditable()
+})
+
+test('a refused message keeps its text for editing', async ({ backend, openPhone }) => {
+  const page = await openPhone(await backend.createHunter())
+  await openRoom(page, 'Europe')
+  await sendMessage(page, 'what a r3tard')
+  await expect(getVisibleText(page, /breaks the community rules/)).toBeVisible()
+  await getButton(page, 'Edit').click()
+  await expect(getComposer(page)).toHaveValue('what a r3tard')
+})
+
+test('older pages load on scroll, and the jump button returns to the newest', async ({
+  backend,
+  openPhone,
+}) => {
+  const { kestrel, wren } = await createConversation(backend)
+  await insertMessages(backend, wren, 'world', createBodies(120))
+  const page = await openPhone(kestrel)
+  await openRoom(page, 'World')
+  await expect(getButton(page, 'Message 120')).toBeInViewport()
+
+  await page.mouse.move(200, 400)
+  await expect(async () => {
+    await page.mouse.wheel(0, -3_000)
+    await expect(getButton(page, 'Message 1')).toBeInViewport({ timeout: 200 })
+  }).toPass({ intervals: [50] })
+
+  await insertMessages(backend, wren, 'world', ['The newest'])
+  await expect(getButton(page, 'Jump to newest')).toHaveText('1')
+  await getButton(page, 'Jump to newest').click()
+  await expect(getButton(page, 'The newest')).toBeInViewport()
+})
+
+test('a third report hides a message until a moderator restores it', async ({
+  backend,
+  openPhone,
+}) => {
+  const [author, reporter, ...earlierReporters] = await backend.createHunters(4)
+  const [{ id }] = await insertMessages(backend, author, 'world', ['Lance is the best weapon'])
+  for (const hunter of earlierReporters)
+    await hunter.call('createReport', { messageId: id, reason: 'other' })
+  const [page, moderatorPage] = await Promise.all([
+    openPhone(reporter),
+    openPhone(await backend.createHunter({ role: 'mod' })),
+  ])
+
+  await openRoom(page, 'World')
+  await openMessageActions(page, 'Lance is the best weapon')
+  await getButton(page, 'Report message').click()
+  await getButton(page, 'Spam or scam').click()
+  await expect(getVisibleText(page, 'Hidden until a moderator reviews it')).toBeVisible()
+
+  await openTab(moderatorPage, 'Chat')
+  await getButton(moderatorPage, 'Moderation, 1 waiting').click()
+  await getButton(moderatorPage, 'Restore').click()
+  await expect(getVisibleText(moderatorPage, 'All clear')).toBeVisible()
+  await expect(getButton(page, 'Lance is the best weapon')).toBeVisible()
+})
+
+test('a direct room opens at the first unread message, and reads only what is on screen', async ({
+  backend,
+  openPhone,
+}) => {
+  const { kestrel, wren, wrenSocket, roomId } = await createConversation(backend)
+  const messages = await insertMessages(backend, wren, roomId, createBodies(45))
+  await backend.stores.roomParticipants.advanceReadSequence(
+    roomId,
+    kestrel.id,
+    messages[9].sequence,
+  )
+  const page = await openPhone(kestrel)
+  await openRoom(page, 'Wren')
+
+  await expect(getVisibleText(page, 'New messages')).toBeInViewport()
+  expect((await wrenSocket.waitFor('read')).sequence).toBeLessThan(messages[30].sequence)
+  await getButton(page, 'Jump to newest').click()
+  await wrenSocket.waitFor('read', ({ sequence }) => sequence === messages[44].sequence)
+})
