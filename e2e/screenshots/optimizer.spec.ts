@@ -53,3 +53,22 @@ test('optimizer during a long search', async ({ page }) => {
   await clock.evaluate((state) => (state.tickMs = 0))
   await captureScreen(page, 'optimizer-timeout')
 })
+
+test('optimizer with eight skills', async ({ page }) => {
+  await openOptimizer(page)
+  await addTargets(page, 'Agitator', 'Weakness Exploit', 'Burst', 'Flayer')
+  await addTargets(page, 'Earplugs', 'Maximum Might', 'Partbreaker', 'Critical Boost')
+  const relaxation = page
+    .getByRole('button')
+    .filter({ hasText: /Apply$/ })
+    .filter({ hasText: 'Partbreaker' })
+  await relaxation.scrollIntoViewIfNeeded()
+  await captureScreen(page, 'optimizer-relaxations')
+
+  await relaxation.click()
+  await addTargets(page, 'Focus', 'Guard')
+  await getSeeAllButton(page).click()
+  await page.getByRole('dialog').getByRole('button', { name: /^Add / }).first().click()
+  await getButton(page, 'Show all').scrollIntoViewIfNeeded()
+  await captureScreen(page, 'optimizer-extra-skill')
+})

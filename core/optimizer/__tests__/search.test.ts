@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import cases from '../../../bench/optimizer/cases.json'
-import { getSkill, listArmor, listDecorations, listSkills, listWeapons } from '../../catalog'
+import { getSkill, listArmor, listDecorations, listWeapons } from '../../catalog'
 import { createGearIndex } from '../gear'
 import { createSetSearch, getGearIndex } from '../index'
 import { smallProblem } from './support/arbitraries'

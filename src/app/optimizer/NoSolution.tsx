@@ -1,3 +1,4 @@
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import PinOff from 'lucide-react-native/icons/pin-off'
 import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactElement } from 'react'
@@ -5,12 +6,12 @@ import { View } from 'react-native'
 
 import { getSkill, type WeaponType } from '../../../core/catalog'
 import type { Relaxation } from '../../../core/optimizer'
-import { SkillGlyph, SocketMark, WeaponGlyph } from '../../components/art'
+import { ArmorGlyph, SkillGlyph, SocketMark, WeaponGlyph } from '../../components/art'
 import { Icon, Text } from '../../components/atoms'
 import { Row, RowGroup } from '../../components/molecules'
 import { useRelaxationsStore } from '../../features/optimizer/search-stores'
 import { isPending } from '../../features/optimizer/task-store'
-import { formatRelaxation } from '../../features/optimizer/wording'
+import { describeRelaxations, formatRelaxation } from '../../features/optimizer/wording'
 import { CheckingNote } from './CheckingNote'
 
 interface NoSolutionProps {
@@ -24,10 +25,15 @@ function renderGlyph(relaxation: Relaxation, weaponType: WeaponType): ReactEleme
       return <SkillGlyph category={getSkill(relaxation.skillId).category} />
     case 'free-slots':
       return <SocketMark kind="armor" size={1} width={24} />
+    case 'combined':
+      return <Icon source={ListChecks} size={24} tone="muted" />
     case 'unpin-armor':
       return <Icon source={PinOff} size={24} tone="muted" />
     case 'unpin-weapon':
       return <WeaponGlyph type={weaponType} />
+    case 'allow-high-rank':
+    case 'transcend':
+      return <ArmorGlyph part="chest" />
   }
 }
 
@@ -43,13 +49,7 @@ export function NoSolution({ weaponType, onRelax }: NoSolutionProps): ReactEleme
           <Text role="heading" variant="subtitle">
             Relax a target level
           </Text>
-          <Text tone="muted">
-            No set meets all of this.
-            {relaxations.length > 0 && ' Any one change below works.'}
-            {relaxations.length === 0 &&
-              status === 'complete' &&
-              ' One change is not enough, so lower two or more targets.'}
-          </Text>
+          <Text tone="muted">{describeRelaxations(status, relaxations)}</Text>
         </View>
       </View>
       {relaxations.length > 0 && (
@@ -60,7 +60,7 @@ export function NoSolution({ weaponType, onRelax }: NoSolutionProps): ReactEleme
               <Row
                 key={title}
                 title={title}
-                accessibilityLabel={title.replace('→', 'to')}
+                accessibilityLabel={title.replace(/→/g, 'to')}
                 leading={renderGlyph(relaxation, weaponType)}
                 trailing={
                   <Text variant="label" tone="brand">

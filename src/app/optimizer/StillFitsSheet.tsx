@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import { useDeferredValue, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { getSkill, getSkillDescriptions, type Skill, type SkillLevel } from '../../../core/catalog'
+import { getSkill, SKILL_KIND_LABELS, type Skill, type SkillLevel } from '../../../core/catalog'
 import { filterByQuery } from '../../../core/catalog/search'
 import { SkillGlyph } from '../../components/art'
 import { Badge, Pips, Text } from '../../components/atoms'
@@ -63,7 +63,7 @@ export function StillFitsSheet({ isVisible, onClose, onAdd }: StillFitsSheetProp
       renderItem={({ item: { addition, ...skill } }) => (
         <Row
           title={skill.name}
-          subtitle={getSkillDescriptions()[skill.name]?.summary}
+          subtitle={SKILL_KIND_LABELS[skill.kind]}
           accessibilityLabel={`Add ${formatAddition(addition)}`}
           leading={<SkillGlyph category={skill.category} size={28} />}
           trailing={<LevelMark skill={skill} level={addition.level} />}

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react'
 import { EMPTY_LOADOUT, type Loadout } from '../../../core/builds'
 import { getSkill, type SkillLevel, type WeaponType } from '../../../core/catalog'
 import type { Relaxation } from '../../../core/optimizer'
-import { setArmorPinned, useInventoryStore } from '../inventory/inventory-store'
+import { setArmorPinned, updateInventory, useInventoryStore } from '../inventory/inventory-store'
 import { canAddTarget, updateQuery, updateTarget, useQueryStore } from './query-store'
 import { createGearFields, createSearchRequest, type SearchRequest } from './search-request'
 
@@ -38,6 +38,25 @@ export function useSearchRequest(editorLoadout: Loadout): SearchRequestControls 
     if (choice !== 'kept') updateQuery({ weaponType: choice })
   }
 
+  function applyRelaxation(relaxation: Relaxation): void {
+    switch (relaxation.kind) {
+      case 'target':
+        return updateTarget(getSkill(relaxation.skillId), relaxation.to)
+      case 'free-slots':
+        return updateQuery({ minFreeSlots: relaxation.to })
+      case 'combined':
+        return relaxation.changes.forEach(applyRelaxation)
+      case 'unpin-armor':
+        return setArmorPinned(relaxation.armorId, false)
+      case 'unpin-weapon':
+        return chooseWeapon(request.weaponType)
+      case 'allow-high-rank':
+        return updateInventory({ isLowRankOnly: false })
+      case 'transcend':
+        return updateInventory({ isTranscended: true })
+    }
+  }
+
   return {
     request,
     extraSkill: extra?.request === request ? extra.skill : null,
@@ -48,17 +67,6 @@ export function useSearchRequest(editorLoadout: Loadout): SearchRequestControls 
     },
     clearExtraSkill: () => setExtra(null),
     chooseWeapon,
-    applyRelaxation(relaxation) {
-      switch (relaxation.kind) {
-        case 'target':
-          return updateTarget(getSkill(relaxation.skillId), relaxation.to)
-        case 'free-slots':
-          return updateQuery({ minFreeSlots: relaxation.to })
-        case 'unpin-armor':
-          return setArmorPinned(relaxation.armorId, false)
-        case 'unpin-weapon':
-          return chooseWeapon(request.weaponType)
-      }
-    },
+    applyRelaxation,
   }
 }

@@ -38,10 +38,16 @@ export function formatRelaxation(relaxation: Relaxation, weaponType: WeaponType)
     }
     case 'free-slots':
       return `Free slots ${relaxation.from} → ${relaxation.to}`
+    case 'combined':
+      return relaxation.changes.map((change) => formatRelaxation(change, weaponType)).join('\n')
     case 'unpin-armor':
       return `Unpin ${getArmor(relaxation.armorId).name}`
     case 'unpin-weapon':
       return `Allow any ${WEAPON_TYPE_LABELS[weaponType].toLowerCase()}`
+    case 'allow-high-rank':
+      return 'Allow high-rank gear'
+    case 'transcend':
+      return 'Use transcended armor'
   }
 }
 
@@ -70,4 +76,16 @@ export function describeInterruption(status: TaskStatus, setCount: number): stri
     default:
       return null
   }
+}
+
+export function describeRelaxations(
+  status: TaskStatus,
+  relaxations: readonly Relaxation[],
+): string {
+  if (relaxations.length > 1) return 'No set meets all of this. Any one change below works.'
+  if (relaxations[0]?.kind === 'combined') return 'No single change is enough. These work together.'
+  if (relaxations.length === 1) return 'No set meets all of this. The change below works.'
+  return status === 'complete'
+    ? 'Your pins and exclusions leave no full set. Undo some of them.'
+    : 'No set meets all of this.'
 }
