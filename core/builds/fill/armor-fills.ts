@@ -2,7 +2,7 @@
 // one skill, and no skill has two of them, so a fill is a count per skill.
 import type { Decoration } from '../../catalog'
 import { MAX_AFFINITY } from '../damage/damage'
-import type { Candidate, GainTables } from './gains'
+import type { Candidate, GainTables, RawFactors } from './gains'
 
 /** No armor skill changes the critical or sharpness multiplier. */
 export interface ArmorGain {
@@ -12,26 +12,14 @@ export interface ArmorGain {
 }
 
 export interface ArmorFill extends ArmorGain {
+  /**
+   * The attack with the least and the most that other decorations can multiply it by. Attack is
+   * linear between the two, so a fill that leads at both ends leads with any other decorations.
+   */
+  minAttack: number
+  maxAttack: number
   /** A linked list, so that extending a fill copies nothing. */
   added: { decoration: Decoration; count: number; previous: ArmorFill } | null
-}
-
-/** The hottest loop of the search; an indexed loop avoids a call per comparison on Hermes. */
-function isDominated(
-  { flatAttack, affinity, attackMultiplier }: ArmorGain,
-  front: readonly ArmorGain[],
-): boolean {
-  for (let index = front.length - 1; index >= 0; index--) {
-    const other = front[index]
-    if (
-      other &&
-      other.flatAttack >= flatAttack &&
-      other.affinity >= affinity &&
-      other.attackMultiplier >= attackMultiplier
-    )
-      return true
-  }
-  return false
 }
 
 /** In descending order a fill can be dominated only by an earlier one, so one pass is enough. */
@@ -39,15 +27,19 @@ function keepUndominated(fills: ArmorFill[]): ArmorFill[] {
   const front: ArmorFill[] = []
   fills
     .sort(
-      (a, b) =>
-        b.attackMultiplier - a.attackMultiplier ||
-        b.affinity - a.affinity ||
-        b.flatAttack - a.flatAttack,
+      (a, b) => b.affinity - a.affinity || b.minAttack - a.minAttack || b.maxAttack - a.maxAttack,
     )
     .forEach((fill) => {
-      if (!isDominated(fill, front)) front.push(fill)
+      const dominator = front.findLast(
+        (other) => other.minAttack >= fill.minAttack && other.maxAttack >= fill.maxAttack,
+      )
+      if (!dominator) front.push(fill)
     })
   return front
+}
+
+function getMaxMultiplier(gains: readonly RawFactors[]): number {
+  return Math.max(...gains.map((gain) => gain.attackMultiplier))
 }
 
 export function listFillDecorations({ added }: ArmorFill): Decoration[] {
@@ -62,41 +54,49 @@ export function listArmorFills(
   candidates: readonly Candidate[],
   socketSizes: readonly number[],
   gainTables: GainTables,
-  baseAffinity: number,
+  base: RawFactors,
+  weaponAttack: number,
 ): ArmorFill[] {
-  const usefulAffinity = Math.max(0, MAX_AFFINITY - baseAffinity)
+  const usefulAffinity = Math.max(0, MAX_AFFINITY - base.affinity)
+  const minAttack = weaponAttack * base.attackMultiplier
+  const maxAttack = [...gainTables.values()].reduce(
+    (attack, gains) => attack * getMaxMultiplier(gains),
+    minAttack,
+  )
+
+  function extendFill(
+    previous: ArmorFill,
+    decoration: Decoration,
+    count: number,
+    gain: ArmorGain,
+  ): ArmorFill {
+    const flatAttack = previous.flatAttack + gain.flatAttack
+    const attackMultiplier = previous.attackMultiplier * gain.attackMultiplier
+    return {
+      flatAttack,
+      attackMultiplier,
+      affinity: Math.min(usefulAffinity, previous.affinity + gain.affinity),
+      minAttack: minAttack * attackMultiplier + flatAttack,
+      maxAttack: maxAttack * attackMultiplier + flatAttack,
+      added: { decoration, count, previous },
+    }
+  }
+
   // Decorations are taken largest first, so each earlier one occupies a socket that the current one
   // would fit. What a fill leaves free therefore depends only on its count, the index of `fronts`.
-  let fronts: ArmorFill[][] = [[{ flatAttack: 0, attackMultiplier: 1, affinity: 0, added: null }]]
-  const steps = candidates
-    .map(({ decoration, availableCount }) => {
-      const gains = decoration.skills
-        .flatMap(({ skillId }) => gainTables.get(skillId) ?? [])
-        .slice(0, availableCount + 1)
-      return {
-        decoration,
-        gains,
-        maxMultiplier: Math.max(...gains.map((gain) => gain.attackMultiplier)),
-      }
-    })
-    // Multipliers go last within a size, which keeps the fronts two-dimensional until then.
-    .sort((a, b) => b.decoration.size - a.decoration.size || a.maxMultiplier - b.maxMultiplier)
-
-  for (const { decoration, gains } of steps) {
+  let fronts: ArmorFill[][] = [
+    [{ flatAttack: 0, attackMultiplier: 1, affinity: 0, minAttack, maxAttack, added: null }],
+  ]
+  const largestFirst = [...candidates].sort((a, b) => b.decoration.size - a.decoration.size)
+  for (const { decoration, availableCount } of largestFirst) {
+    const gains = decoration.skills.flatMap(({ skillId }) => gainTables.get(skillId) ?? [])
     const fittingSocketCount = socketSizes.filter((size) => size >= decoration.size).length
     const extended = fronts.map((front) => [...front])
     fronts.forEach((front, usedCount) => {
       gains.forEach((gain, count) => {
-        if (count === 0 || usedCount + count > fittingSocketCount) return
+        if (count === 0 || count > availableCount || usedCount + count > fittingSocketCount) return
         const target = (extended[usedCount + count] ??= [])
-        front.forEach((previous) =>
-          target.push({
-            flatAttack: previous.flatAttack + gain.flatAttack,
-            attackMultiplier: previous.attackMultiplier * gain.attackMultiplier,
-            affinity: Math.min(usefulAffinity, previous.affinity + gain.affinity),
-            added: { decoration, count, previous },
-          }),
-        )
+        front.forEach((previous) => target.push(extendFill(previous, decoration, count, gain)))
       })
     })
     fronts = extended.map(keepUndominated)

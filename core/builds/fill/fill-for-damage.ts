@@ -54,7 +54,8 @@ function findBestDecorations(
     listCandidates('armor'),
     listSizes('armor'),
     gainTables,
-    base.affinity,
+    base,
+    input.weapon.attack,
   )
   const armorUpperBound: ArmorGain = {
     flatAttack: Math.max(...armorFills.map((fill) => fill.flatAttack)),
