@@ -45,7 +45,7 @@ export function serializeBuildRecord(record: BuildRecord): string {
 /** Null if `text` is corrupt or has a version that this release cannot read. */
 export function parseBuildRecord(id: string, text: string): BuildRecord | null {
   try {
-    const { version, value }: { version?: unknown; value?: unknown } = JSON.parse(text)
+    const { version, value } = JSON.parse(text) as { version?: unknown; value?: unknown }
     return version === RECORD_VERSION && isBuildRecord(value, id) ? value : null
   } catch {
     return null

@@ -19,23 +19,23 @@ export interface BuildsState {
   builds: Build[]
   unreadableIds: string[]
   /** Switches to the builds of `ownerId`. An account also takes over the guest's builds. */
-  loadBuilds(ownerId: string | null): Promise<void>
+  loadBuilds: (ownerId: string | null) => Promise<void>
   /** This and the other writes reject, and change nothing, if storage fails. */
-  addBuild(source: NamedLoadout): Promise<Build>
+  addBuild: (source: NamedLoadout) => Promise<Build>
   /** Replaces the build `id`, or adds a new build if there is none with that id. */
-  saveBuild(id: string, source: NamedLoadout): Promise<Build>
-  deleteBuild(id: string): Promise<void>
+  saveBuild: (id: string, source: NamedLoadout) => Promise<Build>
+  deleteBuild: (id: string) => Promise<void>
   /** An atomic read-modify-write. Resolves to false, unapplied, if `ownerId` is not current. */
-  updateRecords(
+  updateRecords: (
     ownerId: string | null,
     getChanges: (records: BuildRecords) => RecordChanges,
-  ): Promise<boolean>
+  ) => Promise<boolean>
 }
 
 export interface BuildsStoreDependencies {
-  getStorage(): KeyValueStore
-  now(): number
-  createId(): string
+  getStorage: () => KeyValueStore
+  now: () => number
+  createId: () => string
 }
 
 export type BuildsStore = UseBoundStore<StoreApi<BuildsState>>

@@ -8,9 +8,9 @@ import { showToast } from '../feedback/toasts'
 interface DamageSwitchesState {
   /** Shared by all builds, so that their figures are comparable. */
   switches: DamageSwitches
-  loadSwitches(): Promise<void>
-  changeSwitch(switchId: string, isEnabled: boolean): void
-  resetSwitches(): void
+  loadSwitches: () => Promise<void>
+  changeSwitch: (switchId: string, isEnabled: boolean) => void
+  resetSwitches: () => void
 }
 
 export const useDamageSwitchesStore = create<DamageSwitchesState>((set, get) => {

@@ -22,19 +22,19 @@ interface DraftState {
   undoStack: Loadout[]
   /** Every owner's drafts that differ from their saved builds, most recently edited first. */
   unsavedDrafts: Draft[]
-  loadDrafts(): Promise<void>
+  loadDrafts: () => Promise<void>
   /** Opens the unsaved draft of `buildId` if there is one, and otherwise the saved build. */
-  openBuild(buildId: string): void
-  openNewBuild(): void
+  openBuild: (buildId: string) => void
+  openNewBuild: () => void
   /** One undo step. This and `equipItem` start a new build if none is open. */
-  applyLoadout(loadout: Loadout): void
+  applyLoadout: (loadout: Loadout) => void
   /** Returns false, and changes nothing, for a decoration that fits no free socket. */
-  equipItem(itemId: string): boolean
-  renameDraft(name: string): void
-  undoEdit(): void
+  equipItem: (itemId: string) => boolean
+  renameDraft: (name: string) => void
+  undoEdit: () => void
   /** Rejects, and keeps the draft, if storage fails. */
-  saveDraft(): Promise<Build>
-  discardDraft(buildId: string): void
+  saveDraft: () => Promise<Build>
+  discardDraft: (buildId: string) => void
 }
 
 function createUneditedDraft(buildId: string): Draft {

@@ -22,7 +22,6 @@ import {
 } from '../../../core/catalog'
 import type {
   ArmorPart,
-  Decoration,
   Equipment,
   IconColor,
   Rank,
@@ -45,9 +44,9 @@ export interface PickerOption {
   isEquipped: boolean
   glyph: { kind: PieceKind; weaponType?: WeaponType } | { kind: 'decoration'; color: IconColor }
   warning?: string
-  describe(): string
+  describe: () => string
   /** The loadout that choosing this option gives. */
-  equip(): Loadout
+  equip: () => Loadout
 }
 
 function getCatalogFields(

@@ -4,7 +4,7 @@ import { registerServices } from '../../../services'
 import { useBuildsStore } from '../builds-store'
 import { useDraftStore } from '../draft-store'
 
-jest.mock('expo-crypto', () => require('node:crypto'))
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'))
 
 const getDrafts = useDraftStore.getState
 const getBuilds = useBuildsStore.getState
