@@ -1,5 +1,6 @@
 export { ListPage } from './Page/ListPage'
 export { Page, type PageProps } from './Page/Page'
 export { PageList } from './Page/PageList'
+export { useContentPadding } from './Page/page-layout'
 export { ScrollPage } from './Page/ScrollPage'
 export { TAB_BAR_HEIGHT, useBottomInset, useTabBarClearance } from './tab-bar-geometry'

@@ -1,16 +1,23 @@
 import { useEffect } from 'react'
 
-import { CATALOG_KINDS } from '../../../core/catalog'
+import { CATALOG_KINDS, listEntries, type CatalogKind } from '../../../core/catalog'
 import { prepareSearch } from '../../../core/catalog/search'
+import { buildPage } from './pages'
 
 const STEP_DELAY_MS = 50
 
-/** Indexes one kind at a time after the screen appears, so that neither the tab nor the first keystroke waits for it. */
+/** Building any one page loads the data and indexes that all pages of its kind share. */
+function preparePages(kind: CatalogKind): void {
+  listEntries(kind).slice(0, 1).forEach(buildPage)
+}
+
+/** Indexes in small steps after the screen appears, so that no tap or keystroke waits for an index. */
 export function useCatalogWarmUp(): void {
   useEffect(() => {
-    const timers = CATALOG_KINDS.map((kind, index) =>
-      setTimeout(() => prepareSearch(kind), (index + 1) * STEP_DELAY_MS),
+    const steps = [prepareSearch, preparePages].flatMap((prepare) =>
+      CATALOG_KINDS.map((kind) => () => prepare(kind)),
     )
+    const timers = steps.map((runStep, index) => setTimeout(runStep, (index + 1) * STEP_DELAY_MS))
     return () => timers.forEach((timer) => clearTimeout(timer))
   }, [])
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Card, Text } from '../../../components/atoms'
@@ -55,10 +55,10 @@ function getSpacingClass(block: Block): string {
   return block.type === 'row' && !block.isLast ? 'pb-0' : 'pb-2'
 }
 
-export function BlockView(props: BlockViewProps): ReactElement {
+export const BlockView = memo(function BlockView(props: BlockViewProps): ReactElement {
   return (
-    <View className={getSpacingClass(props.block)}>
+    <View testID="page-block" className={getSpacingClass(props.block)}>
       <BlockContent {...props} />
     </View>
   )
-}
+})

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useState, type ReactElement } from 'react'
-import { BackHandler, View } from 'react-native'
+import { BackHandler, Platform, View } from 'react-native'
 
 import { findEntry } from '../../../../core/catalog'
 import { Chip } from '../../../components/atoms'
@@ -26,7 +26,7 @@ export function CompendiumScreen(): ReactElement {
 
   useFocusEffect(
     useCallback(() => {
-      if (!category) return undefined
+      if (!category || Platform.OS !== 'android') return undefined
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         setListing(null)
         return true

@@ -22,6 +22,9 @@ import { EntryRow } from '../blocks/EntryRow'
 import { useOpenLink, type OpenLink } from '../use-open-link'
 import { FilterBar } from './FilterBar'
 
+/** Twice the default, so that a fling on a slow phone does not outrun the rows. */
+const DRAW_DISTANCE_DP = 500
+
 interface ResultRowProps {
   id: string
   isFirst: boolean
@@ -100,6 +103,7 @@ export function ResultsPage({
         </View>
       }
       data={ids}
+      drawDistance={DRAW_DISTANCE_DP}
       renderItem={renderItem}
       scrollResetKey={JSON.stringify([listing, query])}
       ItemSeparatorComponent={null}
