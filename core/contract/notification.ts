@@ -24,11 +24,17 @@ export interface AddressedNotification extends AppNotification {
   recipientId: string
 }
 
-export const notificationSchema: ObjectSchema<AddressedNotification> = object({
+/** The part of a notification that a tap needs. */
+export type NotificationLink = Omit<AddressedNotification, 'title' | 'body'>
+
+export const notificationLinkSchema: ObjectSchema<NotificationLink> = object({
   id: string().required(),
   kind: string().oneOf(NOTIFICATION_KINDS).required(),
-  title: string().required(),
-  body: string().defined(),
   targetId: string().nullable().defined(),
   recipientId: string().required(),
 })
+
+/** A displayed notification is replaced by the next of its thread: its conversation or party. */
+export function getThreadId({ id, targetId }: NotificationLink): string {
+  return targetId ?? id
+}

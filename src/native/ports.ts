@@ -1,3 +1,4 @@
+import type { AddressedNotification, NotificationLink } from '../../core/contract/notification'
 import type { KeyValueStore } from '../storage/key-value-store'
 
 export type Unsubscribe = () => void
@@ -29,7 +30,22 @@ export interface FileExporter {
   shareJson(file: { fileName: string; text: string }): Promise<void>
 }
 
+/** The system's notification tray. */
+export interface Notifier {
+  hasPermission(): Promise<boolean>
+  /** Resolves once the hunter has answered the system's prompt, or at once if none is shown. */
+  requestPermission(): Promise<void>
+  openSystemSettings(): Promise<void>
+  display(notification: AddressedNotification): Promise<void>
+  dismissAll(): Promise<void>
+  /** Reports each tap at least once to a single listener, including one that launched the app. */
+  onOpen(listener: (link: NotificationLink) => void): Unsubscribe
+}
+
 export interface DeviceServices {
+  /** False on a simulator, which cannot register for remote pushes. */
+  isPhysicalDevice: boolean
+  notifier: Notifier
   keyValueStore: KeyValueStore
   secureStore: SecureStore
   network: NetworkMonitor

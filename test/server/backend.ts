@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import type { AppNotification } from '../../core/contract/notification'
+import type { AddressedNotification } from '../../core/contract/notification'
 import { createApiCaller } from '../../dev/client/http-caller'
 import type { ApiCaller } from '../../dev/client/http-caller'
 import { createMemoryBus } from '../../dev/server/memory-bus'
@@ -48,7 +48,7 @@ export interface TestBackend {
   /** Stands still between calls of `advanceTime`, unless the `clock` option is a running one. */
   clock: Clock
   mails: Mail[]
-  pushes: { pushToken: string; notification: AppNotification }[]
+  pushes: { pushToken: string; notification: AddressedNotification }[]
   createHunter(fields?: Partial<NewHunter>): Promise<TestHunter>
   createHunters(count: number, fields?: Partial<NewHunter>): Promise<TestHunter[]>
   /** Moves the clock, refreshes presence, and runs every sweep and purge on all servers at once. */

@@ -2,6 +2,7 @@ import { ApiError } from '../../../core/contract/errors'
 import type { HuntState } from '../../../core/contract/hunt'
 import type { Party, PartyPreview } from '../../../core/hunts'
 import type { Context } from '../kernel/context'
+import { hasPartyInvite } from '../social/invites'
 import { hasMember } from './party-record'
 import { loadMemberSummaries, loadParty, toPartyPreview } from './party-views'
 
@@ -33,6 +34,9 @@ export async function getPartyPreview(
   viewerId: string,
 ): Promise<PartyPreview> {
   const party = await context.stores.parties.find(partyId)
-  if (!party || !(party.post || hasMember(party, viewerId))) throw new ApiError('party_closed')
+  const canView =
+    party &&
+    (party.post || hasMember(party, viewerId) || (await hasPartyInvite(context, partyId, viewerId)))
+  if (!canView) throw new ApiError('party_closed')
   return toPartyPreview(party, await loadMemberSummaries(context, [party]))
 }

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
-import Flag from 'lucide-react-native/icons/flag'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Settings from 'lucide-react-native/icons/settings'
 import Share2 from 'lucide-react-native/icons/share-2'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import Store from 'lucide-react-native/icons/store'
 import Trophy from 'lucide-react-native/icons/trophy'
-import Users from 'lucide-react-native/icons/users'
 import { useState, type ReactElement } from 'react'
 
 import { COSMETIC_ITEMS, findNextMilestoneItem, isCosmeticOwned } from '../../../core/progression'
@@ -18,6 +16,7 @@ import { usePurchasedIds } from '../../features/card/use-cosmetics'
 import { useOwnCard } from '../../features/card/use-own-card'
 import type { RootNavigation } from '../../navigation/routes'
 import { OfflineBanner } from '../account/OfflineBanner'
+import { FriendsRow, GuildRow } from '../social/SocialLinks'
 import { AccountGate, type AccountProps } from './AccountGate'
 import { FavoriteBuildSection } from './guild-card/FavoriteBuildSection'
 import { GuildCard } from './guild-card/GuildCard'
@@ -53,8 +52,8 @@ function CardLinks({ account }: AccountProps): ReactElement {
         value={ownedItems && `${ownedItems.length} owned`}
         onPress={() => navigation.navigate('Cosmetics')}
       />
-      <Row icon={Users} title="Friends" onPress={() => navigation.navigate('Friends')} />
-      <Row icon={Flag} title="Guild" onPress={() => navigation.navigate('Guild')} />
+      <FriendsRow />
+      <GuildRow />
       <Row
         icon={Trophy}
         title="Rewards"

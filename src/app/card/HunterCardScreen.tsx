@@ -11,6 +11,7 @@ import { describeError, useApiQuery } from '../../features/connection'
 import type { RootNavigation, ScreenProps } from '../../navigation/routes'
 import { OfflineBanner } from '../account/OfflineBanner'
 import { BuildSummaryCard } from '../builds/BuildSummaryCard'
+import { HunterActions } from '../social/HunterActions'
 import { AccountGate, type AccountProps } from './AccountGate'
 import { GuildCard } from './guild-card/GuildCard'
 import { useHeroPlayback } from './guild-card/use-hero-playback'
@@ -61,7 +62,11 @@ function PublicCardPage({ account, hunterId }: AccountProps & { hunterId: string
     return (
       <>
         <GuildCard card={card} isPlaying={isPlaying} />
-        {card.id === account.id && <Notice message="This is how other hunters see your card." />}
+        {card.id === account.id ? (
+          <Notice message="This is how other hunters see your card." />
+        ) : (
+          <HunterActions hunter={card} />
+        )}
         {card.favoriteBuild && <ImportableBuild build={card.favoriteBuild} />}
         <WornCosmetics equipped={card.equipped} />
       </>

@@ -14,6 +14,7 @@ import { useBoard } from '../../features/hunt/use-board'
 import type { RootNavigation } from '../../navigation/routes'
 import { OfflineBanner } from '../account/OfflineBanner'
 import type { AccountProps } from '../card/AccountGate'
+import { PartyInviteCards } from '../social/party/PartyInviteCards'
 import { BoardFilters } from './board/BoardFilters'
 import { BoardPlaceholder } from './board/BoardPlaceholder'
 import { PostCard } from './board/PostCard'
@@ -69,6 +70,7 @@ function HuntPage({ account }: AccountProps): ReactElement {
       }
       ListHeaderComponent={
         <View className="pb-1">
+          <PartyInviteCards />
           <MatchPanel account={account} />
           <Text role="heading" variant="label" className="mt-4">
             Open hunts

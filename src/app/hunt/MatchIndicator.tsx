@@ -2,8 +2,9 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { getPartyCapacity } from '../../../core/hunts'
-import { Text, type TextProps } from '../../components/atoms'
+import { CountBadge, Text, type TextProps } from '../../components/atoms'
 import { useHuntPhase } from '../../features/hunt/hunt-store'
+import { useReceivedInvites } from '../../features/social/queries'
 import { ElapsedTime } from './parts/ElapsedTime'
 
 const TEXT_PROPS: TextProps = {
@@ -14,9 +15,11 @@ const TEXT_PROPS: TextProps = {
   numberOfLines: 1,
 }
 
-/** The Hunt tab's badge: the search's clock, or the party's seats. */
+/** The Hunt tab's badge: pending invites, the search's clock, or the party's seats. */
 export function MatchIndicator(): ReactElement | null {
   const phase = useHuntPhase()
+  const inviteCount = useReceivedInvites('party').length
+  if (inviteCount > 0) return <CountBadge count={inviteCount} />
   if (phase.name !== 'searching' && !('party' in phase)) return null
   return (
     <View className="h-[18px] w-9 items-center justify-center rounded-full bg-brand">

@@ -26,6 +26,7 @@ import { COLOR_MODE_LABELS, useAppearanceStore } from '../../features/settings/a
 import { getCommunityUrl, openLink } from '../../features/settings/links'
 import type { ScreenProps } from '../../navigation/routes'
 import { HunterAvatar } from '../card/HunterAvatar'
+import { NotificationSettings } from '../social/NotificationSettings'
 import { ExportDataRow } from './ExportDataRow'
 
 function VersionFooter(): ReactElement {
@@ -77,6 +78,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
         )}
       </RowGroup>
+      {account && <NotificationSettings />}
       <RowGroup>
         <Row
           icon={Palette}

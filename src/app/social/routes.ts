@@ -1,5 +1,6 @@
 export type SocialRoutes = {
   Friends: undefined
   Guild: undefined
+  CreateGuild: undefined
   BlockedHunters: undefined
 }

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
+import { isDevice } from 'expo-device'
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
 import { AppState } from 'react-native'
 
 import type { AppStateMonitor, DeviceServices, NetworkMonitor } from '../ports'
 import { fileExporter } from './file-exporter'
+import { createNotifeeNotifier } from './notifee-notifier'
 
 function createNetworkMonitor(): NetworkMonitor {
   // The default reachability check polls a third-party host on iOS.
@@ -27,6 +29,8 @@ const appState: AppStateMonitor = {
 
 export function createDeviceServices(): DeviceServices {
   return {
+    isPhysicalDevice: isDevice,
+    notifier: createNotifeeNotifier(),
     keyValueStore: AsyncStorage,
     secureStore: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
     network: createNetworkMonitor(),

@@ -13,12 +13,13 @@ import { CreditsScreen } from '../../app/settings/CreditsScreen'
 import { DeleteAccountScreen } from '../../app/settings/DeleteAccountScreen'
 import { CommunityRulesScreen, PrivacyScreen } from '../../app/settings/PolicyScreens'
 import { SettingsScreen } from '../../app/settings/SettingsScreen'
+import { CardTabBadge } from '../../app/social/SocialLinks'
 import { subscribeToProgression } from '../../features/card/progression-events'
 import { loadAppearance } from '../../features/settings/appearance-store'
 import type { AppArea } from '../app-area'
 
 export const cardArea: AppArea = {
-  tab: { name: 'Card', icon: IdCard, getScreen: () => CardScreen },
+  tab: { name: 'Card', icon: IdCard, getScreen: () => CardScreen, Badge: CardTabBadge },
   screens: {
     HunterCard: () => HunterCardScreen,
     EditProfile: () => EditProfileScreen,

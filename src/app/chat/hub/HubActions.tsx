@@ -7,6 +7,7 @@ import { View } from 'react-native'
 import { CountBadge, IconButton, type IconSource } from '../../../components/atoms'
 import { useSessionStore } from '../../../features/account/session-store'
 import { useApiQuery } from '../../../features/connection'
+import { useReceivedInvites } from '../../../features/social/queries'
 import type { RootNavigation } from '../../../navigation/routes'
 
 interface CountedLinkProps {
@@ -34,6 +35,7 @@ function CountedLink({ icon, label, routeName, count }: CountedLinkProps): React
 
 export function HubActions(): ReactElement {
   const isModerator = useSessionStore((state) => state.account?.role === 'mod')
+  const requestCount = useReceivedInvites('friend').length
   const queue = useApiQuery('getModerationQueue', {}, { enabled: useIsFocused() && isModerator })
   return (
     <>
@@ -45,7 +47,7 @@ export function HubActions(): ReactElement {
           count={queue.data?.caseCount ?? 0}
         />
       )}
-      <CountedLink icon={Users} label="Friends" routeName="Friends" count={0} />
+      <CountedLink icon={Users} label="Friends" routeName="Friends" count={requestCount} />
     </>
   )
 }

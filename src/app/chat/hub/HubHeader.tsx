@@ -4,8 +4,10 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import type { RoomSummary } from '../../../../core/contract/chat'
+import { CountBadge } from '../../../components/atoms'
 import { Row, RowGroup, Section } from '../../../components/molecules'
 import { findRoomOfKind } from '../../../features/chat/room-list'
+import { useReceivedInvites } from '../../../features/social/queries'
 import type { RootNavigation } from '../../../navigation/routes'
 import { PublicRooms } from './PublicRooms'
 import { RoomRow } from './RoomRow'
@@ -15,6 +17,7 @@ export function HubHeader({ rooms }: { rooms: RoomSummary[] }): ReactElement {
   const navigation = useNavigation<RootNavigation>()
   const partyRoom = findRoomOfKind(rooms, 'party')
   const guildRoom = findRoomOfKind(rooms, 'guild')
+  const guildInviteCount = useReceivedInvites('guild').length
   return (
     <View className="gap-4 pb-2">
       <PublicRooms rooms={rooms} />
@@ -28,6 +31,7 @@ export function HubHeader({ rooms }: { rooms: RoomSummary[] }): ReactElement {
               icon={Flag}
               title="Join or start a guild"
               subtitle="A room for your regulars"
+              trailing={guildInviteCount > 0 ? <CountBadge count={guildInviteCount} /> : undefined}
               onPress={() => navigation.navigate('Guild')}
             />
           </RowGroup>

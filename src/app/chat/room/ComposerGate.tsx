@@ -9,6 +9,8 @@ import type { Account } from '../../../../core/contract/hunter'
 import { Notice } from '../../../components/molecules'
 import { useServerTime } from '../../../features/card/use-server-time'
 import { CHAT_ERROR_MESSAGES } from '../../../features/chat/error-messages'
+import { showErrorToast } from '../../../features/connection'
+import { unblockHunter } from '../../../features/social/relation-actions'
 
 const MUTE_CHECK_INTERVAL_MS = 5_000
 
@@ -37,7 +39,13 @@ export function ComposerGate({ room, account, children }: ComposerGateProps): Re
     )
   }
   if (peer && room.isPeerBlocked) {
-    return <Notice icon={Ban} message={`You blocked ${peer.displayName}.`} />
+    return (
+      <Notice
+        icon={Ban}
+        message={`You blocked ${peer.displayName}.`}
+        action={{ label: 'Unblock', onPress: () => void unblockHunter(peer).catch(showErrorToast) }}
+      />
+    )
   }
   if (!peer && parseRoomId(room.id)?.kind === 'dm')
     return <Notice message={CHAT_ERROR_MESSAGES.recipient_deleted} />

@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban'
 import Copy from 'lucide-react-native/icons/copy'
 import Flag from 'lucide-react-native/icons/flag'
 import Trash from 'lucide-react-native/icons/trash'
@@ -7,8 +8,10 @@ import { useState, type ReactElement } from 'react'
 import type { Message, RoomDetails } from '../../../../core/contract/chat'
 import { ActionSheet, type SheetAction } from '../../../components/organisms'
 import { getDisplayName } from '../../../features/chat/format'
+import { showErrorToast } from '../../../features/connection'
 import { copyText } from '../../../features/feedback/clipboard'
 import { moderateGuildMessage } from '../../../features/moderation/actions'
+import { confirmBlock } from '../../../features/social/relation-actions'
 import { MuteSheet } from '../moderation/MuteSheet'
 import { ReportSheet, type ReportTarget } from '../ReportSheet'
 
@@ -46,6 +49,14 @@ export function MessageActions({
       label: 'Report message',
       icon: Flag,
       onPress: () => setReportTarget({ hunter: sender, messageId: message.id }),
+    })
+  }
+  if (sender && !isOwn) {
+    actions.push({
+      label: `Block ${sender.displayName}`,
+      icon: Ban,
+      isDestructive: true,
+      onPress: () => void confirmBlock(sender).catch(showErrorToast),
     })
   }
   if (message && room.protectedUserIds?.every((id) => id !== sender?.id)) {

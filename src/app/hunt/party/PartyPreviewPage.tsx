@@ -12,8 +12,10 @@ import { joinParts } from '../../../features/compendium/format'
 import { describeError, useApiQuery } from '../../../features/connection'
 import { formatRankRange } from '../../../features/hunt/format'
 import { useHuntStore } from '../../../features/hunt/hunt-store'
+import { useReceivedInvites } from '../../../features/social/queries'
 import type { RootNavigation } from '../../../navigation/routes'
 import { OfflineBanner } from '../../account/OfflineBanner'
+import { PartyInviteFooter } from '../../social/party/PartyInviteFooter'
 import { JoinButton } from '../board/JoinButton'
 import { InPartyNotice } from '../parts/InPartyNotice'
 import { RolledQuestCard } from '../parts/RolledQuestCard'
@@ -83,11 +85,18 @@ export function PartyPreviewPage({ partyId }: { partyId: string }): ReactElement
     { gcTime: 0, refetchInterval: ({ state }) => state.data !== undefined && refetchInterval },
   )
   const party = hasErrorCode(error, 'party_closed') ? undefined : data
+  const invite = useReceivedInvites('party').find((received) => received.party.id === partyId)
   return (
     <ScrollPage
       title="Party"
       toolbar={<OfflineBanner />}
-      footer={party?.post && <JoinButton postId={party.post.id} size="regular" />}
+      footer={
+        party && invite ? (
+          <PartyInviteFooter invite={invite} party={party} />
+        ) : (
+          party?.post && <JoinButton postId={party.post.id} size="regular" />
+        )
+      }
     >
       {party ? (
         <PreviewDetails party={party} />

@@ -15,6 +15,7 @@ import { describePartyStatus } from '../../../features/hunt/party-view'
 import { useAction } from '../../../features/hunt/use-action'
 import { OfflineBanner } from '../../account/OfflineBanner'
 import { RoomView } from '../../chat/RoomView'
+import { PartyInviteSheet } from '../../social/party/PartyInviteSheet'
 import { QuestPickerSheet } from '../parts/QuestPickerSheet'
 import { LeaderMenu } from './LeaderMenu'
 import { MeetupDialog } from './MeetupDialog'
@@ -62,6 +63,7 @@ export function PartyRoom({ party, userId }: PartyProps): ReactElement {
       <PartyOverview party={party} userId={userId} onOpen={setOpenModal} />
       <RoomView roomId={getPartyRoomId(party.id)} />
 
+      <PartyInviteSheet party={party} {...bindModal('invite')} />
       <MembersSheet party={party} userId={userId} {...bindModal('members')} />
       <LeaderMenu
         party={party}

@@ -1,0 +1,40 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+
+import { Button } from '../../components/atoms'
+import { ScrollPage } from '../../components/templates'
+import { useSocialQuery } from '../../features/social/queries'
+import type { RootNavigation } from '../../navigation/routes'
+import { OfflineBanner } from '../account/OfflineBanner'
+import { AccountGate, type AccountProps } from '../card/AccountGate'
+import { GuildOffers } from './guild/GuildOffers'
+import { GuildRoster } from './guild/GuildRoster'
+import { QueryPlaceholder } from './parts/QueryPlaceholder'
+
+const TITLE = 'Guild'
+
+function GuildPage({ account }: AccountProps): ReactElement {
+  const navigation = useNavigation<RootNavigation>()
+  const query = useSocialQuery('getOwnGuild', { isPolling: useIsFocused() })
+  const { data } = query
+  if (data?.guild) return <GuildRoster guild={data.guild} userId={account.id} />
+  return (
+    <ScrollPage
+      title={TITLE}
+      toolbar={<OfflineBanner />}
+      footer={
+        data && <Button label="Start a guild" onPress={() => navigation.navigate('CreateGuild')} />
+      }
+    >
+      {data ? (
+        <GuildOffers account={account} />
+      ) : (
+        <QueryPlaceholder subject="your guild" query={query} />
+      )}
+    </ScrollPage>
+  )
+}
+
+export function GuildScreen(): ReactElement {
+  return <AccountGate title={TITLE}>{(account) => <GuildPage account={account} />}</AccountGate>
+}

@@ -1,0 +1,81 @@
+import Ban from 'lucide-react-native/icons/ban'
+import UserMinus from 'lucide-react-native/icons/user-minus'
+import type { ReactElement } from 'react'
+
+import type { HunterSummary } from '../../../../core/contract/hunter'
+import { Badge, Card } from '../../../components/atoms'
+import type { ListedHunter } from '../../../features/social/hunter-list'
+import { cancelInvite, requestFriend } from '../../../features/social/invite-actions'
+import { confirmBlock, confirmRemoveFriend } from '../../../features/social/relation-actions'
+import type { Relation } from '../../../features/social/relations'
+import { ActionButton } from '../parts/ActionButton'
+import { AnswerButtons } from '../parts/AnswerButtons'
+import { ContactButtons } from '../parts/ContactButtons'
+import { HunterRow } from '../parts/HunterRow'
+import type { MenuItem } from '../parts/MenuButton'
+import type { ContactActions } from '../use-contact-actions'
+
+interface FriendCardProps extends ListedHunter {
+  relation: Relation
+  contact: ContactActions
+}
+
+function listRemovalItems(hunter: HunterSummary): MenuItem[] {
+  return [
+    {
+      label: 'Remove friend',
+      icon: UserMinus,
+      isDestructive: true,
+      action: () => confirmRemoveFriend(hunter),
+    },
+    { label: 'Block', icon: Ban, isDestructive: true, action: () => confirmBlock(hunter) },
+  ]
+}
+
+function RelationControls({ hunter, relation, contact }: FriendCardProps): ReactElement | null {
+  const { displayName } = hunter
+  switch (relation.kind) {
+    case 'friend':
+      return (
+        <ContactButtons hunter={hunter} contact={contact} extraItems={listRemovalItems(hunter)} />
+      )
+    case 'stranger':
+      return (
+        <ActionButton
+          label="Add"
+          accessibilityLabel={`Add ${displayName}`}
+          action={() => requestFriend(hunter)}
+          className="min-w-20"
+        />
+      )
+    case 'requestSent':
+      return (
+        <ActionButton
+          label="Cancel"
+          accessibilityLabel={`Cancel request to ${displayName}`}
+          variant="outline"
+          action={() => cancelInvite(relation.inviteId)}
+        />
+      )
+    case 'self':
+      return <Badge label="You" />
+    case 'blocked':
+      return <Badge tone="muted" label="Blocked" />
+    case 'requestReceived':
+      return null
+  }
+}
+
+export function FriendCard(props: FriendCardProps): ReactElement {
+  const { hunter, detail, relation } = props
+  return (
+    <Card padding="tile" className="gap-2">
+      <HunterRow hunter={hunter} detail={detail}>
+        <RelationControls {...props} />
+      </HunterRow>
+      {relation.kind === 'requestReceived' && (
+        <AnswerButtons inviteId={relation.inviteId} acceptLabel="Accept" />
+      )}
+    </Card>
+  )
+}

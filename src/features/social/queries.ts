@@ -1,0 +1,55 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+
+import type { RouteInput, RouteOutput } from '../../../core/contract'
+import type {
+  Guild,
+  InviteKind,
+  ReceivedInvite,
+  SocialQueryName,
+} from '../../../core/contract/social'
+import { canInviteToGuild } from '../../../core/social/guild-roles'
+import { useSessionStore } from '../account/session-store'
+import { onServerEvent, queryClient, useApiQuery } from '../connection'
+import { getOwnRole } from './guild-view'
+import { listReceivedInvites } from './relations'
+
+/** Events keep these queries current, except for presence and other hunters' profiles. */
+const REFRESH_INTERVAL_MS = 20_000
+
+/** A guest's query stays empty. Pass `isPolling` while presence is on screen. */
+export function useSocialQuery<Name extends SocialQueryName>(
+  name: Name,
+  { isPolling = false } = {},
+): UseQueryResult<RouteOutput<Name>> {
+  const enabled = useSessionStore((state) => state.status === 'signedIn')
+  return useApiQuery(name, {} as RouteInput<Name>, {
+    enabled,
+    staleTime: REFRESH_INTERVAL_MS,
+    refetchInterval: isPolling && REFRESH_INTERVAL_MS,
+  })
+}
+
+/** Cancels first, because a first fetch in flight may predate the change and would be kept. */
+export async function reloadSocialQueries(...names: SocialQueryName[]): Promise<void> {
+  await Promise.all(
+    names.map(async (name) => {
+      await queryClient.cancelQueries({ queryKey: [name] })
+      await queryClient.invalidateQueries({ queryKey: [name] })
+    }),
+  )
+}
+
+export function subscribeToSocialChanges(): void {
+  onServerEvent('social.refresh', (names) => void reloadSocialQueries(...names))
+}
+
+export function useReceivedInvites<Kind extends InviteKind>(kind: Kind): ReceivedInvite<Kind>[] {
+  return listReceivedInvites(useSocialQuery('listInvites').data, kind)
+}
+
+/** The hunter's guild, if their role lets them invite to it. */
+export function useRecruitingGuild(): Guild | null {
+  const userId = useSessionStore((state) => state.account?.id)
+  const guild = useSocialQuery('getOwnGuild').data?.guild
+  return guild && userId && canInviteToGuild(getOwnRole(guild, userId)) ? guild : null
+}
