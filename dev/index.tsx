@@ -9,6 +9,8 @@ import { DevFrame } from './panel/DevFrame'
 import { createBrowserServices } from './phone/browser-services'
 import { applyPhoneConditions, listenForConditionEvents } from './phone/conditions'
 import { localBillingService } from './phone/local-billing-service'
+import { listenForPushTriggers, localPushService, pollForPushes } from './phone/local-push-service'
+import { NotificationBanners } from './phone/NotificationBanners'
 import { DEV_SERVER_URL, SERVER_URL } from './phone/server-url'
 
 const App = createApp(
@@ -16,24 +18,31 @@ const App = createApp(
     ...createDeviceServices(),
     ...createServerServices(SERVER_URL),
     billing: localBillingService,
+    push: localPushService,
     communityUrl: process.env.EXPO_PUBLIC_COMMUNITY_URL ?? 'https://community.example.test',
     ...(Platform.OS === 'web' && createBrowserServices()),
   }),
 )
 
-if (Platform.OS === 'web') listenForConditionEvents()
+if (Platform.OS === 'web') {
+  listenForConditionEvents()
+  listenForPushTriggers()
+}
+if (SERVER_URL === DEV_SERVER_URL) pollForPushes()
 
 function DevRoot(): ReactElement {
   if (SERVER_URL === DEV_SERVER_URL) {
     return (
       <DevFrame>
         <App />
+        <NotificationBanners />
       </DevFrame>
     )
   }
   return (
     <View style={{ flex: 1, width: '100%', maxWidth: 440, marginHorizontal: 'auto' }}>
       <App />
+      <NotificationBanners />
     </View>
   )
 }

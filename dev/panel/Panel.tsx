@@ -6,7 +6,15 @@ import { usePhoneConditions } from '../phone/conditions'
 import { TEST_LOGIN_NAMES, TEST_LOGINS } from '../seed/test-logins'
 import { erasePhone, findTestLogin, openNextPhone, resetServer, signInAs } from './actions'
 import { Mailbox } from './Mailbox'
+import { requestDelivery } from './panel-api'
 import { PanelButton, PanelSection } from './PanelControls'
+
+const DELIVERIES = [
+  { kind: 'partyInvite', label: 'Party invite' },
+  { kind: 'directMessage', label: 'Direct message' },
+  { kind: 'friendRequest', label: 'Friend request' },
+  { kind: 'guildInvite', label: 'Guild invite' },
+] as const
 
 export function Panel(): ReactElement {
   const account = useSessionStore((state) => state.account)
@@ -40,6 +48,17 @@ export function Panel(): ReactElement {
           <PanelButton label="Open another phone" onPress={openNextPhone} />
         )}
       </PanelSection>
+      {account && (
+        <PanelSection title="Receive">
+          {DELIVERIES.map(({ kind, label }) => (
+            <PanelButton
+              key={kind}
+              label={label}
+              onPress={() => requestDelivery(kind, account.id)}
+            />
+          ))}
+        </PanelSection>
+      )}
       <PanelSection title="Reset">
         <PanelButton label="Reseed the server" onPress={resetServer} />
         <PanelButton label="Erase this phone" onPress={erasePhone} />

@@ -1,6 +1,7 @@
 import axios from 'axios'
 
 import type { Account } from '../../core/contract/hunter'
+import type { AddressedNotification, NotificationKind } from '../../core/contract/notification'
 import { SERVER_URL } from '../phone/server-url'
 import type { TestLoginName } from '../seed/test-logins'
 
@@ -8,6 +9,8 @@ export interface MailedCode {
   email: string
   code: string
 }
+
+export type DeliveryKind = NotificationKind | 'guildInvite'
 
 const http = axios.create({ baseURL: `${SERVER_URL}/dev` })
 
@@ -23,4 +26,12 @@ export async function createTestSession(
 
 export async function reseedServer(): Promise<void> {
   await http.post('/reseed', {})
+}
+
+export async function requestDelivery(kind: DeliveryKind, userId: string): Promise<void> {
+  await http.post('/deliveries', { kind, userId })
+}
+
+export async function takePushes(pushToken: string): Promise<AddressedNotification[]> {
+  return (await http.post<AddressedNotification[]>('/pushes', { pushToken })).data
 }

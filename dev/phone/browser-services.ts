@@ -1,5 +1,6 @@
 import type { DeviceServices } from '../../src/native/ports'
 import { browserFileExporter } from './browser-file-exporter'
+import { createBrowserNotifier } from './browser-notifier'
 import { createBrowserStorage } from './browser-storage'
 import { readPageSetting } from './page-settings'
 
@@ -10,5 +11,6 @@ export function createBrowserServices(): Partial<DeviceServices> {
     keyValueStore: createBrowserStorage(phoneName),
     secureStore: createBrowserStorage(`${phoneName}-secure`),
     fileExporter: browserFileExporter,
+    notifier: createBrowserNotifier(),
   }
 }

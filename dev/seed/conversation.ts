@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { Message } from '../../core/contract/chat'
 import { sendMessage } from '../../server/src/chat/send'
 import type { Context } from '../../server/src/kernel/context'
+import { createUnthrottledContext } from './unthrottled-context'
 
 const LINE_INTERVAL_MS = 60_000
 
@@ -14,20 +15,10 @@ export function seedConversation(
   lines: readonly Line[],
 ): Promise<Message[]> {
   return context.transaction(async (tx) => {
-    const stores = {
-      ...tx.stores,
-      rateLimits: { ...tx.stores.rateLimits, tryHit: async () => true },
-    }
     const messages: Message[] = []
     for (const [index, [sender, body]] of lines.entries()) {
       const sentAt = tx.clock.now() - (lines.length - 1 - index) * LINE_INTERVAL_MS
-      const backdated: Context = {
-        ...tx,
-        stores,
-        clock: { now: () => sentAt },
-        notify() {},
-        transaction: (work) => work(backdated),
-      }
+      const backdated = createUnthrottledContext(tx, sentAt)
       messages.push(
         await sendMessage(backdated, sender.id, { clientId: randomUUID(), roomId, body }),
       )

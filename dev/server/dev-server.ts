@@ -6,6 +6,7 @@ import { createServer } from '../../server/src/server'
 import type { ServerOptions } from '../../server/src/server'
 import { seedServer } from '../seed/seed'
 import type { SeedContext } from '../seed/seed-context'
+import { createLocalPushSender } from './local-push-sender'
 import { createMemoryBus } from './memory-bus'
 import { createMemoryStorage } from './memory-storage'
 import { registerPanelRoutes } from './panel-routes'
@@ -34,9 +35,11 @@ async function openStorage(databaseUrl?: string): Promise<Pick<ServerOptions, 's
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { host, port } = options
   const mails: Mail[] = []
+  const pushSender = createLocalPushSender()
   const server = await createServer({
     ...(await openStorage(options.databaseUrl)),
     mailer: { send: async (mail) => void mails.push(mail) },
+    pushSender,
     clock: Date,
     log: { level: 'warn' },
     corsOrigin: new RegExp(
@@ -51,6 +54,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   registerPanelRoutes(server.http, {
     mails,
+    pushSender,
     getSeed: async () => (await population).seed,
     async reseed() {
       population = population.then(({ stopSimulation }) => stopSimulation?.()).then(populate)

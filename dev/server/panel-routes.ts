@@ -2,14 +2,17 @@ import type { FastifyInstance } from 'fastify'
 import { ApiError } from '../../core/contract/errors'
 import { createSession } from '../../server/src/accounts/sessions'
 import type { Mail } from '../../server/src/kernel/ports'
-import type { MailedCode } from '../panel/panel-api'
+import type { DeliveryKind, MailedCode } from '../panel/panel-api'
 import type { SeedContext } from '../seed/seed-context'
 import type { TestLoginName } from '../seed/test-logins'
+import type { LocalPushSender } from './local-push-sender'
+import { sendFromNewHunter } from './test-sender'
 
 const SHOWN_MAIL_COUNT = 3
 
 interface PanelBackend {
   mails: readonly Mail[]
+  pushSender: LocalPushSender
   getSeed(): Promise<SeedContext>
   reseed(): Promise<void>
 }
@@ -29,6 +32,18 @@ export function registerPanelRoutes(http: FastifyInstance, backend: PanelBackend
     const { token } = await createSession(context, account.id)
     return { token, account }
   })
+
+  http.post<{ Body: { kind: DeliveryKind; userId: string } }>(
+    '/dev/deliveries',
+    async ({ body }) => {
+      await sendFromNewHunter(await backend.getSeed(), body.kind, body.userId)
+      return {}
+    },
+  )
+
+  http.post<{ Body: { pushToken: string } }>('/dev/pushes', ({ body }) =>
+    backend.pushSender.takeQueued(body.pushToken),
+  )
 
   http.post('/dev/reseed', async () => {
     await backend.reseed()
