@@ -19,7 +19,18 @@ export function createMessageStore(database: MemoryDatabase): MessageStore {
       .sort((a, b) => a.sequence - b.sequence)
 
   return {
-    insert: async (message) => messages.insert(message),
+    async append(message) {
+      const room = rooms.get(message.roomId) ?? {
+        id: message.roomId,
+        lastSequence: 0,
+        closedAt: null,
+      }
+      const sequence = room.lastSequence + 1
+      rooms.put({ ...room, lastSequence: sequence })
+      if (!messages.tryInsert({ ...message, sequence })) return undefined
+      const senderBlocks = blocks.list((block) => block.blockedId === message.senderId)
+      return { sequence, blockerIds: senderBlocks.map((block) => block.blockerId) }
+    },
     findById: async (messageId) => messages.get(messageId),
     findByUploadId: async (uploadId) => messages.find((row) => row.uploadId === uploadId),
     listByIds: async (messageIds) => messages.getMany(messageIds),

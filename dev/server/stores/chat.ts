@@ -15,10 +15,6 @@ function createRoomStore(database: MemoryDatabase): RoomStore {
   return {
     getLastSequence,
     lock: getLastSequence,
-    async takeNextSequence(roomId) {
-      const room = rooms.get(roomId) ?? { id: roomId, lastSequence: 0, closedAt: null }
-      return rooms.put({ ...room, lastSequence: room.lastSequence + 1 }).lastSequence
-    },
     close: async (roomId, now) => void rooms.update(roomId, { closedAt: now }),
     deleteClosedBefore: async (time) =>
       void rooms.deleteWhere((row) => row.closedAt !== null && row.closedAt < time),

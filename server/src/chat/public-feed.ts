@@ -3,7 +3,8 @@ import { defineTopic } from '../kernel/bus'
 import type { Context, ServerContext } from '../kernel/context'
 import { encodeEvent } from '../realtime/connection'
 import type { Connection } from '../realtime/connection'
-import { toMessages } from './messages'
+import { loadHunters, toMessage } from './messages'
+import type { MessageRow } from './tables'
 
 /** Bounds the read that fills a gap. The app's own catch-up covers a larger one. */
 const MAX_GAP_LENGTH = 200
@@ -32,10 +33,11 @@ export function getRoomChannel(roomId: string): string {
   return `room:${roomId}`
 }
 
-export async function prepareDelivery({ stores }: Context, message: Message): Promise<Delivery> {
+export async function prepareDelivery(context: Context, row: MessageRow): Promise<Delivery> {
+  const findHunter = await loadHunters(context, [row.senderId])
   return {
-    message,
-    blockerIds: message.sender ? await stores.blocks.listBlockerIds(message.sender.id) : [],
+    message: toMessage(row, findHunter(row.senderId)),
+    blockerIds: row.senderId ? await context.stores.blocks.listBlockerIds(row.senderId) : [],
   }
 }
 
@@ -76,9 +78,7 @@ export function createPublicFeed(context: ServerContext): PublicFeed {
         beforeSequence: sequence,
         limit: MAX_GAP_LENGTH,
       })
-      for (const message of await toMessages(context, skippedRows)) {
-        broadcast(cursor, await prepareDelivery(context, message))
-      }
+      for (const row of skippedRows) broadcast(cursor, await prepareDelivery(context, row))
     }
     broadcast(cursor, delivery)
   }

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import type { Message, MessageStatus } from '../../../core/contract/chat'
+import { ApiError } from '../../../core/contract/errors'
 import type { HunterSummary } from '../../../core/contract/hunter'
 import type { Context } from '../kernel/context'
 import { listRoomMembers } from './members'
 import { loadHunters, toMessage } from './messages'
 import { getRoomChannel, prepareDelivery, publicMessageTopic } from './public-feed'
+import type { Delivery } from './public-feed'
 import type { MessageRow } from './tables'
 
 type NewMessage = Pick<MessageRow, 'id' | 'roomId' | 'kind' | 'body'> &
@@ -13,23 +15,22 @@ type NewMessage = Pick<MessageRow, 'id' | 'roomId' | 'kind' | 'body'> &
 async function publishMessage(
   tx: Context,
   event: 'message' | 'message.update',
-  row: MessageRow,
-  sender: HunterSummary | null,
+  delivery: Delivery,
+  isWithheld: boolean,
 ): Promise<void> {
-  const message = toMessage(row, sender)
-  if (row.isWithheld) return tx.events.sendToHunters(sender ? [sender.id] : [], event, message)
-
-  const delivery = await prepareDelivery(tx, message)
-  const members = await listRoomMembers(tx, row.roomId)
+  const { message, blockerIds } = delivery
+  const members = await listRoomMembers(tx, message.roomId)
   if (members) {
     const recipientIds = members
       .map(({ userId }) => userId)
-      .filter((userId) => !delivery.blockerIds.includes(userId))
+      .filter((userId) =>
+        isWithheld ? userId === message.sender?.id : !blockerIds.includes(userId),
+      )
     tx.events.sendToHunters(recipientIds, event, message)
   } else if (event === 'message') {
     tx.events.publish(publicMessageTopic, delivery)
   } else {
-    tx.events.sendToChannel(getRoomChannel(row.roomId), event, message, delivery.blockerIds)
+    tx.events.sendToChannel(getRoomChannel(message.roomId), event, message, blockerIds)
   }
 }
 
@@ -39,21 +40,22 @@ export async function appendMessage(
   sender: HunterSummary | null,
   fields: NewMessage,
 ): Promise<Message> {
-  const row: MessageRow = {
+  const row: Omit<MessageRow, 'sequence'> = {
     buildCode: null,
     uploadId: null,
     isWithheld: false,
     ...fields,
-    sequence: await tx.stores.rooms.takeNextSequence(fields.roomId),
     version: 1,
     senderId: sender?.id ?? null,
     status: 'visible',
     revisedSequence: null,
     sentAt: tx.clock.now(),
   }
-  await tx.stores.messages.insert(row)
-  await publishMessage(tx, 'message', row, sender)
-  return toMessage(row, sender)
+  const result = await tx.stores.messages.append(row)
+  if (!result) throw new ApiError('invalid_request', { field: 'clientId' })
+  const message = toMessage({ ...row, sequence: result.sequence }, sender)
+  await publishMessage(tx, 'message', { message, blockerIds: result.blockerIds }, row.isWithheld)
+  return message
 }
 
 export async function setMessageStatus(
@@ -63,9 +65,8 @@ export async function setMessageStatus(
 ): Promise<void> {
   const lastSequence = await tx.stores.rooms.lock(message.roomId)
   const row = await tx.stores.messages.setStatus(message.id, status, lastSequence)
-  if (!row) return
-  const findHunter = await loadHunters(tx, [row.senderId])
-  await publishMessage(tx, 'message.update', row, findHunter(row.senderId))
+  if (row)
+    await publishMessage(tx, 'message.update', await prepareDelivery(tx, row), row.isWithheld)
 }
 
 /** Adds a line such as "Kestrel joined the party". `text` must hold no name: it outlives accounts. */

@@ -11,7 +11,7 @@ import type { Context } from '../kernel/context'
 import { enforceRateLimit } from '../kernel/rate-limit'
 import { assertTextAllowed } from '../moderation/text-filter'
 import { requireRoomAccess } from './members'
-import { toMessage } from './messages'
+import { loadHunters, toMessage } from './messages'
 import { appendMessage } from './rooms'
 
 type OutgoingMessage = ClientEventInput<'send'>
@@ -106,27 +106,33 @@ async function appendDirectText(
   return message
 }
 
+async function storeMessage(tx: Context, userId: string, input: OutgoingMessage): Promise<Message> {
+  const { roomId, body } = input
+  const sender = await lockHunter(tx, userId)
+  if (sender.bannedAt !== null) throw new ApiError('banned')
+  await requireRoomAccess(tx, roomId, userId)
+  await assertNotMuted(tx, sender, roomId)
+  if (isPublicRoom(roomId)) assertTextAllowed(body, 'body')
+  await enforceRateLimit(tx, `chat:${userId}`, SEND_LIMITS)
+
+  const peerId = findPeerId(roomId, userId)
+  return peerId ? appendDirectText(tx, sender, peerId, input) : appendText(tx, sender, input)
+}
+
 /** Commits a hunter's message. A repeat of the same `clientId` returns the stored one. */
-export function sendMessage(
+export async function sendMessage(
   context: Context,
   userId: string,
   input: OutgoingMessage,
 ): Promise<Message> {
-  const { clientId, roomId, body } = input
-  return context.transaction(async (tx) => {
-    const sender = await lockHunter(tx, userId)
-    if (sender.bannedAt !== null) throw new ApiError('banned')
-
-    const storedRow = await tx.stores.messages.findById(clientId)
-    if (storedRow?.senderId === userId) return toMessage(storedRow, toHunterSummary(sender))
-    if (storedRow) throw new ApiError('invalid_request', { field: 'clientId' })
-
-    await requireRoomAccess(tx, roomId, userId)
-    await assertNotMuted(tx, sender, roomId)
-    if (isPublicRoom(roomId)) assertTextAllowed(body, 'body')
-    await enforceRateLimit(tx, `chat:${userId}`, SEND_LIMITS)
-
-    const peerId = findPeerId(roomId, userId)
-    return peerId ? appendDirectText(tx, sender, peerId, input) : appendText(tx, sender, input)
-  })
+  try {
+    return await context.transaction((tx) => storeMessage(tx, userId, input))
+  } catch (error) {
+    // A repeat is always refused, by its id if by no rule, so only refusals pay for this look-up.
+    const row =
+      error instanceof ApiError && (await context.stores.messages.findById(input.clientId))
+    if (!row || row.senderId !== userId) throw error
+    const findHunter = await loadHunters(context, [userId])
+    return toMessage(row, findHunter(userId))
+  }
 }

@@ -6,8 +6,6 @@ export type ParticipantChanges = Partial<
 >
 
 export interface RoomStore {
-  /** Creates the room if needed, and locks it until the transaction ends. */
-  takeNextSequence(roomId: string): Promise<number>
   getLastSequence(roomId: string): Promise<number>
   /** Locks the room until the transaction ends, and returns its last sequence. */
   lock(roomId: string): Promise<number>
@@ -42,8 +40,18 @@ export interface RoomOverview {
   unreadCount: number
 }
 
+export interface AppendResult {
+  sequence: number
+  /** Who has blocked the sender, read in the same statement to hold the room's lock briefly. */
+  blockerIds: string[]
+}
+
 export interface MessageStore {
-  insert(message: MessageRow): Promise<void>
+  /**
+   * Inserts the message under its room's next sequence, creating the room if needed and locking it
+   * until the transaction ends. Undefined when the id is taken: the caller must then roll back.
+   */
+  append(message: Omit<MessageRow, 'sequence'>): Promise<AppendResult | undefined>
   findById(messageId: string): Promise<MessageRow | undefined>
   findByUploadId(uploadId: string): Promise<MessageRow | undefined>
   listByIds(messageIds: readonly string[]): Promise<MessageRow[]>

@@ -63,6 +63,14 @@ describeOnEachStore(
       expect(await listDeliveredBodies(backend, reader)).toEqual(['Once'])
     })
 
+    it('spends no sequence and no rate limit on a late repeat', async () => {
+      const socket = await joinWorld()
+      const { id } = await sendText(socket, 'world', 'First')
+      await backend.advanceTime(5_000)
+      await socket.request('send', { clientId: id, roomId: 'world', body: 'First' })
+      expect(await sendText(socket, 'world', 'Second')).toMatchObject({ sequence: 2 })
+    })
+
     it('refuses the client id of another hunter’s message', async () => {
       const { id } = await sendText(await joinWorld(), 'world', 'Mine')
       const send = (await joinWorld()).request('send', {

@@ -3,7 +3,7 @@ import type { RawBuilder } from 'kysely'
 import { MAX_UNREAD_COUNT } from '../../../../core/contract/chat'
 import { anyOf } from '../../database/expressions'
 import type { Database } from '../../database/tables'
-import type { MessageStore, RoomOverview } from '../stores'
+import type { AppendResult, MessageStore, RoomOverview } from '../stores'
 import type { MessageRow } from '../tables'
 
 function isShownTo(viewerId: string): RawBuilder<boolean> {
@@ -17,8 +17,24 @@ function isShownTo(viewerId: string): RawBuilder<boolean> {
 export function createMessageStore(database: Database): MessageStore {
   const selectMessages = () => database.selectFrom('messages').selectAll()
   return {
-    async insert(message) {
-      await database.insertInto('messages').values(message).execute()
+    async append(message) {
+      const { rows } = await sql<AppendResult>`
+        with room as (
+          insert into rooms (id, last_sequence) values (${message.roomId}, 1)
+          on conflict (id) do update set last_sequence = rooms.last_sequence + 1
+          returning id, last_sequence
+        )
+        insert into messages (id, room_id, sequence, version, kind, sender_id, status, body,
+          build_code, upload_id, is_withheld, revised_sequence, sent_at)
+        select ${message.id}, room.id, room.last_sequence, ${message.version}, ${message.kind},
+          ${message.senderId}, ${message.status}, ${message.body}, ${message.buildCode},
+          ${message.uploadId}, ${message.isWithheld}, ${message.revisedSequence}, ${message.sentAt}
+        from room
+        on conflict (id) do nothing
+        returning sequence,
+          array(select blocker_id from blocks where blocked_id = sender_id) as blocker_ids
+      `.execute(database)
+      return rows[0]
     },
     findById: (messageId) => selectMessages().where('id', '=', messageId).executeTakeFirst(),
     findByUploadId: (uploadId) =>

@@ -6,17 +6,6 @@ export function createRoomStore(database: Database): RoomStore {
   const selectRoom = (roomId: string) =>
     database.selectFrom('rooms').select('lastSequence').where('id', '=', roomId)
   return {
-    async takeNextSequence(roomId) {
-      const room = await database
-        .insertInto('rooms')
-        .values({ id: roomId, lastSequence: 1 })
-        .onConflict((conflict) =>
-          conflict.column('id').doUpdateSet({ lastSequence: sql`rooms.last_sequence + 1` }),
-        )
-        .returning('lastSequence')
-        .executeTakeFirstOrThrow()
-      return room.lastSequence
-    },
     async getLastSequence(roomId) {
       const room = await selectRoom(roomId).executeTakeFirst()
       return room?.lastSequence ?? 0
