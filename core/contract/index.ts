@@ -12,7 +12,6 @@ import type { InputOf, OutputOf } from './define'
 import { huntClientEvents, huntErrors, huntRoutes } from './hunt'
 import type { HuntServerEvents } from './hunt'
 import { moderationErrors, moderationRoutes } from './moderation'
-import type { ModerationServerEvents } from './moderation'
 import { socialErrors, socialRoutes } from './social'
 import type { SocialServerEvents } from './social'
 
@@ -45,7 +44,6 @@ export type ServerEvents = CommonServerEvents &
   SocialServerEvents &
   HuntServerEvents &
   ChatServerEvents &
-  ModerationServerEvents &
   CardServerEvents
 
 export type RouteName = keyof typeof routes

@@ -45,7 +45,8 @@ export function buildHttpRequest({ method, path }: Route, input: object): HttpRe
 
   const parameters = new URLSearchParams()
   for (const [name, value] of fields) {
-    if (value !== undefined && value !== null) parameters.append(name, String(value))
+    if (value === undefined || value === null) continue
+    parameters.append(name, typeof value === 'string' ? value : JSON.stringify(value))
   }
   const query = parameters.toString()
   return { method, url: query ? `${url}?${query}` : url }

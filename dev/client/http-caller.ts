@@ -20,7 +20,7 @@ export function createApiCaller(
   token?: string,
   extraHeaders: Record<string, string> = {},
 ): ApiCaller {
-  return async (name, input) => {
+  return async <Name extends RouteName>(name: Name, input?: RouteInput<Name>) => {
     const { method, url, body } = buildHttpRequest(routes[name], input ?? {})
     const headers = {
       ...(token && { authorization: `Bearer ${token}` }),
@@ -33,8 +33,9 @@ export function createApiCaller(
         .end(JSON.stringify(body))
     })
     const json = await text(response)
-    if (response.statusCode === 204) return undefined
-    if (response.statusCode === 200) return JSON.parse(json)
-    throw ApiError.fromBody((JSON.parse(json) as { error: ErrorBody }).error)
+    const reply: unknown = json ? JSON.parse(json) : undefined
+    if (response.statusCode === 200 || response.statusCode === 204)
+      return reply as RouteOutput<Name>
+    throw ApiError.fromBody((reply as { error: ErrorBody }).error)
   }
 }

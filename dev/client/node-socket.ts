@@ -34,7 +34,7 @@ export async function connectNodeSocket(
   const pendingReplies = new Map<number | null, (reply: ReplyFrame) => void>()
   let lastId = 0
 
-  webSocket.on('message', (bytes) => {
+  webSocket.on('message', (bytes: Buffer) => {
     const frame = JSON.parse(bytes.toString()) as ServerFrame
     if (!('event' in frame)) return pendingReplies.get(frame.id)?.(frame)
     onEvent?.(frame)

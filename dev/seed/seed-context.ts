@@ -18,5 +18,5 @@ export interface SeedContext {
   context: ServerContext
   logins: Record<TestLoginName, SeededHunter>
   /** Deletes the account that an earlier start seeded under this display name, then creates it. */
-  createHunter(fields: SeededHunterFields): Promise<SeededHunter>
+  createHunter: (fields: SeededHunterFields) => Promise<SeededHunter>
 }

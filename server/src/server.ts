@@ -3,9 +3,10 @@ import type { FastifyInstance } from 'fastify'
 import { closeHttpApp, createHttpApp } from './http/app'
 import type { HttpOptions } from './http/app'
 import { registerRoutes } from './http/routes'
-import type { Bus } from './kernel/bus'
+import type { Bus, Topic } from './kernel/bus'
 import { createContext } from './kernel/context'
 import type { ServerContext } from './kernel/context'
+import { callHooks } from './kernel/module'
 import type { AnyModule } from './kernel/module'
 import type { Clock, Mailer, PushSender } from './kernel/ports'
 import type { Storage } from './kernel/storage'
@@ -52,8 +53,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     mailer,
     pushSender,
     modules,
-    subscribe(topic, handler) {
-      subscribers.on(topic.name, (payload) => tasks.run(() => handler(payload)))
+    subscribe<Payload>(topic: Topic<Payload>, handler: (payload: Payload) => unknown) {
+      subscribers.on(topic.name, (payload: Payload) => tasks.run(() => handler(payload)))
     },
   }
   modules.push(...createModules(context))
@@ -90,7 +91,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
       tasks.stopTimers()
       await Promise.all([closeHttpApp(http), sockets.close()])
       await tasks.waitUntilIdle()
-      await Promise.all(modules.map((module) => module.close?.()))
+      await callHooks(modules, (module) => module.close?.())
       await bus.close()
       await tasks.waitUntilIdle()
       await storage.close()

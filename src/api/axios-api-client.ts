@@ -3,6 +3,7 @@ import type { AxiosRequestConfig } from 'axios'
 
 import { routes } from '../../core/contract'
 import { ApiError, hasErrorCode } from '../../core/contract/errors'
+import type { ErrorBody } from '../../core/contract/errors'
 import { buildHttpRequest } from '../../core/contract/wire'
 import type { ApiClient } from './api-client'
 
@@ -15,11 +16,13 @@ export function createAxiosApiClient(serverUrl: string, timeoutMs = REQUEST_TIME
 
   async function sendRequest<Output>(config: AxiosRequestConfig): Promise<Output> {
     // An axios error holds the request's headers and body, so it is not kept as a cause.
-    const { status, headers, data } = await http.request(config).catch(() => {
-      throw new ApiError('unavailable')
-    })
+    const { status, headers, data } = await http
+      .request<{ error?: ErrorBody } | null>(config)
+      .catch(() => {
+        throw new ApiError('unavailable')
+      })
     if (status === 204) return undefined as Output
-    if (status === 200 && String(headers['content-type']).includes('json')) return data
+    if (status === 200 && String(headers['content-type']).includes('json')) return data as Output
     // Any other reply without a code came from a proxy or a captive portal.
     throw data?.error?.code ? ApiError.fromBody(data.error) : new ApiError('unavailable')
   }

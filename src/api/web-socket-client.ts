@@ -35,7 +35,7 @@ function openConnection(
     listener.onOpen()
   }
   socket.onmessage = ({ data }) => {
-    const frame = JSON.parse(data) as ServerFrame
+    const frame = JSON.parse(String(data)) as ServerFrame
     if ('event' in frame) listener.onEvent(frame)
     else pendingReplies.get(frame.id)?.(frame)
   }

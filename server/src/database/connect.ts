@@ -37,5 +37,5 @@ export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZ
 export async function migrateDatabase(database: Database): Promise<void> {
   const provider = { getMigrations: async () => migrations }
   const { error } = await new Migrator({ db: database, provider }).migrateToLatest()
-  if (error) throw error
+  if (error) throw error as Error
 }

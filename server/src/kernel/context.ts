@@ -4,6 +4,7 @@ import { createEvents } from '../realtime/events'
 import type { Events } from '../realtime/events'
 import type { Hub } from '../realtime/hub'
 import type { Bus, Topic } from './bus'
+import { callHooks } from './module'
 import type { ModuleHooks } from './module'
 import type { Clock, Mailer, PushSender } from './ports'
 import type { Storage, Stores } from './storage'
@@ -32,7 +33,7 @@ export interface ServerContext extends Context {
   pushSender: PushSender | undefined
   /** Every module. Empty until all of them have been created. */
   modules: readonly ModuleHooks[]
-  subscribe<Payload>(topic: Topic<Payload>, handler: (payload: Payload) => unknown): void
+  subscribe: <Payload>(topic: Topic<Payload>, handler: (payload: Payload) => unknown) => void
 }
 
 interface ContextOptions {
@@ -60,7 +61,7 @@ export function createContext({
       events: createEvents((message) => scope.afterCommit(() => bus.publish(message))),
       notify(userId, notification) {
         scope.afterCommit(() =>
-          Promise.all(modules.map((module) => module.notify?.(userId, notification))),
+          callHooks(modules, (module) => module.notify?.(userId, notification)),
         )
       },
     }

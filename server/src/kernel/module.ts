@@ -42,9 +42,9 @@ export interface ModuleHooks {
   /** Bus messages may have been lost: discard or reload whatever this process caches. */
   onBusGap?(): Awaitable<void>
   /** Acts on deadlines. Every process calls it about once a second, so it must be safe to race. */
-  sweep?(): Promise<void>
+  sweep?: () => Promise<void>
   /** Deletes expired rows. Every process calls it about once a minute. */
-  purge?(): Promise<void>
+  purge?: () => Promise<void>
   /** Runs in the transaction that deletes the account, before the hunter's row goes. */
   deleteAccount?(tx: Context, hunter: Account, options: { eraseMessages: boolean }): Promise<void>
   /** This area's sections of the hunter's data export. */
@@ -67,4 +67,12 @@ export type ServerModule<
 export interface AnyModule extends ModuleHooks {
   routes: Record<string, (request: never) => unknown>
   clientEvents?: Record<string, (request: never) => unknown>
+}
+
+/** Calls one hook on every module at once, and waits for them all. */
+export async function callHooks(
+  modules: readonly ModuleHooks[],
+  callHook: (module: ModuleHooks) => Awaitable<void>,
+): Promise<void> {
+  await Promise.all(modules.map(async (module) => callHook(module)))
 }

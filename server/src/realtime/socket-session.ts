@@ -1,4 +1,4 @@
-import type { RawData, WebSocket } from 'ws'
+import type { WebSocket } from 'ws'
 import { clientEvents } from '../../../core/contract'
 import type { ClientEventInput, ClientEventName, ClientEventOutput } from '../../../core/contract'
 import { SESSION_ENDED_CLOSE_CODE } from '../../../core/contract/common'
@@ -6,6 +6,7 @@ import { ApiError, hasErrorCode } from '../../../core/contract/errors'
 import type { ClientFrame, ReplyFrame } from '../../../core/contract/wire'
 import { authenticate } from '../accounts/sessions'
 import type { ServerContext } from '../kernel/context'
+import { callHooks } from '../kernel/module'
 import type { SocketRequest } from '../kernel/module'
 import { parseInput } from '../kernel/parse-input'
 import { toApiError } from '../kernel/to-api-error'
@@ -19,7 +20,7 @@ const TRY_AGAIN_LATER_CLOSE_CODE = 1013
 export type SocketHandler = (request: SocketRequest<unknown>) => unknown
 type SocketHandlers = ReadonlyMap<string, SocketHandler>
 
-function parseFrame(bytes: RawData): ClientFrame {
+function parseFrame(bytes: Buffer): ClientFrame {
   try {
     const { id, event, data } = JSON.parse(bytes.toString()) as Record<string, unknown>
     if (typeof id === 'number' && typeof event === 'string') return { id, event, data }
@@ -44,7 +45,7 @@ export class SocketSession {
     this.socket = socket
     this.context = context
     this.handlers = handlers
-    socket.on('message', (bytes) => this.enqueueFrame(bytes))
+    socket.on('message', (bytes: Buffer) => this.enqueueFrame(bytes))
     socket.on('pong', () => (this.isResponsive = this.connection !== null))
     // ws closes the socket itself after a protocol error such as an oversized frame.
     socket.on('error', () => {})
@@ -63,10 +64,10 @@ export class SocketSession {
     const { connection, context } = this
     if (!connection) return
     context.hub.remove(connection)
-    await Promise.all(context.modules.map((module) => module.onDisconnect?.(connection)))
+    await callHooks(context.modules, (module) => module.onDisconnect?.(connection))
   }
 
-  private enqueueFrame(bytes: RawData): void {
+  private enqueueFrame(bytes: Buffer): void {
     if (this.queuedFrameCount === MAX_QUEUED_FRAMES)
       return this.socket.close(TRY_AGAIN_LATER_CLOSE_CODE)
     this.queuedFrameCount++
@@ -76,7 +77,7 @@ export class SocketSession {
     })
   }
 
-  private async handleFrame(bytes: RawData): Promise<void> {
+  private async handleFrame(bytes: Buffer): Promise<void> {
     let id: number | null = null
     try {
       const frame = parseFrame(bytes)
@@ -112,7 +113,7 @@ export class SocketSession {
     this.isResponsive = true
     this.context.hub.add(connection)
     try {
-      await Promise.all(this.context.modules.map((module) => module.onConnect?.(connection)))
+      await callHooks(this.context.modules, (module) => module.onConnect?.(connection))
     } catch (error) {
       this.socket.close(TRY_AGAIN_LATER_CLOSE_CODE)
       throw error

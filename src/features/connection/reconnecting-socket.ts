@@ -61,7 +61,7 @@ export function createReconnectingSocket(options: ReconnectingSocketOptions): Re
         isAuthenticated = true
         failureCount = 0
         heartbeatTimer = setInterval(
-          () => opened.request('ping', {}).catch(handleFailure),
+          () => void opened.request('ping', {}).catch(handleFailure),
           HEARTBEAT_INTERVAL_MS,
         )
         options.onOnline(serverTime)
