@@ -35,6 +35,8 @@ interface DraftState {
   /** Rejects, and keeps the draft, if storage fails. */
   saveDraft: () => Promise<Build>
   discardDraft: (buildId: string) => void
+  /** Removes a deleted account's drafts from this phone. */
+  eraseDrafts: (ownerId: string) => void
 }
 
 function createUneditedDraft(buildId: string): Draft {
@@ -158,6 +160,9 @@ export const useDraftStore = create<DraftState>((set, get) => {
         else setUnsavedDrafts(listOtherDrafts(buildId))
         return build
       }),
+
+    eraseDrafts: (ownerId) =>
+      setUnsavedDrafts(get().unsavedDrafts.filter((draft) => draft.ownerId !== ownerId)),
 
     discardDraft(buildId) {
       setUnsavedDrafts(listOtherDrafts(buildId))

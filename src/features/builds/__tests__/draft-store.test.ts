@@ -124,3 +124,13 @@ test("the next account does not see the last one's draft", async () => {
   await getBuilds().loadBuilds('wren')
   expect(getDrafts().draft).toBeNull()
 })
+
+test("erasing an account's drafts keeps those of another account", async () => {
+  for (const ownerId of ['wren', 'kestrel']) {
+    await restartApp(ownerId)
+    getDrafts().applyLoadout(HELM)
+  }
+  getDrafts().eraseDrafts('kestrel')
+  await restartApp()
+  expect(getDrafts().unsavedDrafts).toMatchObject([{ ownerId: 'wren' }])
+})
