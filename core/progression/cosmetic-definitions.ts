@@ -17,7 +17,7 @@ export const THEMES = {
   'windward-plains': {
     name: 'Windward Plains',
     description: 'Ochre dunes under a low sun.',
-    price: 150,
+    price: 50,
   },
   'scarlet-forest': {
     name: 'Scarlet Forest',

@@ -1,4 +1,5 @@
 import { COSMETIC_ITEMS } from '../../core/progression'
+import { createGuild } from '../../test/server/social'
 import { expect, test } from '../support/backend'
 import { getButton, getVisibleText, openTab } from '../support/browser'
 import { captureScreen } from '../support/capture-screen'
@@ -96,6 +97,8 @@ test('new hunter', async ({ backend, openPhone }) => {
   await captureScreen(page, 'card-favorite-picker-empty')
   await getButton(page, 'Close').click()
   await getButton(page, 'Edit profile').click()
+  await pressRow(page, 'Main weapon')
+  await captureScreen(page, 'card-weapon-picker')
   await page.getByRole('radio', { name: 'Hammer' }).click()
   await page.getByLabel('Display name').fill('W')
   await page.getByLabel('Hunter rank').fill('1000')
@@ -103,10 +106,35 @@ test('new hunter', async ({ backend, openPhone }) => {
   await captureScreen(page, 'card-edit-profile-errors')
 })
 
+test('rank and platform prompt', async ({ backend, openPhone }) => {
+  const page = await openPhone(
+    await backend.createHunter({ hunterRank: null, platform: null }),
+    '/hunt',
+  )
+  await pressRow(page, 'Find a party')
+  await getButton(page, 'Continue').click()
+  await captureScreen(page, 'card-profile-prompt-errors')
+})
+
+test('failed requests', async ({ backend, openPhone }) => {
+  const hunter = await backend.createHunter(LONGEST_PROFILE)
+  const page = await openPhone(hunter)
+  await captureScreen(page, 'card-home-themed')
+  await page.route(/\/(shop\/purchases|cards\/\w+)$/, (route) => route.abort())
+  await openFromCard(page, 'Shop')
+  await openTab(page, 'Banners')
+  await expect(getButton(page, 'Try again')).toBeVisible()
+  await captureScreen(page, 'card-shop-error')
+  await page.goto(`/hunter/${hunter.hunterId}?server=${backend.url}`)
+  await expect(getButton(page, 'Try again')).toBeVisible()
+  await captureScreen(page, 'card-public-error')
+})
+
 test('public card', async ({ backend, openPhone }) => {
   const owner = await backend.createHunter(LONGEST_PROFILE)
   const build = await saveBuild(owner, 'W'.repeat(40))
   await owner.call('updateProfile', { favoriteBuildId: build.id })
+  await createGuild([owner], { name: 'W'.repeat(24), tag: 'WWWWW' })
   const visitor = await backend.createHunter()
   const page = await openPhone(visitor, `/hunter/${owner.hunterId}`)
   await expect(getVisibleText(page, owner.hunterId)).toBeVisible()

@@ -65,14 +65,14 @@ export const THEME_SEEDS: Record<'whetstone' | CosmeticId<'theme'>, ThemeSeeds> 
     brand: '#4E5B70',
     highlight: '#E3CB8F',
     accent: '#00727D',
-    paper: '#F1EFF3',
+    paper: '#F0EFF9',
     night: '#211E2A',
   },
   'forgotten-machineworks': {
     brand: '#8E4E2A',
     highlight: '#5FDCCB',
     accent: '#35667A',
-    paper: '#EAF1F1',
+    paper: '#E7F2F2',
     night: '#172327',
   },
   'dragontorch-shrine': {

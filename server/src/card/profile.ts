@@ -29,9 +29,10 @@ async function findFavoriteBuild(
 export async function getHunterCard(context: Context, hunterId: string): Promise<HunterCard> {
   const hunter = await context.stores.hunters.findByHunterId(hunterId)
   if (!hunter) throw new ApiError('not_found')
+  const guild = await context.stores.guilds.findByMember(hunter.id)
   return {
     ...toPublicProfile(hunter),
-    guild: null,
+    guild: guild ? { name: guild.name, tag: guild.tag } : null,
     favoriteBuild: await findFavoriteBuild(context, hunter),
   }
 }

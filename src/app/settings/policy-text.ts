@@ -73,7 +73,7 @@ export const PRIVACY_POLICY: Policy = {
     {
       icon: Eye,
       title: 'What other hunters see',
-      text: 'Your guild card, your favorite build, and what you post. Your region is the one you chose.',
+      text: 'Your guild card, your favorite build, and what you post. Friends and guildmates see whether you are online. Your region is the one you chose.',
     },
     {
       icon: EyeOff,

@@ -14,8 +14,9 @@ import { HALO_STYLES } from './styles'
 import { useLoopProgress } from './use-loop-progress'
 
 /** Halo images are 144 units wide around a disc of 100. */
-const HALO_OVERHANG_RATIO = 0.22
+const HALO_SIZE_RATIO = 1.44
 const HALO_INNER_DISC_RATIO = 0.86
+const PLAIN_RIM_RATIO = 0.03
 const GLYPH_RATIO = 0.6
 
 interface AvatarProps {
@@ -71,6 +72,7 @@ export const Avatar = memo(function Avatar({
   const { brandWash, brandText } = getPalette(resolveThemeId(themeId), useTheme().mode)
   const hasHalo = isCosmeticId('halo', haloId)
   const discSize = hasHalo ? size * HALO_INNER_DISC_RATIO : size
+  const haloSize = size * HALO_SIZE_RATIO
   const glyphProps = { size: size * GLYPH_RATIO, color: brandText }
 
   return (
@@ -87,7 +89,13 @@ export const Avatar = memo(function Avatar({
       )}
       <View
         className="items-center justify-center rounded-full"
-        style={{ width: discSize, height: discSize, backgroundColor: brandWash }}
+        style={{
+          width: discSize,
+          height: discSize,
+          backgroundColor: brandWash,
+          borderColor: brandText,
+          borderWidth: hasHalo ? 0 : size * PLAIN_RIM_RATIO,
+        }}
       >
         {weaponType ? (
           <WeaponGlyph type={weaponType} {...glyphProps} />
@@ -96,7 +104,7 @@ export const Avatar = memo(function Avatar({
         )}
       </View>
       {hasHalo && (
-        <View className="absolute inset-0" style={{ margin: -size * HALO_OVERHANG_RATIO }}>
+        <View className="absolute" style={{ width: haloSize, height: haloSize }}>
           <HaloImage haloId={haloId} isPlaying={isPlaying} />
         </View>
       )}

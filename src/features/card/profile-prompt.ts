@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useCallback, useEffect, useId } from 'react'
 import { create } from 'zustand'
 
 import type { Platform } from '../../../core/contract/hunter'
@@ -11,6 +11,8 @@ export interface HunterProfile {
 }
 
 interface ProfilePromptState {
+  /** Identifies the hook call that opened the dialog last. */
+  callerId?: string
   /** Set while the dialog is open. */
   resolve: ((profile: HunterProfile | null) => void) | null
 }
@@ -29,10 +31,11 @@ export function closeProfilePrompt(): void {
   useProfilePromptStore.setState({ resolve: null })
 }
 
-async function requireHunterProfile(): Promise<HunterProfile | null> {
+async function requireHunterProfile(callerId: string): Promise<HunterProfile | null> {
   closeProfilePrompt()
   return (
-    findHunterProfile() ?? new Promise((resolve) => useProfilePromptStore.setState({ resolve }))
+    findHunterProfile() ??
+    new Promise((resolve) => useProfilePromptStore.setState({ callerId, resolve }))
   )
 }
 
@@ -41,6 +44,11 @@ async function requireHunterProfile(): Promise<HunterProfile | null> {
  * unknown. It resolves to null when the hunter cancels or the calling component unmounts.
  */
 export function useRequireHunterProfile(): () => Promise<HunterProfile | null> {
-  useEffect(() => closeProfilePrompt, [])
-  return requireHunterProfile
+  const callerId = useId()
+  useEffect(() => {
+    return () => {
+      if (useProfilePromptStore.getState().callerId === callerId) closeProfilePrompt()
+    }
+  }, [callerId])
+  return useCallback(() => requireHunterProfile(callerId), [callerId])
 }

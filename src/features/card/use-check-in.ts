@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto'
 import { useEffect } from 'react'
+import { AccessibilityInfo } from 'react-native'
 
 import type { Reward } from '../../../core/progression'
 import { applyAccount } from '../account/session-store'
 import { useApiMutation } from '../connection'
+import { formatReward } from './format'
 import { playSuccessHaptic } from './haptics'
 
 const PAID_REWARD_DISPLAY_MS = 3_500
@@ -17,9 +19,10 @@ interface CheckIn {
 
 export function useCheckIn(): CheckIn {
   const { mutate, reset, data, isPending } = useApiMutation('checkIn', {
-    onSuccess({ account }) {
+    onSuccess({ account, reward }) {
       applyAccount(account)
       playSuccessHaptic()
+      AccessibilityInfo.announceForAccessibility(formatReward(reward))
     },
   })
 

@@ -23,6 +23,10 @@ export function useBuyCosmetic(): ReturnType<typeof useApiMutation<'buyCosmetic'
   })
 }
 
+/** Requests share a scope and so run in order: the last tap wins. */
 export function useEquipCosmetic(): ReturnType<typeof useApiMutation<'equipCosmetic'>> {
-  return useApiMutation('equipCosmetic', { onSuccess: applyAccount })
+  return useApiMutation('equipCosmetic', {
+    scope: { id: 'equipCosmetic' },
+    onSuccess: applyAccount,
+  })
 }

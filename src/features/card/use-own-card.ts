@@ -5,10 +5,10 @@ import { useApiQuery } from '../connection'
 
 /** Assembled from what the phone holds, so it shows at once and offline. */
 export function useOwnCard(account: Account): HunterCard {
-  const { favoriteBuildId, hunterId } = account
+  const { favoriteBuildId } = account
   const favoriteBuild = useBuildsStore(({ records }) =>
     favoriteBuildId ? records.get(favoriteBuildId)?.build : null,
   )
-  const guild = useApiQuery('getHunterCard', { hunterId }).data?.guild
+  const guild = useApiQuery('getOwnGuild', {}).data?.guild
   return { ...toPublicProfile(account), guild: guild ?? null, favoriteBuild: favoriteBuild ?? null }
 }

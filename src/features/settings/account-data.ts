@@ -11,7 +11,7 @@ export async function exportAccountData(): Promise<void> {
     exportedAt: getServerTime(),
     ...(await callApi('exportAccount', {})),
   }
-  await getServices().documentExporter.shareJson({
+  await getServices().fileExporter.shareJson({
     fileName: 'whetstone-data.json',
     text: JSON.stringify(contents, null, 2),
   })

@@ -1,4 +1,5 @@
 import { createBuild } from '../../../../test/builds/loadouts'
+import { createGuild } from '../../../../test/server/social'
 import { describeOnEachStore } from '../../../../test/server/suite'
 
 const pushChanges = (hunter, changes) =>
@@ -24,6 +25,7 @@ describeOnEachStore('profiles and cards', (backend) => {
       currency: 340,
       discordName: 'kestrel',
     })
+    await createGuild([owner])
     expect(await visitCard(owner)).toEqual({
       id: owner.id,
       hunterId: owner.hunterId,
@@ -37,7 +39,7 @@ describeOnEachStore('profiles and cards', (backend) => {
       xp: 0,
       huntsCompleted: 0,
       equipped: owner.equipped,
-      guild: null,
+      guild: { name: 'Dune Runners', tag: 'DUNE' },
       favoriteBuild: null,
     })
   })

@@ -21,8 +21,8 @@ export function CheckInPanel({ history, onStreakPress }: CheckInPanelProps): Rea
   const view = getCheckInView(history, useServerTime(COUNTDOWN_INTERVAL_MS))
   const tone = view.isStreakActive ? 'accent' : 'muted'
   return (
-    <View className="gap-2">
-      <View className="flex-row gap-3">
+    <View className="z-10 gap-2">
+      <View className="z-10 flex-row gap-3">
         <View className="flex-1 flex-row">
           <StatTile
             label={view.streakLabel}

@@ -11,7 +11,7 @@ import Animated, {
 import { MarksGlyph } from '../../../components/art'
 
 const DURATION_MS = 900
-const GRAVITY = 320
+const GRAVITY = 420
 /** Initial velocities, in dp per animation. */
 const VELOCITIES = [
   { x: -84, y: -120 },
@@ -50,14 +50,14 @@ function FlyingMark({
   )
 }
 
-/** Throws a handful of marks up from the top of its parent, once, when it mounts. */
+/** Throws a handful of marks up from the bottom of its parent, once, when it mounts. */
 export function MarksBurst(): ReactElement {
   const progress = useSharedValue(0)
   useEffect(() => {
     progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.linear }))
   }, [progress])
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0 items-center">
+    <View aria-hidden className="pointer-events-none absolute inset-0 items-center justify-end">
       {VELOCITIES.map((velocity) => (
         <FlyingMark key={velocity.x} {...velocity} progress={progress} />
       ))}

@@ -1,46 +1,45 @@
-import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useState, type ReactElement } from 'react'
 
 import { WEAPON_TYPE_LABELS, WEAPON_TYPES, type WeaponType } from '../../../../core/catalog'
 import { WeaponGlyph } from '../../../components/art'
-import { Touchable } from '../../../components/atoms'
-import { Section } from '../../../components/molecules'
+import { Avatar } from '../../../components/cosmetics'
+import { Row, RowGroup } from '../../../components/molecules'
+import { OptionSheet } from '../../../components/organisms'
 import { useTheme } from '../../../theme'
+
+const TITLE = 'Main weapon'
 
 interface WeaponTypePickerProps {
   value: WeaponType | null
-  onChange: (type: WeaponType) => void
+  onChange: (type: WeaponType | null) => void
 }
 
 export function WeaponTypePicker({ value, onChange }: WeaponTypePickerProps): ReactElement {
-  const { colors } = useTheme()
+  const theme = useTheme()
+  const [isOpen, setIsOpen] = useState(false)
+  const options = WEAPON_TYPES.map((type) => ({
+    value: type,
+    label: WEAPON_TYPE_LABELS[type],
+    leading: <WeaponGlyph type={type} size={28} color={theme.colors.brandText} />,
+  }))
   return (
-    <Section title="Main weapon" detail={value ? WEAPON_TYPE_LABELS[value] : 'Becomes your avatar'}>
-      <View role="radiogroup" aria-label="Main weapon" className="-mx-0.5 flex-row flex-wrap">
-        {WEAPON_TYPES.map((type) => {
-          const isSelected = type === value
-          return (
-            <Touchable
-              key={type}
-              role="radio"
-              aria-checked={isSelected}
-              aria-label={WEAPON_TYPE_LABELS[type]}
-              onPress={() => onChange(type)}
-              className="w-[14.28%] p-0.5"
-            >
-              <View
-                className={`h-12 items-center justify-center rounded-input border ${isSelected ? 'border-brand bg-brand-wash' : 'border-border bg-surface'}`}
-              >
-                <WeaponGlyph
-                  type={type}
-                  size={32}
-                  color={isSelected ? colors.brandText : undefined}
-                />
-              </View>
-            </Touchable>
-          )
-        })}
-      </View>
-    </Section>
+    <>
+      <RowGroup>
+        <Row
+          leading={<Avatar weaponType={value} themeId={theme.id} haloId={null} size={44} />}
+          title={TITLE}
+          subtitle={value ? WEAPON_TYPE_LABELS[value] : 'Choose one as your avatar'}
+          onPress={() => setIsOpen(true)}
+        />
+      </RowGroup>
+      <OptionSheet
+        title={TITLE}
+        options={options}
+        value={value}
+        onChange={onChange}
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
   )
 }
