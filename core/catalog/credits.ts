@@ -6,8 +6,7 @@ export const NON_AFFILIATION_NOTICE =
 
 export interface DataCredit {
   name: string
-  /** Null where no license is recorded. */
-  license: string | null
+  license: string
   url: string
   contribution: string
 }
@@ -45,7 +44,7 @@ export const DATA_CREDITS: readonly DataCredit[] = [
   },
   {
     name: 'Lv100Luca/mh-optimizer',
-    license: null,
+    license: 'MIT',
     url: 'https://github.com/Lv100Luca/mh-optimizer',
     contribution: 'Gogma Artian limits reported by players',
   },

@@ -25,70 +25,71 @@ export const {
   list: listWeapons,
   find: findWeapon,
   get: getWeapon,
-} = createTable<Weapon>('weapon', () => require('./data/weapons.json'))
+} = createTable('weapon', () => require('./data/weapons.json') as Weapon[])
 
 export const {
   list: listArmor,
   find: findArmor,
   get: getArmor,
-} = createTable<Armor>('armor piece', () => require('./data/armor.json'))
+} = createTable('armor piece', () => require('./data/armor.json') as Armor[])
 
 export const {
   list: listArmorSets,
   find: findArmorSet,
   get: getArmorSet,
-} = createTable<ArmorSet>('armor set', () => require('./data/armor-sets.json'))
+} = createTable('armor set', () => require('./data/armor-sets.json') as ArmorSet[])
 
 export const {
   list: listDecorations,
   find: findDecoration,
   get: getDecoration,
-} = createTable<Decoration>('decoration', () => require('./data/decorations.json'))
+} = createTable('decoration', () => require('./data/decorations.json') as Decoration[])
 
 export const {
   list: listTalismans,
   find: findTalisman,
   get: getTalisman,
-} = createTable<CraftedTalisman>('talisman', () => require('./data/talismans.json'))
+} = createTable('talisman', () => require('./data/talismans.json') as CraftedTalisman[])
 
 export const {
   list: listSkills,
   find: findSkill,
   get: getSkill,
-} = createTable<Skill>('skill', () => require('./data/skills.json'))
+} = createTable('skill', () => require('./data/skills.json') as Skill[])
 
 export const {
   list: listMonsters,
   find: findMonster,
   get: getMonster,
-} = createTable<Monster>('large monster', () => require('./data/monsters.json'))
+} = createTable('large monster', () => require('./data/monsters.json') as Monster[])
 
-export const { get: getMonsterDetails } = createTable<MonsterDetails>('large monster', () =>
-  require('./data/monster-details.json'),
+export const { get: getMonsterDetails } = createTable(
+  'large monster',
+  () => require('./data/monster-details.json') as MonsterDetails[],
 )
 
 export const {
   list: listSmallMonsters,
   find: findSmallMonster,
   get: getSmallMonster,
-} = createTable<SmallMonster>('small monster', () => require('./data/small-monsters.json'))
+} = createTable('small monster', () => require('./data/small-monsters.json') as SmallMonster[])
 
 export const {
   list: listQuests,
   find: findQuest,
   get: getQuest,
-} = createTable<Quest>('quest', () => require('./data/quests.json'))
+} = createTable('quest', () => require('./data/quests.json') as Quest[])
 
 export const {
   list: listMaterials,
   find: findMaterial,
   get: getMaterial,
-} = createTable<Material>('material', () => require('./data/materials.json'))
+} = createTable('material', () => require('./data/materials.json') as Material[])
 
 /** Keyed by the id of the crafted item. A weapon or talisman recipe covers one upgrade step. */
-export const { list: listRecipes, find: findRecipe } = createTable<Recipe & { id: string }>(
+export const { list: listRecipes, find: findRecipe } = createTable(
   'recipe',
-  () => require('./data/recipes.json'),
+  () => require('./data/recipes.json') as (Recipe & { id: string })[],
 )
 
 export const listWeaponsOfType = createGroupLookup(listWeapons, (weapon) => [weapon.type])
@@ -102,26 +103,26 @@ export function findSkillByName(englishName: string): Skill | undefined {
 }
 
 export function listSkillTranslations(): readonly SkillTranslation[] {
-  return require('./data/skill-translations.json')
+  return require('./data/skill-translations.json') as SkillTranslation[]
 }
 
 export function listHornMelodies(): readonly HornMelody[] {
-  return require('./data/horn-melodies.json')
+  return require('./data/horn-melodies.json') as HornMelody[]
 }
 
 export function getArtianRules(): ArtianRules {
-  return require('./data/artian-rules.json')
+  return require('./data/artian-rules.json') as ArtianRules
 }
 
 export function getDamageRules(): DamageRules {
-  return require('./data/damage-rules.json')
+  return require('./data/damage-rules.json') as DamageRules
 }
 
 export function listDamageModifiers(): readonly DamageModifier[] {
-  return require('./data/damage-modifiers.json')
+  return require('./data/damage-modifiers.json') as DamageModifier[]
 }
 
 /** Keyed by English skill name. Written for this app, so the generator leaves the file alone. */
 export function getSkillDescriptions(): Readonly<Record<string, SkillDescription>> {
-  return require('./skill-descriptions.json')
+  return require('./skill-descriptions.json') as Record<string, SkillDescription>
 }

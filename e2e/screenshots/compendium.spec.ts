@@ -59,8 +59,6 @@ test('compendium home', async ({ page }) => {
   await captureScreen(page, 'compendium-home-bookmarks')
   await getRow(page, 'Game data and credits').scrollIntoViewIfNeeded()
   await captureScreen(page, 'compendium-home-locales')
-  await getRow(page, 'Game data and credits').click()
-  await captureScreen(page, 'compendium-credits')
 })
 
 test('compendium lists', async ({ page }) => {
@@ -69,6 +67,9 @@ test('compendium lists', async ({ page }) => {
   await searchCompendium(page, '')
   await page.getByRole('radio', { name: 'Weapons' }).click()
   await captureScreen(page, 'compendium-weapons')
+  await getButton(page, 'Element').click()
+  await captureScreen(page, 'compendium-filter')
+  await page.getByRole('radio', { name: 'Fire' }).click()
   await getButton(page, 'Skill').click()
   await captureScreen(page, 'compendium-skill-picker')
   await getButton(page, 'Airborne').click()

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { LocaleScene } from '../../../components/art'
-import { Text, Touchable } from '../../../components/atoms'
+import { Touchable } from '../../../components/atoms'
+import { RowLabel } from '../../../components/molecules'
 import type { RowModel } from '../../../features/compendium/model'
 import type { OpenLink } from '../use-open-link'
 import { EntryPicture, hasEmblem } from './EntryPicture'
@@ -22,16 +23,7 @@ export function RowContent({ row }: { row: RowModel }): ReactElement {
         <EntryPicture entry={picture} size={hasEmblem(picture) ? EMBLEM_SIZE : GLYPH_SIZE} />
       )}
       {localeId && <LocaleScene localeId={localeId} style={THUMBNAIL_STYLE} />}
-      <View className="flex-1">
-        <Text variant="label" tone={isCurrent ? 'brand' : 'default'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel title={title} subtitle={subtitle} />
       <RowFigures row={row} />
     </>
   )

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import X from 'lucide-react-native/icons/x'
-import { memo, useState, type ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import {
@@ -15,12 +16,11 @@ import {
 import { LocaleScene, MonsterEmblem, WeaponGlyph } from '../../../components/art'
 import { Card, Chip, Text, Touchable } from '../../../components/atoms'
 import { ArtCard, ChipRow, Row, RowGroup, Section } from '../../../components/molecules'
-import { Sheet } from '../../../components/organisms'
 import { createLocaleLink } from '../../../features/compendium/blocks'
 import { useHistoryStore } from '../../../features/compendium/history-store'
+import type { RootNavigation } from '../../../navigation/routes'
 import { useTheme } from '../../../theme'
 import { EntryPicture } from '../blocks/EntryPicture'
-import { DataCredits } from '../shared/DataCredits'
 import { useOpenLink } from '../use-open-link'
 
 const RecentChip = memo(function RecentChip({ id }: { id: string }): ReactElement | null {
@@ -79,7 +79,7 @@ export const HomeHeader = memo(function HomeHeader({
 export const HomeFooter = memo(function HomeFooter(): ReactElement {
   const openLink = useOpenLink()
   const { colors } = useTheme()
-  const [isShowingCredits, setIsShowingCredits] = useState(false)
+  const navigation = useNavigation<RootNavigation>()
   return (
     <View className="gap-4 pt-3">
       <Section title="Weapon types">
@@ -142,16 +142,9 @@ export const HomeFooter = memo(function HomeFooter(): ReactElement {
           icon={ScrollText}
           title="Game data and credits"
           subtitle={`Version ${DATA_VERSION}, stored on this phone`}
-          onPress={() => setIsShowingCredits(true)}
+          onPress={() => navigation.navigate('Credits')}
         />
       </RowGroup>
-      <Sheet
-        title={`Game data ${DATA_VERSION}`}
-        isVisible={isShowingCredits}
-        onClose={() => setIsShowingCredits(false)}
-      >
-        <DataCredits />
-      </Sheet>
     </View>
   )
 })

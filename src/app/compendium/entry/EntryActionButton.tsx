@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
 import { Button } from '../../../components/atoms'
-import { useDraftStore } from '../../../features/builds/draft-store'
+import { equipOnDraft } from '../../../features/compendium/equip-on-draft'
 import type { PageAction } from '../../../features/compendium/model'
 import { showToast } from '../../../features/feedback/toasts'
 import type { RootNavigation } from '../../../navigation/routes'
@@ -15,7 +15,7 @@ export function EntryActionButton({ action }: { action: PageAction }): ReactElem
   }
 
   function equipItems(itemIds: string[]): void {
-    if (itemIds.every((id) => useDraftStore.getState().equipItem(id))) openEditor()
+    if (equipOnDraft(itemIds)) openEditor()
     else
       showToast({
         tone: 'info',
