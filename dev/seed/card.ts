@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto'
 import type { Loadout } from '../../core/builds'
 import { EMPTY_LOADOUT, equipCatalogItem } from '../../core/builds'
-import { listArmorSets, listWeaponsOfType } from '../../core/catalog'
 import { COSMETIC_ITEMS, getLevel } from '../../core/progression'
 import type { CosmeticId, CosmeticSlot } from '../../core/progression'
 import { updateHunter } from '../../server/src/accounts/hunters'
 import type { SeedContext, SeededHunter } from './seed-context'
 
-const FAVORITE_SET_NAME = 'Arkvulcan β'
+/** Binder Mace and the Arkveld β set. */
+const FAVORITE_GEAR_IDS = ['weapon-388', 'set-156']
 
 interface CardSeed {
   xp: number
@@ -36,11 +36,7 @@ async function seedCosmetics(
 }
 
 async function seedFavoriteBuild({ context }: SeedContext, hunter: SeededHunter): Promise<void> {
-  const weapon = listWeaponsOfType('hammer').find(({ rarity, artian }) => rarity === 8 && !artian)
-  const armorSet = listArmorSets().find(({ name }) => name === FAVORITE_SET_NAME)
-  if (!weapon || !armorSet)
-    throw new Error('The catalog lacks the gear of the seeded favorite build')
-  const loadout = [weapon.id, armorSet.id].reduce<Loadout>(
+  const loadout = FAVORITE_GEAR_IDS.reduce<Loadout>(
     (current, itemId) => equipCatalogItem(current, itemId) ?? current,
     EMPTY_LOADOUT,
   )

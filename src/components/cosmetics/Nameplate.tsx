@@ -72,7 +72,7 @@ export const Nameplate = memo(function Nameplate({
           width: imageHeight * IMAGE_ASPECT_RATIO,
         }}
       />
-      <Text variant={variant} style={{ color: BANNER_TEXT_COLOR }} {...textProps}>
+      <Text style={{ color: BANNER_TEXT_COLOR }} {...textProps}>
         {name}
       </Text>
     </LinearGradient>
