@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto'
 import pLimit from 'p-limit'
 import { create } from 'zustand'
 
-import { EMPTY_LOADOUT, equipCatalogItem, extractLoadout } from '../../../core/builds'
+import { EMPTY_LOADOUT, extractLoadout } from '../../../core/builds'
 import type { Build, Loadout } from '../../../core/builds'
 import { storedDrafts } from '../../storage/builds-drafts'
 import type { Draft } from '../../storage/builds-drafts'
@@ -26,10 +26,8 @@ interface DraftState {
   /** Opens the unsaved draft of `buildId` if there is one, and otherwise the saved build. */
   openBuild: (buildId: string) => void
   openNewBuild: () => void
-  /** One undo step. This and `equipItem` start a new build if none is open. */
+  /** One undo step. Starts a new build if none is open. */
   applyLoadout: (loadout: Loadout) => void
-  /** Returns false, and changes nothing, for a decoration that fits no free socket. */
-  equipItem: (itemId: string) => boolean
   renameDraft: (name: string) => void
   undoEdit: () => void
   /** Rejects, and keeps the draft, if storage fails. */
@@ -132,12 +130,6 @@ export const useDraftStore = create<DraftState>((set, get) => {
       if (dequal(loadout, draft.loadout)) return
       set({ undoStack: [...get().undoStack, draft.loadout].slice(-MAX_UNDO_STEPS) })
       setDraft({ ...draft, loadout })
-    },
-
-    equipItem(itemId) {
-      const loadout = equipCatalogItem(getOrCreateDraft().loadout, itemId)
-      if (loadout) get().applyLoadout(loadout)
-      return loadout !== null
     },
 
     renameDraft: (name) => setDraft({ ...getOrCreateDraft(), name }),
