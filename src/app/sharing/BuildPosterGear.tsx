@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { resolveLoadout, type Loadout } from '../../../core/builds'
 import { Text } from '../../components/atoms'
-import { describePiece, PIECE_LABELS } from '../../features/builds/format'
+import { ARTIAN_STAT_LABELS, describePiece, PIECE_LABELS } from '../../features/builds/format'
 import { PieceGlyph } from '../builds/parts/PieceGlyph'
 import { SocketMarks } from '../builds/parts/SocketMarks'
 
@@ -14,6 +14,9 @@ function shortenDecorationName(name: string): string {
 
 export function BuildPosterGear({ loadout }: { loadout: Loadout }): ReactElement {
   const { pieces, weapon } = resolveLoadout(loadout)
+  const reinforcements = (loadout.artian?.reinforcements ?? []).map(
+    ({ kind, level }) => `${ARTIAN_STAT_LABELS[kind]} ${level}`,
+  )
   return (
     <View className="gap-2">
       {pieces.map((piece) => {
@@ -38,6 +41,11 @@ export function BuildPosterGear({ loadout }: { loadout: Loadout }): ReactElement
               {hasRolls && (
                 <Text variant="micro" tone="brand">
                   {describePiece(loadout, piece)}
+                </Text>
+              )}
+              {piece.kind === 'weapon' && reinforcements.length > 0 && (
+                <Text variant="micro" tone="brand">
+                  {reinforcements.join(' · ')}
                 </Text>
               )}
               {decorationNames.length > 0 && (

@@ -38,7 +38,7 @@ export function Text({
     <NativeText
       allowFontScaling={!isFixedSize}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={`${sizeClass} ${WEIGHT_CLASSES[weight ?? defaultWeight]} ${className}`}
+      className={`min-w-0 ${sizeClass} ${WEIGHT_CLASSES[weight ?? defaultWeight]} ${className}`}
       style={[
         { color: colors[TONE_ROLES[tone]] },
         isTabular && { fontVariant: ['tabular-nums'] },
