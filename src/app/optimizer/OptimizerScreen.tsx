@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import { EMPTY_LOADOUT, type Loadout } from '../../../core/builds'
 import { findSkill } from '../../../core/catalog'
+import { listTargetSkillIds } from '../../../core/optimizer'
 import { IconButton } from '../../components/atoms'
 import { ListPage } from '../../components/templates'
 import { useDraftStore } from '../../features/builds/draft-store'
@@ -25,6 +26,9 @@ import { SetCard } from './SetCard'
 import { SetSheet } from './SetSheet'
 import { TargetList } from './TargetList'
 
+/** This many targets push the outcome off a small screen, so the header repeats it. */
+const LONG_TARGET_LIST_LENGTH = 5
+
 export function OptimizerScreen({ navigation, route }: ScreenProps<'Optimizer'>): ReactElement {
   // Opened from anywhere but the editor, the optimizer starts a new build and leaves drafts alone.
   const [draft] = useState(() =>
@@ -34,9 +38,10 @@ export function OptimizerScreen({ navigation, route }: ScreenProps<'Optimizer'>)
   )
   const editorLoadout = draft?.loadout ?? EMPTY_LOADOUT
   const { request, extraSkill, ...controls } = useSearchRequest(editorLoadout)
-  const { items: sets, input: searchedRequest } = useSetsStore()
+  const { status, items: sets, input: searchedRequest } = useSetsStore()
   const [isOptionsVisible, setIsOptionsVisible] = useState(false)
   const [inspectedSet, setInspectedSet] = useState<SetSummary | null>(null)
+  const hasLongTargetList = listTargetSkillIds(request).length >= LONG_TARGET_LIST_LENGTH
 
   useLayoutEffect(() => {
     const skill = findSkill(route.params?.skillId ?? '')
@@ -64,6 +69,11 @@ export function OptimizerScreen({ navigation, route }: ScreenProps<'Optimizer'>)
     <>
       <ListPage
         title="Optimizer"
+        subtitle={
+          hasLongTargetList && status === 'complete'
+            ? formatResultsTitle(status, sets.length)
+            : undefined
+        }
         actions={
           <IconButton
             icon={SlidersHorizontal}

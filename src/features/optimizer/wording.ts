@@ -53,6 +53,7 @@ export function formatRelaxation(relaxation: Relaxation, weaponType: WeaponType)
 
 export function formatResultsTitle(status: TaskStatus, setCount: number): string {
   if (status !== 'complete') return 'Best so far'
+  if (setCount === 0) return 'No set fits'
   if (setCount === MAX_RESULT_COUNT) return `Best ${setCount} sets`
   return setCount === 1 ? 'The only set' : `All ${setCount} sets`
 }

@@ -19,6 +19,7 @@ test.each([
   ['complete', 20, 'Best 20 sets'],
   ['complete', 7, 'All 7 sets'],
   ['complete', 1, 'The only set'],
+  ['complete', 0, 'No set fits'],
   ['timeout', 20, 'Best so far'],
 ])('titles a %s search with %i sets "%s"', (status, setCount, expected) => {
   expect(formatResultsTitle(status, setCount)).toBe(expected)
