@@ -18,6 +18,7 @@ import {
 } from '../../features/optimizer/search-stores'
 import type { SetSummary } from '../../features/optimizer/set-summary'
 import { useSearchRequest } from '../../features/optimizer/use-search-request'
+import { formatResultsTitle } from '../../features/optimizer/wording'
 import type { ScreenProps } from '../../navigation/routes'
 import { OptionsSheet } from './OptionsSheet'
 import { QueryChips } from './QueryChips'
