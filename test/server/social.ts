@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import type { InviteKind, ReceivedInvite } from '../../core/contract/social'
 import type { ApiCaller } from '../../dev/client/http-caller'
+import { findOrCreateHunter } from '../../server/src/accounts/hunters'
+import type { Context } from '../../server/src/kernel/context'
 
 type Caller = { id: string; call: ApiCaller }
 
@@ -33,4 +35,20 @@ export async function createGuild(
     await acceptInvite(hunter, 'guild')
   }
   return guildId
+}
+
+/** Writes `count` new hunters, each a friend of `userId`, straight to the stores. */
+export function insertFriends(context: Context, userId: string, count: number): Promise<void> {
+  return context.transaction(async (tx) => {
+    for (let index = 0; index < count; index++) {
+      const friend = await findOrCreateHunter(tx, {
+        email: `${randomUUID()}@example.test`,
+        displayName: `Friend ${index}`,
+        region: 'EU',
+        hunterRank: 50,
+        mainWeapon: 'bow',
+      })
+      await tx.stores.friendships.insert({ userId, friendId: friend.id, since: tx.clock.now() })
+    }
+  })
 }

@@ -1,12 +1,13 @@
 import type { InviteList, InviteSubject } from '../../../core/contract/social'
 import { hasMember } from '../hunt/party-record'
 import type { Context } from '../kernel/context'
+import { isPartyInviteValid } from './party-invites'
 import type { InviteRow } from './tables'
 
 const MAX_LISTED_INVITES = 300
 
 function listTargetIds(invites: readonly InviteRow[], kind: 'party' | 'guild'): string[] {
-  return invites.flatMap((invite) => (invite.kind === kind && invite.targetId) || [])
+  return [...new Set(invites.flatMap((invite) => (invite.kind === kind && invite.targetId) || []))]
 }
 
 /** Returns a look-up of what each invite is for, which is undefined once it has no purpose. */
@@ -19,7 +20,8 @@ async function loadSubjects(
     guildIds.length > 0 ? stores.guilds.listWithMemberCounts(guildIds) : [],
     Promise.all(listTargetIds(invites, 'party').map((partyId) => stores.parties.find(partyId))),
   ])
-  return ({ kind, fromId, toId, targetId }) => {
+  return (invite) => {
+    const { kind, toId, targetId } = invite
     if (kind === 'friend') return { kind }
     if (kind === 'guild') {
       const guild = guilds.find(({ id }) => id === targetId)
@@ -28,7 +30,7 @@ async function loadSubjects(
       return { kind, guild: { id, name, tag, memberCount } }
     }
     const party = parties.find((candidate) => candidate?.id === targetId)
-    if (!party || !hasMember(party, fromId) || hasMember(party, toId)) return undefined
+    if (!party || !isPartyInviteValid(party, invite) || hasMember(party, toId)) return undefined
     const { id, questId, members } = party
     return { kind, party: { id, questId, memberCount: members.length } }
   }
@@ -46,7 +48,7 @@ export async function listInvites(context: Context, userId: string): Promise<Inv
 
   const [summaries, findSubject] = await Promise.all([
     hunters.getSummaries(userIds),
-    loadSubjects(context, received),
+    loadSubjects(context, [...received, ...sent]),
   ])
   return {
     received: received.flatMap((invite) => {
@@ -55,9 +57,10 @@ export async function listInvites(context: Context, userId: string): Promise<Inv
       const { id, expiresAt } = invite
       return sender && subject ? { id, sender, expiresAt, ...subject } : []
     }),
-    sent: sent.flatMap(({ id, kind, toId, targetId }) => {
+    sent: sent.flatMap((invite) => {
+      const { id, kind, toId, targetId } = invite
       const recipient = summaries.get(toId)
-      return recipient ? { id, kind, recipient, targetId } : []
+      return recipient && findSubject(invite) ? { id, kind, recipient, targetId } : []
     }),
   }
 }

@@ -41,14 +41,19 @@ export function inviteToParty(
   })
 }
 
+/** An invite lapses when its sender leaves, or when its recipient is kicked after it was sent. */
+export function isPartyInviteValid(party: PartyRecord, invite: InviteRow): boolean {
+  const isKicked = party.kickedIds.includes(invite.toId)
+  return hasMember(party, invite.fromId) && (!isKicked || invite.isReadmission)
+}
+
 export async function joinInvitingParty(
   tx: Context,
   partyId: string,
-  { fromId, toId, isReadmission }: InviteRow,
+  invite: InviteRow,
 ): Promise<void> {
   const party = await requireParty(tx, partyId)
-  if (hasMember(party, toId)) return
-  if (!hasMember(party, fromId)) throw new ApiError('invite_expired')
-  if (party.kickedIds.includes(toId) && !isReadmission) throw new ApiError('kicked_from_party')
-  await seatInvitee(tx, partyId, toId)
+  if (hasMember(party, invite.toId)) return
+  if (!isPartyInviteValid(party, invite)) throw new ApiError('invite_expired')
+  await seatInvitee(tx, partyId, invite.toId)
 }
