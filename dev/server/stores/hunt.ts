@@ -129,7 +129,7 @@ function createMatchQueueStore(database: MemoryDatabase): MatchQueueStore {
   const byAge = (left: { createdAt: number }, right: { createdAt: number }): number =>
     left.createdAt - right.createdAt
   return {
-    lockRegion: async () => {},
+    lockRegions: async () => {},
     async read(filter) {
       const arrivalUserIds = filter.arrivals.map(({ userId }) => userId)
       const runningTickets = tickets.list(({ state }) => state === 'searching').sort(byAge)

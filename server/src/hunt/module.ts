@@ -4,7 +4,7 @@ import type { HunterRequest, ServerModule } from '../kernel/module'
 import { createPost, joinPost, listPosts } from './board'
 import { purgeHunts, sweepParties } from './deadlines'
 import { kickMember, setMatchmaking, setMeetup, transferLeadership } from './leadership'
-import { getSearchHints } from './matchmaker/hints'
+import { createHintReader } from './matchmaker/hints'
 import { createMatchmaker } from './matchmaker/matchmaker'
 import { cancelSearch } from './matchmaker/tickets'
 import { leaveParty, withdrawHunter } from './membership'
@@ -22,6 +22,7 @@ export function createHuntModule(
 ): ServerModule<typeof huntRoutes, typeof huntClientEvents> {
   const { hub, stores } = context
   const matchmaker = createMatchmaker(context)
+  const readHints = createHintReader(context)
 
   return {
     routes: {
@@ -31,8 +32,7 @@ export function createHuntModule(
       widenSearch: ({ hunter, input }) => matchmaker.widenSearch(hunter, input),
       cancelSearch: ({ hunter, input }) =>
         cancelSearch(context, { userId: hunter.id, id: input.ticketId }),
-      getSearchHints: ({ hunter, input }) =>
-        getSearchHints(context, { userId: hunter.id, id: input.ticketId }),
+      getSearchHints: ({ hunter, input }) => readHints({ userId: hunter.id, id: input.ticketId }),
 
       listPosts: ({ hunter, input }) => listPosts(context, hunter.id, input),
       createPost: ({ hunter, input }) => createPost(context, hunter.id, input),

@@ -65,15 +65,17 @@ export interface QueueFilter extends RankRange {
   regions: readonly Region[]
   /** Null for every quest. Tickets for any quest always match. */
   questIds: readonly string[] | null
+  /** Values of `getNetwork`, or null for all. */
+  networks: readonly string[] | null
   /** The tickets about to be matched against the queue. */
   arrivals: readonly TicketKey[]
 }
 
 /** `lastSeenAt` is when a hunter was last connected, and never before the search or join. */
 export interface QueueSnapshot {
-  /** Running tickets within the filter's regions, quests and ranks, oldest first. */
+  /** The running tickets that match the filter, oldest first. */
   tickets: { ticket: Ticket; lastSeenAt: number }[]
-  /** Matchmaking parties with an open seat within the filter's regions and quests, oldest first. */
+  /** Matchmaking parties with an open seat that match the filter, ranks aside, oldest first. */
   openParties: (OpenParty & { lastSeenAt: number })[]
   /** Every block between two hunters of this snapshot, arrivals included. */
   blocks: Block[]
@@ -84,8 +86,9 @@ export interface QueueSnapshot {
 }
 
 export interface MatchQueueStore {
-  /** Excludes other writers of the region's running tickets until the transaction ends. */
-  lockRegion(region: Region): Promise<void>
+  /** Excludes other writers of the regions' running tickets until the transaction ends. */
+  lockRegions(regions: readonly Region[]): Promise<void>
+  /** The filter only saves work: a store may return more than matches it. */
   read(filter: QueueFilter): Promise<QueueSnapshot>
 }
 

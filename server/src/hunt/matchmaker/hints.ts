@@ -10,7 +10,8 @@ import type { LfgPost, SearchHints, Ticket } from '../../../../core/hunts'
 import type { Context } from '../../kernel/context'
 import { listPosts } from '../board'
 import type { TicketKey } from '../stores'
-import { toActiveQueue, toSearchPeer } from './queue'
+import { createBatcher } from './batcher'
+import { toActiveQueue, toSearchPeer, UNFILTERED } from './queue'
 import { requireTicket } from './tickets'
 
 const WAIT_SAMPLE_SIZE = 50
@@ -28,21 +29,28 @@ async function listFittingPosts(context: Context, ticket: Ticket): Promise<LfgPo
     .slice(0, MAX_SUGGESTED_POSTS)
 }
 
-export async function getSearchHints(context: Context, key: TicketKey): Promise<SearchHints> {
+export function createHintReader(context: Context): (key: TicketKey) => Promise<SearchHints> {
   const { matchQueue, tickets } = context.stores
-  const ticket = await requireTicket(context, key)
-  const ranks = getCompatibleRanks(ticket.hunterRank)
-  const [snapshot, outcomes, posts] = await Promise.all([
-    matchQueue.read({ ...ranks, regions: REGIONS, questIds: null, arrivals: [ticket] }),
-    tickets.listRecentOutcomes(ticket.region, ranks, WAIT_SAMPLE_SIZE),
-    listFittingPosts(context, ticket),
-  ])
-  const queue = toActiveQueue(snapshot, context.clock.now())
-  const [peers = []] = findPeers(queue, new Set([ticket.userId])).values()
-  return {
-    peers: peers.map(toSearchPeer),
-    usualWaitMs: estimateUsualWait(outcomes),
-    widenings: listWidenings(ticket, queue),
-    posts,
+  // Every searching hunter polls, so concurrent requests share one read of the whole queue.
+  const readQueue = createBatcher(async (arrivals: Ticket[]) => {
+    const snapshot = await matchQueue.read({ ...UNFILTERED, regions: REGIONS, arrivals })
+    return toActiveQueue(snapshot, context.clock.now())
+  })
+
+  return async (key) => {
+    const ticket = await requireTicket(context, key)
+    const ranks = getCompatibleRanks(ticket.hunterRank)
+    const [queue, outcomes, posts] = await Promise.all([
+      readQueue(ticket),
+      tickets.listRecentOutcomes(ticket.region, ranks, WAIT_SAMPLE_SIZE),
+      listFittingPosts(context, ticket),
+    ])
+    const [peers = []] = findPeers(queue, new Set([ticket.userId])).values()
+    return {
+      peers: peers.map(toSearchPeer),
+      usualWaitMs: estimateUsualWait(outcomes),
+      widenings: listWidenings(ticket, queue),
+      posts,
+    }
   }
 }

@@ -1,27 +1,25 @@
 import type { ErrorCode } from '../../../../core/contract'
-import { MAX_HUNTER_RANK } from '../../../../core/contract/hunter'
 import type { Region } from '../../../../core/contract/hunter'
-import { findPeers, getMatchableRanks, matchTickets } from '../../../../core/hunts'
+import { findPeers, getMatchableRanks, getNetwork, matchTickets } from '../../../../core/hunts'
 import type { Queue, Ticket } from '../../../../core/hunts'
 import type { Context } from '../../kernel/context'
 import { saveParties } from '../save-party'
 import type { QueueFilter } from '../stores'
 import { admitArrivals, formatTicketKey } from './admission'
-import { hasTimedOut, toActiveQueue, toSearchPeer } from './queue'
+import { hasTimedOut, toActiveQueue, toSearchPeer, UNFILTERED } from './queue'
 import { planSeating } from './seating'
 import { endTicket, saveTickets } from './tickets'
 
 export interface PassRequest {
-  region: Region
   /** New tickets, not yet stored. */
   arrivals: readonly Ticket[]
-  /** Reads the whole queue, rather than the part that the arrivals could match. */
-  isFullPass: boolean
+  /** Regions to match in full. Without any, the pass reads only what the arrivals could match. */
+  sweptRegions: readonly Region[]
 }
 
-function getQueueFilter({ region, arrivals, isFullPass }: PassRequest): QueueFilter {
-  const regions = [region]
-  if (isFullPass) return { regions, arrivals, questIds: null, rankMin: 1, rankMax: MAX_HUNTER_RANK }
+function getQueueFilter({ arrivals, sweptRegions }: PassRequest): QueueFilter {
+  const regions = [...new Set([...sweptRegions, ...arrivals.map(({ region }) => region)])]
+  if (sweptRegions.length > 0) return { ...UNFILTERED, regions, arrivals }
 
   const rankRanges = arrivals.map(({ hunterRank, questId }) =>
     getMatchableRanks(hunterRank, questId),
@@ -31,6 +29,7 @@ function getQueueFilter({ region, arrivals, isFullPass }: PassRequest): QueueFil
     regions,
     arrivals,
     questIds: questIds.every((questId) => questId !== null) ? questIds : null,
+    networks: [...new Set(arrivals.map(getNetwork))],
     rankMin: Math.min(...rankRanges.map(({ rankMin }) => rankMin)),
     rankMax: Math.max(...rankRanges.map(({ rankMax }) => rankMax)),
   }
@@ -50,20 +49,21 @@ function publishPeers(tx: Context, queue: Queue<Ticket>, arrivals: readonly Tick
 }
 
 /**
- * Admits the arrivals and matches the region's queue in one transaction, so a process that dies
- * halfway leaves every ticket as it was. Locks are taken in the order hunters, region, parties.
+ * Admits the arrivals and matches their regions in one transaction, so a process that dies
+ * halfway leaves every ticket as it was. Locks are taken in the order hunters, regions, parties.
  * Resolves with each arrival's resulting ticket, or the reason for its refusal.
  */
 export function runMatchingPass(
   context: Context,
   request: PassRequest,
 ): Promise<Map<Ticket, Ticket | ErrorCode>> {
-  const { region, arrivals } = request
+  const { arrivals } = request
+  const filter = getQueueFilter(request)
   return context.transaction(async (tx) => {
     const arrivalUserIds = arrivals.map(({ userId }) => userId)
     const hunters = arrivals.length > 0 ? await tx.stores.hunters.lock(arrivalUserIds) : []
-    await tx.stores.matchQueue.lockRegion(region)
-    const snapshot = await tx.stores.matchQueue.read(getQueueFilter(request))
+    await tx.stores.matchQueue.lockRegions(filter.regions)
+    const snapshot = await tx.stores.matchQueue.read(filter)
     const now = tx.clock.now()
 
     const { admitted, superseded, answers } = admitArrivals(

@@ -1,17 +1,12 @@
-import { createRecord } from '../../../../core/catalog/collections'
 import type { RouteInput } from '../../../../core/contract'
 import { ApiError } from '../../../../core/contract/errors'
-import { REGIONS } from '../../../../core/contract/hunter'
-import type { Account } from '../../../../core/contract/hunter'
+import type { Account, Region } from '../../../../core/contract/hunter'
 import type { Ticket } from '../../../../core/hunts'
 import type { Context } from '../../kernel/context'
 import { assertQuestFits } from '../guards'
 import { createBatcher } from './batcher'
 import { runMatchingPass } from './matching-pass'
 import { requireTicket, updateSearchCriteria } from './tickets'
-
-const MAX_ARRIVALS_PER_PASS = 500
-const FULL_PASS = 'fullPass'
 
 export interface Matchmaker {
   startSearch(hunter: Account, input: RouteInput<'startSearch'>): Promise<Ticket>
@@ -21,11 +16,12 @@ export interface Matchmaker {
 }
 
 export function createMatchmaker(context: Context): Matchmaker {
-  const requestPass = createRecord(REGIONS, (region) =>
-    createBatcher((items: (Ticket | typeof FULL_PASS)[]) => {
-      const arrivals = items.filter((item) => item !== FULL_PASS)
-      return runMatchingPass(context, { region, arrivals, isFullPass: items.includes(FULL_PASS) })
-    }, MAX_ARRIVALS_PER_PASS),
+  /** Takes a new ticket, or a region to match in full. */
+  const requestPass = createBatcher((items: (Ticket | Region)[]) =>
+    runMatchingPass(context, {
+      arrivals: items.filter((item) => typeof item !== 'string'),
+      sweptRegions: items.filter((item) => typeof item === 'string'),
+    }),
   )
 
   return {
@@ -42,19 +38,19 @@ export function createMatchmaker(context: Context): Matchmaker {
         endedAt: null,
         version: 1,
       }
-      const answer = (await requestPass[arrival.region](arrival)).get(arrival) ?? 'internal'
+      const answer = (await requestPass(arrival)).get(arrival) ?? 'internal'
       if (typeof answer === 'string') throw new ApiError(answer)
       return answer
     },
     async widenSearch(hunter, { ticketId, ...criteria }) {
       const key = { userId: hunter.id, id: ticketId }
       const { region } = await updateSearchCriteria(context, key, criteria)
-      await requestPass[region](FULL_PASS)
+      await requestPass(region)
       return requireTicket(context, key)
     },
     async sweep() {
       const regions = await context.stores.tickets.listSearchingRegions()
-      await Promise.all(regions.map((region) => requestPass[region](FULL_PASS)))
+      await Promise.all(regions.map(requestPass))
     },
   }
 }

@@ -1,9 +1,12 @@
+import { MAX_HUNTER_RANK } from '../../../../core/contract/hunter'
 import { createBlockCheck, DISCONNECT_GRACE_MS, SEARCH_TIMEOUT_MS } from '../../../../core/hunts'
 import type { Queue, SearchPeer, Ticket } from '../../../../core/hunts'
 import type { QueueSnapshot } from '../stores'
 
 /** Longer than a ticket's grace, because members put their phones down to set up the lobby. */
-export const OPEN_PARTY_GRACE_MS = 2 * 60_000
+const OPEN_PARTY_GRACE_MS = 2 * 60_000
+
+export const UNFILTERED = { questIds: null, networks: null, rankMin: 1, rankMax: MAX_HUNTER_RANK }
 
 export function hasTimedOut(ticket: Ticket, now: number): boolean {
   return now - ticket.createdAt >= SEARCH_TIMEOUT_MS

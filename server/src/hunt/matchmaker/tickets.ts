@@ -35,7 +35,7 @@ async function updateRunningTicket(
   update: (ticket: Ticket) => Ticket,
 ): Promise<Ticket> {
   if (unlockedTicket.state !== 'searching') return unlockedTicket
-  await tx.stores.matchQueue.lockRegion(unlockedTicket.region)
+  await tx.stores.matchQueue.lockRegions([unlockedTicket.region])
   const ticket = await requireTicket(tx, unlockedTicket)
   if (ticket.state !== 'searching') return ticket
   const updatedTicket = update(ticket)

@@ -23,28 +23,31 @@ const ticketJson = toJsonObject<Ticket>('ticket', [
 
 export function createMatchQueueStore(database: Database): MatchQueueStore {
   return {
-    async lockRegion(region) {
-      await sql`select pg_advisory_xact_lock(hashtext('match_queue'), hashtext(${region}))`.execute(
-        database,
-      )
+    async lockRegions(regions) {
+      // Sorted, so that two processes cannot deadlock.
+      await sql`
+        select pg_advisory_xact_lock(hashtext('match_queue'), hashtext(region))
+        from unnest(${[...regions].sort()}::text[]) as region
+      `.execute(database)
     },
     // One statement, because it runs under the region's lock on every arrival.
-    async read({ regions, questIds, rankMin, rankMax, arrivals }) {
+    async read({ regions, questIds, networks, rankMin, rankMax, arrivals }) {
       const arrivalUserIds = arrivals.map(({ userId }) => userId)
+      const isInScope = sql`
+        region = any(${regions}) and coalesce(quest_id = any(${questIds}), true)
+        and coalesce(case when crossplay then 'crossplay' else platform end = any(${networks}), true)
+      `
       const { rows } = await sql<QueueSnapshot>`
         with waiting as (
           select *, greatest(created_at,
             (select last_seen_at from presence where user_id = match_tickets.user_id)) as last_seen_at
           from match_tickets
-          where state = 'searching' and region = any(${regions})
-            and hunter_rank between ${rankMin} and ${rankMax}
-            and coalesce(quest_id = any(${questIds}), true)
+          where state = 'searching' and ${isInScope} and hunter_rank between ${rankMin} and ${rankMax}
         ), seated as (
           select party_members.*, region, quest_id, former_member_ids, created_at, greatest(joined_at,
             (select last_seen_at from presence where user_id = party_members.user_id)) as last_seen_at
           from parties join party_members on party_id = parties.id
-          where is_in_queue and region = any(${regions})
-            and coalesce(quest_id = any(${questIds}), true)
+          where is_in_queue and ${isInScope}
         ), open_parties as (
           select created_at, json_build_object(
             'id', party_id, 'region', region, 'questId', quest_id,
