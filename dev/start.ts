@@ -5,6 +5,7 @@ import { networkInterfaces } from 'node:os'
 import { join } from 'node:path'
 import { parseArgs } from 'node:util'
 import { startDevServer } from './server/dev-server'
+import { startSimulation } from './simulation'
 
 const ENV_FILE = join(__dirname, '../.env')
 
@@ -21,7 +22,12 @@ async function main(): Promise<void> {
   const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values
   const host = lan ? (LAN_ADDRESS ?? findLanAddress()) : '127.0.0.1'
 
-  const server = await startDevServer({ host, port: Number(PORT), databaseUrl: DATABASE_URL })
+  const server = await startDevServer({
+    host,
+    port: Number(PORT),
+    databaseUrl: DATABASE_URL,
+    startSimulation,
+  })
   const storage = DATABASE_URL
     ? 'PostgreSQL at DATABASE_URL'
     : 'in memory; set DATABASE_URL to use PostgreSQL'
