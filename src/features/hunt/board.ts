@@ -69,7 +69,7 @@ function describeObstacle(
 
 export function getPostView(post: LfgPost, viewer: Viewer, now: number): PostView {
   const ageMinutes = Math.floor((now - post.createdAt) / 60_000)
-  const age = ageMinutes < 1 ? 'just now' : `${ageMinutes} min`
+  const age = ageMinutes < 1 ? 'now' : `${ageMinutes}\u00a0min`
   const isOwn = post.members.some(({ id }) => id === viewer.id)
   return {
     details: joinParts(getQuestView(post.questId).stars, formatRankRange(post), post.region, age),

@@ -6,7 +6,6 @@ import {
   type Party,
   type Vote,
 } from '../../../core/hunts'
-import { formatCount } from '../builds/format'
 
 export const MEETUP_LABELS: Record<Meetup['kind'], string> = {
   lobby: 'In-game Lobby ID',
@@ -18,7 +17,7 @@ export function describePartyStatus(party: Party): string {
   const openSeatCount = getPartyCapacity(party.questId) - party.members.length
   if (openSeatCount <= 0) return 'Full party'
   if (party.isMatchmaking) return `Finding ${openSeatCount} more`
-  return party.post ? `On the board · ${formatCount(openSeatCount, 'seat')} open` : 'Invite only'
+  return party.post ? 'On the board' : 'Invite only'
 }
 
 export function describeLeaving(

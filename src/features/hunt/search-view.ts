@@ -35,7 +35,10 @@ export function describeWidening(
 ): { message: string; actionLabel: string } {
   const region = REGION_NAMES[criteria.region]
   const changes = [
-    criteria.questId !== current.questId && { where: 'for other quests', action: 'any quest' },
+    criteria.questId !== current.questId && {
+      where: hunterCount === 1 ? 'for another quest' : 'for other quests',
+      action: 'any quest',
+    },
     criteria.region !== current.region && { where: `in ${region}`, action: `in ${region}` },
     criteria.crossplay !== current.crossplay && {
       where: 'with crossplay on',

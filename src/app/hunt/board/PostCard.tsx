@@ -6,11 +6,11 @@ import { WEAPON_TYPE_LABELS } from '../../../../core/catalog'
 import type { LfgPost } from '../../../../core/hunts'
 import { MonsterEmblem } from '../../../components/art'
 import { Badge, Button, Card, Text, Touchable } from '../../../components/atoms'
+import { Avatar } from '../../../components/cosmetics'
 import { getPostView } from '../../../features/hunt/board'
 import { getQuestView } from '../../../features/hunt/format'
 import type { RootNavigation } from '../../../navigation/routes'
 import type { AccountProps } from '../../card/AccountGate'
-import { HunterAvatar } from '../../card/HunterAvatar'
 import { JoinButton } from './JoinButton'
 
 export const PostCard = memo(function PostCard({
@@ -50,10 +50,16 @@ export const PostCard = memo(function PostCard({
             accessible
             role="img"
             aria-label={`Weapons: ${weaponNames.join(', ')}`}
-            className="flex-row gap-1.5"
+            className="flex-row gap-1"
           >
             {post.members.map((member) => (
-              <HunterAvatar key={member.id} hunter={member} size={32} />
+              <Avatar
+                key={member.id}
+                weaponType={member.mainWeapon}
+                themeId={member.equipped.theme}
+                haloId={null}
+                size={34}
+              />
             ))}
           </View>
           {wanted && !isFull ? <Badge label={wanted} /> : null}

@@ -4,9 +4,9 @@ import { Text, type TextProps } from '../../../components/atoms'
 import { useServerTime } from '../../../features/card/use-server-time'
 import { formatTimer } from '../../../features/hunt/format'
 
-/** A component of its own, so that only this text renders every second. */
+/** A component of its own, so that only this text renders as the clock runs. */
 export function ElapsedTime({ since, ...textProps }: TextProps & { since: number }): ReactElement {
-  const now = useServerTime(1_000)
+  const now = useServerTime(500)
   return (
     <Text role="timer" isTabular {...textProps}>
       {formatTimer(now - since)}

@@ -5,6 +5,7 @@ import { LocaleScene } from '../../../components/art'
 import { Text } from '../../../components/atoms'
 import { ArtCard } from '../../../components/molecules'
 import { getQuestView } from '../../../features/hunt/format'
+import { getPalette, useTheme } from '../../../theme'
 
 interface QuestPanelProps {
   /** Null for any quest. */
@@ -14,7 +15,7 @@ interface QuestPanelProps {
   children: ReactNode
 }
 
-/** The dark card of a search or a party. Its scene is dimmed, because text spans its whole width. */
+/** The dark card of a search or a party. Its scene is faint, because text spans its whole width. */
 export function QuestPanel({
   questId,
   caption,
@@ -22,11 +23,14 @@ export function QuestPanel({
   children,
 }: QuestPanelProps): ReactElement {
   const { title, localeId = 'windward-plains' } = getQuestView(questId)
+  const tint = getPalette(useTheme().id, 'light').brandText
   return (
     <ArtCard
       background={
-        <View className="flex-1 opacity-40">
-          <LocaleScene localeId={localeId} />
+        <View className="flex-1" style={{ backgroundColor: tint }}>
+          <View className="flex-1 opacity-20">
+            <LocaleScene localeId={localeId} />
+          </View>
         </View>
       }
     >

@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { Icon, Text } from '../../../components/atoms'
 import { useLoopProgress } from '../../../components/cosmetics/use-loop-progress'
 import type { Occupant } from '../../../features/hunt/occupants'
-import { useTheme } from '../../../theme'
+import { ThemeScope, useTheme } from '../../../theme'
 import { HunterAvatar } from '../../card/HunterAvatar'
 import { PopIn } from './PopIn'
 
@@ -47,7 +47,9 @@ export function Seats({
           <View key={occupant?.key ?? seatIndex} className="w-1/4 items-center px-0.5">
             {occupant ? (
               <PopIn>
-                <HunterAvatar hunter={occupant} size={size} />
+                <ThemeScope mode="light">
+                  <HunterAvatar hunter={occupant} size={size} />
+                </ThemeScope>
                 {occupant.isLeader && (
                   <View className="absolute -right-1.5 -top-1 size-5 items-center justify-center rounded-full bg-highlight">
                     <Icon source={Crown} size={12} strokeWidth={2.5} tone="onHighlight" />
@@ -56,7 +58,7 @@ export function Seats({
               </PopIn>
             ) : (
               <View className="items-center justify-center" style={{ width: size, height: size }}>
-                <View className="absolute inset-0 rounded-full border-[1.5px] border-dashed border-border-strong" />
+                <View className="absolute inset-0 rounded-full border-[1.5px] border-dashed border-muted bg-surface opacity-70" />
                 {isFilling && <Ripple seatIndex={seatIndex} size={size} />}
                 <Icon source={User} size={20} strokeWidth={1.5} tone="muted" />
               </View>
@@ -65,7 +67,7 @@ export function Seats({
               variant="caption"
               weight={occupant ? 'semibold' : 'regular'}
               numberOfLines={1}
-              className="mt-1.5 max-w-full"
+              className="mt-2 max-w-full"
             >
               {occupant?.label ?? 'Open'}
             </Text>

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { ScrollView } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 
 import { getPartyCapacity } from '../../../../core/hunts'
@@ -18,7 +18,7 @@ import { PartyControls } from './PartyControls'
 import { VoteCard } from './VoteCard'
 import { VoteResult } from './VoteResult'
 
-/** Everything above the chat. It scrolls on a small phone, and gives way to the keyboard. */
+/** Everything above the chat. While the keyboard is up, only an open vote remains. */
 export function PartyOverview({
   party,
   userId,
@@ -32,36 +32,38 @@ export function PartyOverview({
 
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       className="max-h-[68%] grow-0"
-      style={{ display: isKeyboardVisible ? 'none' : 'flex' }}
       contentContainerClassName="gap-2 px-4 pb-2"
     >
       {isVoting && <VoteCard party={party} userId={userId} vote={vote} />}
-      {vote && !isVoting && <VoteResult key={vote.id} vote={vote} />}
-      <QuestPanel
-        questId={questId}
-        caption={getQuestView(questId).subtitle}
-        trailing={<PartyEmblem party={party} />}
-      >
-        <Touchable aria-label="Members" onPress={() => onOpen('members')}>
-          <Seats
-            occupants={listPartyOccupants(party, userId)}
-            capacity={getPartyCapacity(questId)}
-            isFilling={isFocused && party.isMatchmaking}
-            size={44}
-          />
-        </Touchable>
-      </QuestPanel>
-      {rankShortfall ? <Notice tone="highlight" message={rankShortfall} /> : null}
-      <MeetupCard
-        party={party}
-        userId={userId}
-        onEdit={() => onOpen('meetup')}
-        onShowSteps={() => onOpen('steps')}
-      />
-      {!isVoting && (
-        <PartyControls party={party} userId={userId} onAsk={() => onOpen('question')} />
-      )}
+      <View className="gap-2" style={{ display: isKeyboardVisible ? 'none' : 'flex' }}>
+        {vote && !isVoting && <VoteResult key={vote.id} vote={vote} />}
+        <QuestPanel
+          questId={questId}
+          caption={getQuestView(questId).subtitle}
+          trailing={<PartyEmblem party={party} />}
+        >
+          <Touchable aria-label="Members" onPress={() => onOpen('members')}>
+            <Seats
+              occupants={listPartyOccupants(party, userId)}
+              capacity={getPartyCapacity(questId)}
+              isFilling={isFocused && party.isMatchmaking}
+              size={44}
+            />
+          </Touchable>
+        </QuestPanel>
+        {rankShortfall ? <Notice tone="highlight" message={rankShortfall} /> : null}
+        <MeetupCard
+          party={party}
+          userId={userId}
+          onEdit={() => onOpen('meetup')}
+          onShowSteps={() => onOpen('steps')}
+        />
+        {!isVoting && (
+          <PartyControls party={party} userId={userId} onAsk={() => onOpen('question')} />
+        )}
+      </View>
     </ScrollView>
   )
 }
