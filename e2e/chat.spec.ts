@@ -1,9 +1,13 @@
+import { encodeBuildCode } from '../core/builds/code'
 import { getDirectRoomId } from '../core/chat/room-id'
+import { MAX_TIMELINE_LENGTH } from '../src/features/chat/timeline'
+import { createBuild, createLoadout } from '../test/builds/loadouts'
 import { createBodies, insertMessages, sendText } from '../test/server/chat'
 import { expect, test } from './support/backend'
 import { getButton, getVisibleText, openTab } from './support/browser'
 import { getComposer, getRoomLink, openMessageActions, openRoom, sendMessage } from './support/chat'
 import { setBackground, setOffline } from './support/phone'
+import { chooseBuildAction } from './support/sharing'
 
 async function createConversation(backend) {
   const kestrel = await backend.createHunter({ displayName: 'Kestrel' })
@@ -50,6 +54,28 @@ test('a message that arrives in the background is read only on return', async ({
 
   await setBackground(page, false)
   expect(await wrenSocket.waitFor('read')).toMatchObject({ sequence: 2 })
+})
+
+test('acceptance 09: a blocked hunter’s direct message is not received', async ({
+  backend,
+  openPhone,
+}) => {
+  const { kestrel, wren } = await createConversation(backend)
+  const [blocker, blocked] = await Promise.all([openPhone(kestrel), openPhone(wren)])
+  await openRoom(blocker, 'Wren')
+  await openMessageActions(blocker, 'Hunting tonight?')
+  await getButton(blocker, 'Block Wren').click()
+  await getButton(blocker, 'Block').click()
+  await expect(getVisibleText(blocker, 'Messages hidden')).toBeVisible()
+
+  await openRoom(blocked, 'Kestrel')
+  await sendMessage(blocked, 'Why the silence?')
+  await expect(getButton(blocked, 'Why the silence?')).toBeVisible()
+  await expect(getVisibleText(blocked, /^(Sending|Not sent)/)).toBeHidden()
+
+  await getButton(blocker, 'Unblock').click()
+  await expect(getButton(blocker, 'Hunting tonight?')).toBeVisible()
+  await expect(getButton(blocker, 'Why the silence?')).toBeHidden()
 })
 
 test('acceptance 10: chat shows the offline banner, then catches up', async ({
@@ -149,4 +175,44 @@ test('a direct room opens at the first unread message, and reads only what is on
   expect((await wrenSocket.waitFor('read')).sequence).toBeLessThan(messages[30].sequence)
   await getButton(page, 'Jump to newest').click()
   await wrenSocket.waitFor('read', ({ sequence }) => sequence === messages[44].sequence)
+})
+
+test('a busy room keeps following its newest message while old ones are dropped', async ({
+  backend,
+  openPhone,
+}) => {
+  const { kestrel, wren } = await createConversation(backend)
+  const page = await openPhone(kestrel)
+  await openRoom(page, 'World')
+  await expect(getVisibleText(page, 'No messages yet')).toBeVisible()
+  for (const lastBody of ['First burst', 'Second burst', 'Third burst']) {
+    await insertMessages(backend, wren, 'world', [
+      ...createBodies(MAX_TIMELINE_LENGTH / 2),
+      lastBody,
+    ])
+    await expect(getButton(page, lastBody)).toBeInViewport()
+  }
+})
+
+test('a build sent from the share sheet arrives as a card with its image', async ({
+  backend,
+  openPhone,
+}) => {
+  const { kestrel, wren, wrenSocket } = await createConversation(backend)
+  const buildCode = encodeBuildCode(
+    createBuild({ ...createLoadout('Angelbein'), name: 'Dash bow' }),
+  )
+  const page = await openPhone(kestrel, `/build/${buildCode}`)
+  await getButton(page, 'Import').click()
+  await chooseBuildAction(page, 'Dash bow', 'Share')
+  await getButton(page, 'Send to Wren').click()
+
+  const { uploadId } = await wrenSocket.waitFor(
+    'message',
+    (message) => message.buildCode === buildCode,
+  )
+  expect((await wren.call('getImage', { id: uploadId })).width).toBeGreaterThan(300)
+  await openRoom(page, 'Wren')
+  await getButton(page, 'Open build Dash bow').click()
+  await expect(getButton(page, 'Import')).toBeVisible()
 })

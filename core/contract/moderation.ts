@@ -104,5 +104,3 @@ export const moderationRoutes = {
     { access: 'moderator' },
   ).returns<{ entries: ModerationLogEntry[]; hasOlder: boolean }>(),
 }
-
-export interface ModerationServerEvents {}

@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 
 import { encodeBuildCode } from '../../core/builds/code'
-import { getDirectRoomId } from '../../core/chat/room-id'
+import { getDirectRoomId, getGuildRoomId } from '../../core/chat/room-id'
+import { MAX_MESSAGES_PER_MINUTE } from '../../core/contract/chat'
+import { enforceRateLimit } from '../../server/src/kernel/rate-limit'
 import { createLoadout } from '../../test/builds/loadouts'
 import { insertMessages, sendText } from '../../test/server/chat'
+import { createParty } from '../../test/server/parties'
+import { createGuild } from '../../test/server/social'
 import { expect, test } from '../support/backend'
 import { getButton, getVisibleText, openTab } from '../support/browser'
 import { captureScreen } from '../support/capture-screen'
@@ -18,13 +22,24 @@ import {
 import { setOffline } from '../support/phone'
 
 const LONGEST_NAME = 'W'.repeat(20)
+const NO_COSMETICS = { theme: null, effect: null, halo: null, banner: null }
 const SPAM = 'CHEAP ZENNY and modded talismans, message me now'
 
 async function createCommunity(backend) {
   const [kestrel, wren, osprey, longNamed] = await Promise.all([
     backend.createHunter({ displayName: 'Kestrel', mainWeapon: 'great-sword', role: 'mod' }),
-    backend.createHunter({ displayName: 'Wren', mainWeapon: 'bow', hunterRank: 88 }),
-    backend.createHunter({ displayName: 'Osprey', mainWeapon: 'lance', hunterRank: 142 }),
+    backend.createHunter({
+      displayName: 'Wren',
+      mainWeapon: 'bow',
+      hunterRank: 88,
+      equipped: { ...NO_COSMETICS, halo: 'palico-ears', banner: 'paw-prints' },
+    }),
+    backend.createHunter({
+      displayName: 'Osprey',
+      mainWeapon: 'lance',
+      hunterRank: 142,
+      equipped: { ...NO_COSMETICS, halo: 'herb-wreath' },
+    }),
     backend.createHunter({ displayName: LONGEST_NAME, hunterRank: 999 }),
   ])
   await insertMessages(backend, wren, 'world', [
@@ -119,6 +134,33 @@ test('direct room', async ({ backend, openPhone }) => {
   await captureScreen(page, 'chat-room-direct')
   await getButton(page, 'View image').click()
   await captureScreen(page, 'chat-image')
+  await getButton(page, 'Close').click()
+  await kestrel.call('blockHunter', { userId: wren.id })
+  await captureScreen(page, 'chat-room-blocked')
+})
+
+test('guild room', async ({ backend, openPhone }) => {
+  const { kestrel, wren, osprey } = await createCommunity(backend)
+  const guildId = await createGuild([kestrel, wren], { name: 'Dune Runners', tag: 'DUNE' })
+  await createParty([osprey, kestrel])
+  await insertMessages(backend, wren, getGuildRoomId(guildId), ['Guild night is on Friday'])
+  const page = await openPhone(kestrel)
+  await openTab(page, 'Chat')
+  await captureScreen(page, 'chat-hub-groups')
+  await getRoomLink(page, 'Dune Runners').click()
+
+  for (let index = 0; index < MAX_MESSAGES_PER_MINUTE; index++) {
+    await enforceRateLimit(backend.context, `chat:${kestrel.id}`, [
+      { limit: MAX_MESSAGES_PER_MINUTE, windowMs: 60_000 },
+    ])
+  }
+  await sendMessage(page, 'Count me in')
+  await expect(getVisibleText(page, /^Slow down/)).toBeVisible()
+  await captureScreen(page, 'chat-room-cooldown')
+  await openMessageActions(page, 'Guild night is on Friday')
+  await captureScreen(page, 'chat-officer-actions')
+  await getButton(page, 'Remove message').click()
+  await expect(getVisibleText(page, 'Removed by a moderator')).toBeVisible()
 })
 
 test('moderation', async ({ backend, openPhone }) => {

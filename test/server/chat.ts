@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto'
 import type { Message } from '../../core/contract/chat'
 import { toHunterSummary } from '../../core/contract/hunter'
 import type { HunterSummary } from '../../core/contract/hunter'
+import type { NodeSocket } from '../../dev/client/node-socket'
 import { appendMessage } from '../../server/src/chat/rooms'
 import type { TestBackend } from './backend'
 import type { TestSocket } from './test-hunter'
 
-export function sendText(socket: TestSocket, roomId: string, body: string): Promise<Message> {
+export function sendText(socket: NodeSocket, roomId: string, body: string): Promise<Message> {
   return socket.request('send', { clientId: randomUUID(), roomId, body })
 }
 

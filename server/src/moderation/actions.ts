@@ -145,6 +145,8 @@ export function undoAction(context: Context, actor: Account, actionId: string): 
     if (action.previousState.role || !(actor.role === 'mod' || isOwnGuildAction))
       throw new ApiError('forbidden')
 
+    if (action.targetId === actor.id) throw new ApiError('target_protected')
+
     const subject = await lockSubject(tx, action)
     if (actor.role !== 'mod') await assertOutranksSender(tx, actor.id, subject.message)
     if (!(await moderationActions.tryMarkUndone(actionId, actor.id, tx.clock.now()))) return

@@ -4,11 +4,12 @@ import { MESSAGE_INTERVAL_MS } from '../../../core/contract/chat'
 import { hasErrorCode } from '../../../core/contract/errors'
 import { getStoredOutbox, type OutboxEntry } from '../../storage/chat-outbox'
 import { describeError, getServerTime, sendClientEvent } from '../connection'
+import { showToast } from '../feedback/toasts'
 import { applyMessage } from './timeline'
-import { updateTimeline } from './timeline-query'
+import { isRoomOpen, updateTimeline } from './timeline-query'
 
 export const SEND_TIMEOUT_MS = 60_000
-export const TIMEOUT_FAILURE = 'Not sent. You were offline.'
+export const TIMEOUT_FAILURE = 'You were offline for over a minute.'
 
 const RETRY_DELAY_MS = 500
 /** A timer this late means that the app was suspended. */
@@ -43,10 +44,25 @@ export function createOutboxStore(): UseBoundStore<StoreApi<OutboxState>> {
     }
 
     function failEntries(isFailed: (entry: OutboxEntry) => boolean, failure: string): void {
-      if (!get().entries.some(isFailed)) return
+      const messages = get()
+        .entries.filter(isFailed)
+        .map((entry) => entry.message)
+      if (messages.length === 0) return
       updateEntries((entries) =>
         entries.map((entry) => (isFailed(entry) ? { ...entry, failure } : entry)),
       )
+      if (messages.every(({ roomId }) => isRoomOpen(roomId))) return
+      showToast({
+        tone: 'error',
+        message: `A message wasn’t sent. ${failure}`,
+        action: { label: 'Retry', onPress: () => retryEntries(messages) },
+      })
+    }
+
+    /** Skips any that were deleted, or that belong to a hunter who has since signed out. */
+    function retryEntries(messages: OutboxEntry['message'][]): void {
+      const { entries, enqueue } = get()
+      for (const { message } of entries) if (messages.includes(message)) enqueue(message)
     }
 
     function failOverdueEntries(): void {

@@ -3,6 +3,7 @@ import type { Message, ReadReceipt } from '../../../core/contract/chat'
 import type { Unsubscribe } from '../../native/ports'
 import { useSessionStore, watchUserId } from '../account/session-store'
 import { onServerEvent } from '../connection'
+import { useHuntStore } from '../hunt/hunt-store'
 import { useChatDraftStore } from './drafts'
 import { useOutboxStore } from './outbox'
 import { applyMessageToSummary, applyReadToSummary } from './room-list'
@@ -41,6 +42,9 @@ export function startChat(): Unsubscribe {
     onServerEvent('rooms.refresh', () => {
       reloadTimelines()
       reloadRoomList()
+    }),
+    useHuntStore.subscribe(({ party }, previous) => {
+      if (party?.id !== previous.party?.id) reloadRoomList()
     }),
     watchUserId((userId) => {
       useChatDraftStore.setState({}, true)

@@ -58,6 +58,10 @@ export async function loadOlderMessages(roomId: string): Promise<void> {
   updateTimeline(roomId, (timeline) => applyOlderPage(timeline, beforeSequence, page))
 }
 
+export function isRoomOpen(roomId: string): boolean {
+  return Boolean(viewCountsByRoomId.get(roomId))
+}
+
 /** Returns the release function. The same room can be on two screens of the stack. */
 function retainRoom(roomId: string): () => void {
   viewCountsByRoomId.set(roomId, (viewCountsByRoomId.get(roomId) ?? 0) + 1)

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns/isSameDay'
+import { endOfDay } from 'date-fns/endOfDay'
 
 import { parseRoomId } from '../../../core/chat/room-id'
 import type { Message } from '../../../core/contract/chat'
@@ -91,9 +91,11 @@ export function buildTimelineRows(input: TimelineRowInput): TimelineRow[] {
   }
 
   const rows: TimelineRow[] = []
+  let dayEndsAt = 0
   for (const [index, message] of messages.entries()) {
     const previousRow = rows.at(-1)
-    const isNewDay = !previousRow || !isSameDay(previousRow.message.sentAt, message.sentAt)
+    const isNewDay = !previousRow || message.sentAt > dayEndsAt
+    if (isNewDay) dayEndsAt = endOfDay(message.sentAt).getTime()
     const isGroupStart =
       isNewDay || message === firstUnread || !continuesGroup(previousRow.message, message)
     if (previousRow) previousRow.isGroupEnd = isGroupStart

@@ -122,6 +122,15 @@ describeOnEachStore('moderation', (backend) => {
     await expect(decide('ban')).rejects.toMatchObject({ code: 'target_protected' })
   })
 
+  it('refuses a moderator’s undo of an action against them', async () => {
+    await backend.stores.hunters.update(author.id, { role: 'mod' })
+    await report(reporters[0])
+    const id = await decide('remove')
+    await expect(author.call('undoModerationAction', { id })).rejects.toMatchObject({
+      code: 'target_protected',
+    })
+  })
+
   it('returns an undone case to the queue as it was', async () => {
     await reportThrice()
     await undo(await decide('remove'))

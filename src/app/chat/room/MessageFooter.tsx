@@ -22,7 +22,7 @@ function SendFailure({ message, failure }: NonNullable<TimelineRow['outboxEntry'
   return (
     <View className="items-end pt-1">
       <Text role="alert" variant="caption" tone="danger" className="text-right">
-        {failure}
+        {`Not sent. ${failure}`}
       </Text>
       <View className="flex-row gap-2">
         <Chip label="Delete" onPress={() => remove(message.clientId)} />

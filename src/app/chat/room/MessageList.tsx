@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native'
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useMutation } from '@tanstack/react-query'
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { View, type NativeScrollEvent } from 'react-native'
 
 import { isPublicRoom, parseRoomId } from '../../../../core/chat/room-id'
-import type { Message, RoomDetails } from '../../../../core/contract/chat'
+import type { RoomDetails } from '../../../../core/contract/chat'
 import { Button } from '../../../components/atoms'
 import { MAX_TIMELINE_LENGTH, trimTimeline } from '../../../features/chat/timeline'
 import { loadOlderMessages, updateTimeline } from '../../../features/chat/timeline-query'
@@ -13,6 +13,7 @@ import type { TimelineRow } from '../../../features/chat/timeline-rows'
 import { useReadMarker } from '../../../features/chat/use-read-marker'
 import { JumpToNewest } from './JumpToNewest'
 import { MessageRow, type MessageHandlers } from './MessageRow'
+import { useSeenMessage } from './use-seen-message'
 
 /** Within this fraction of the list's height from its end, new messages scroll into view. */
 const END_THRESHOLD = 0.2
@@ -48,22 +49,9 @@ export function MessageList({ room, rows, hasOlder, ...handlers }: MessageListPr
   const listRef = useRef<FlashListRef<TimelineRow>>(null)
   const [initialIndex] = useState(() => findInitialIndex(room.id, rows))
   const [isAtEnd, setIsAtEnd] = useState(true)
-  const [seenMessage, setSeenMessage] = useState<Message | null>(null)
+  const [seenMessage, recordViewableRows] = useSeenMessage(rows)
   const olderPage = useMutation({ mutationFn: () => loadOlderMessages(room.id) })
   useReadMarker(room, seenMessage, useIsFocused())
-
-  const recordSeenRows = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }) => {
-      const message = viewableItems.findLast(({ item }) => item && !item.isOwn)?.item.message
-      if (message)
-        setSeenMessage((seen) => (seen && seen.sequence >= message.sequence ? seen : message))
-    },
-    [],
-  )
-
-  // The list reports only changes of index, and a reloaded page can put new rows at the old ones.
-  const firstId = rows[0]?.message.id
-  useEffect(() => listRef.current?.recomputeViewableItems(), [firstId])
 
   const lastQueuedAt = rows.at(-1)?.outboxEntry?.queuedAt
   useEffect(() => {
@@ -110,7 +98,7 @@ export function MessageList({ room, rows, hasOlder, ...handlers }: MessageListPr
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
         viewabilityConfig={VIEWABILITY}
-        onViewableItemsChanged={recordSeenRows}
+        onViewableItemsChanged={recordViewableRows}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />

@@ -13,6 +13,7 @@ import { createScriptedSocket } from '../../../../test/app/scripted-socket'
 import { registerServices } from '../../../services'
 import { beginSession } from '../../account/session-store'
 import { queryClient, startConnection } from '../../connection'
+import { useToastStore } from '../../feedback/toasts'
 import { createOutboxStore, SEND_TIMEOUT_MS, TIMEOUT_FAILURE } from '../outbox'
 import { roomListQuery } from '../room-list-query'
 import { startChat } from '../start-chat'
@@ -158,6 +159,14 @@ describe('the outbox', () => {
     })
     await advanceTime(1)
     expect(outbox.getState()).toMatchObject({ cooldownEndsAt: null, entries: [] })
+  })
+
+  it('offers a retry in a toast when a message fails outside its room', async () => {
+    socket.replies.send.mockRejectedValueOnce(new ApiError('internal'))
+    enqueue('Hello')
+    await advanceTime(1_000)
+    useToastStore.getState().toasts.at(-1).action.onPress()
+    expect(listSentBodies()).toEqual(['Hello', 'Hello'])
   })
 
   it('continues past a refused message', async () => {
