@@ -37,3 +37,10 @@ export const storedSignedOutTokens = {
       : secureStore.removeItem(SIGNED_OUT_TOKENS_KEY)
   },
 }
+
+/** Removes every value whose key is scoped to `userId`: builds, the sync cursor, the outbox. */
+export async function eraseStoredHunterData(userId: string): Promise<void> {
+  const { keyValueStore } = getServices()
+  const keys = (await keyValueStore.getAllKeys()).filter((key) => key.includes(userId))
+  if (keys.length > 0) await keyValueStore.multiRemove(keys)
+}

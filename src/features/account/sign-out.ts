@@ -1,8 +1,8 @@
 import { hasErrorCode } from '../../../core/contract/errors'
 import { getServices } from '../../services'
-import { storedSignedOutTokens } from '../../storage/session'
+import { eraseStoredHunterData, storedSignedOutTokens } from '../../storage/session'
+import { useDraftStore } from '../builds/draft-store'
 import { expectSessionEnd } from '../connection'
-import { eraseSyncedBuilds } from '../sync/start-build-sync'
 import { continueAsGuest, useSessionStore } from './session-store'
 
 /** Ends on the server each session that was signed out here. An outage leaves it for next time. */
@@ -32,7 +32,9 @@ export function forgetAccountAfter(deleteOnServer: () => Promise<void>): Promise
   const { account } = useSessionStore.getState()
   return expectSessionEnd(async () => {
     await deleteOnServer()
-    if (account) await eraseSyncedBuilds(account.id)
     await continueAsGuest()
+    if (!account) return
+    useDraftStore.getState().eraseDrafts(account.id)
+    await eraseStoredHunterData(account.id)
   })
 }

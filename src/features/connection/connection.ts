@@ -5,7 +5,7 @@ import { getServices } from '../../services'
 import { useSessionStore } from '../account/session-store'
 import { handleSessionRefusal } from './call-api'
 import { useConnectionStore } from './connection-store'
-import { queryClient } from './queries'
+import { queryClient, reloadQueries } from './queries'
 import { createReconnectingSocket } from './reconnecting-socket'
 import type { ReconnectingSocket } from './reconnecting-socket'
 import { dispatchServerEvent, onServerEvent } from './server-events'
@@ -20,7 +20,7 @@ export const sendClientEvent: SocketConnection['request'] = async (event, data) 
 
 function beginEpoch(): void {
   useConnectionStore.setState(({ epoch }) => ({ status: 'online', epoch: epoch + 1 }))
-  void queryClient.invalidateQueries()
+  reloadQueries()
 }
 
 function createSessionSocket(token: string): ReconnectingSocket {

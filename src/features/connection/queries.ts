@@ -1,5 +1,6 @@
 import { QueryClient, useMutation, useQuery } from '@tanstack/react-query'
 import type {
+  QueryFilters,
   Updater,
   UseMutationOptions,
   UseMutationResult,
@@ -53,7 +54,12 @@ export function setApiQueryData<Name extends RouteName>(
   queryClient.setQueryData<unknown>([name, input], updater)
 }
 
+/** Cancels first: invalidation alone keeps the stale answer of a first fetch that is in flight. */
+export function reloadQueries(filters?: QueryFilters): void {
+  void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters))
+}
+
 /** Refetches these routes' queries, whatever their input. */
 export function invalidateApiQueries(...names: RouteName[]): void {
-  for (const name of names) void queryClient.invalidateQueries({ queryKey: [name] })
+  for (const name of names) reloadQueries({ queryKey: [name] })
 }

@@ -55,11 +55,3 @@ export function startBuildSync(): void {
   onServerEvent('builds.update', requestSync)
   watchUserId((userId) => void useBuildsStore.getState().loadBuilds(userId))
 }
-
-/** Removes a deleted account's builds from this phone. */
-export async function eraseSyncedBuilds(userId: string): Promise<void> {
-  await useBuildsStore
-    .getState()
-    .updateRecords(userId, (records) => ({ remove: [...records.keys()] }))
-  await getStoredSyncCursor(userId).remove()
-}
