@@ -54,7 +54,7 @@ test('four hunters queue, meet, roll, vote and finish a hunt', async ({ backend,
   await getButton(leaderPage, 'Find a party').click()
   await expect(getButton(leaderPage, 'Cancel search')).toBeVisible()
   await Promise.all(memberPages.map((page) => getButton(page, 'Find a party').click()))
-  await expectOnEvery(pages, /^Full party$/)
+  await expectOnEvery(pages, /^All seats taken$/)
 
   await getButton(leaderPage, 'Pin ID').click()
   await leaderPage.getByLabel('In-game Lobby ID').fill('aB3xK9qZ')
@@ -127,6 +127,32 @@ test('the second search is one tap, and one more widens it into a match', async 
   await widening.click()
 
   await expect(getButton(page, 'Leave party')).toBeVisible()
+})
+
+test('a monster page starts a search at the rank that a new hunter types', async ({
+  backend,
+  openPhone,
+}) => {
+  const hunter = await backend.createHunter({ hunterRank: null, platform: null })
+  const page = await openPhone(hunter, '/compendium')
+  await page.getByRole('textbox').fill('rey dau')
+  await page
+    .getByRole('button', { name: /^Rey Dau/ })
+    .first()
+    .click()
+  await page.getByRole('button', { name: /Find a party/ }).click()
+
+  await page.getByLabel('Hunter rank').fill('8')
+  await page.getByRole('radio', { name: 'Xbox' }).click()
+  await getButton(page, 'Start search').click()
+
+  await expect(getButton(page, 'Cancel search')).toBeVisible()
+  const { ticket } = await hunter.call('getHuntState')
+  expect(ticket).toMatchObject({ hunterRank: 8, platform: 'xbox' })
+  expect(getQuest(ticket.questId)).toMatchObject({
+    rank: 'low',
+    targets: [{ monsterId: 'rey-dau' }],
+  })
 })
 
 test('a timed-out search becomes a post', async ({ backend, database, openPhone }) => {

@@ -1,5 +1,4 @@
 import { getNetwork } from '../compatibility'
-import { getQuestMinRank } from '../quests'
 import { getBandIndex, RANK_BANDS } from '../rank-bands'
 import type { WaitingTicket } from './rules'
 

@@ -15,7 +15,7 @@ export const MEETUP_LABELS: Record<Meetup['kind'], string> = {
 export function describePartyStatus(party: Party): string {
   if (party.huntStartedAt !== null) return 'Hunting'
   const openSeatCount = getPartyCapacity(party.questId) - party.members.length
-  if (openSeatCount <= 0) return 'Full party'
+  if (openSeatCount <= 0) return 'All seats taken'
   if (party.isMatchmaking) return `Finding ${openSeatCount} more`
   return party.post ? 'On the board' : 'Invite only'
 }

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import type { Account, Region } from '../../../core/contract/hunter'
+import { rankFieldSchema } from '../../../core/contract/rank-field'
 import { getQuestMinRank } from '../../../core/hunts'
 import { useProfileForm, type ProfileControl } from '../card/use-profile-form'
 import { useHuntPreferences } from './preferences'
@@ -25,20 +26,27 @@ interface SearchForm extends SearchChoices {
   submitSearch: (onStarted: () => void) => void
 }
 
-function getInitialQuestId({ questId, monsterId }: SearchTarget, account: Account): string | null {
+function getDefaultQuestId(
+  { questId, monsterId }: SearchTarget,
+  hunterRank: number | null,
+): string | null {
   if (questId) return questId
-  if (monsterId) return suggestQuest(monsterId, account.hunterRank)?.id ?? null
+  if (monsterId) return suggestQuest(monsterId, hunterRank)?.id ?? null
   return useHuntPreferences.getState().questId
 }
 
 /** Rank, platform and crossplay are saved to the profile, and quest and region on this phone. */
 export function useSearchForm(account: Account, target: SearchTarget): SearchForm {
-  const [questId, setQuestId] = useState(() => getInitialQuestId(target, account))
+  const [chosenQuestId, setQuestId] = useState<string | null>()
   const [region, setRegion] = useState(useHuntPreferences.getState().region ?? account.region)
   const profileForm = useProfileForm(account, { requiresPlayDetails: true })
   const starting = useStartSearch()
 
-  const hunterRank = Number(useWatch({ control: profileForm.control, name: 'hunterRank' })) || null
+  const typedRank = useWatch({ control: profileForm.control, name: 'hunterRank' })
+  const hunterRank = rankFieldSchema.isValidSync(typedRank) ? rankFieldSchema.cast(typedRank) : null
+  // Until the hunter picks a quest, the one suggested for a monster follows the rank they type.
+  const questId =
+    chosenQuestId === undefined ? getDefaultQuestId(target, hunterRank) : chosenQuestId
   const minRank = getQuestMinRank(questId)
   const questError =
     hunterRank !== null && hunterRank < minRank ? `This quest needs HR ${minRank}.` : undefined

@@ -57,10 +57,11 @@ export function Seats({
                 )}
               </PopIn>
             ) : (
-              <View className="items-center justify-center" style={{ width: size, height: size }}>
-                <View className="absolute inset-0 rounded-full border-[1.5px] border-dashed border-muted bg-surface opacity-70" />
+              <View style={{ width: size, height: size }}>
                 {isFilling && <Ripple seatIndex={seatIndex} size={size} />}
-                <Icon source={User} size={20} strokeWidth={1.5} tone="muted" />
+                <View className="flex-1 items-center justify-center rounded-full border-[1.5px] border-dashed border-muted bg-surface opacity-80">
+                  <Icon source={User} size={20} strokeWidth={1.5} tone="muted" />
+                </View>
               </View>
             )}
             <Text
