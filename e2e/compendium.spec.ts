@@ -59,6 +59,14 @@ test.describe('compendium', () => {
     await expect(getButton(page, 'Decrease Earplugs')).toBeVisible()
   })
 
+  test('a monster’s quest leads to the matchmaker', async ({ page }) => {
+    await getButton(page, 'Doshaguma').click()
+    await openPageTab(page, 'Quests')
+    await getRow(page, 'Sovereign Brute').click()
+    await getButton(page, 'Find a party').click()
+    await expect(getHeading(page, 'Matchmaker')).toBeVisible()
+  })
+
   test('a decoration that fits no socket says so', async ({ page }) => {
     await openEntry(page, 'Sane Jewel [1]')
     await getButton(page, 'Add to build').click()

@@ -6,9 +6,7 @@ import {
 } from '../../../../core/catalog'
 
 export function formatRewardSource({ source, part }: RewardTable): string {
-  return part && source === 'broken-part'
-    ? `Broken ${part.toLowerCase()}`
-    : REWARD_SOURCE_LABELS[source]
+  return part && source === 'broken-part' ? `${part} break` : REWARD_SOURCE_LABELS[source]
 }
 
 /** Best chance first. */
