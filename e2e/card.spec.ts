@@ -3,6 +3,7 @@ import sharp from 'sharp'
 
 import { recordCompletedHunt } from '../server/src/card/hunt-rewards'
 import palettes from '../src/theme/palettes.json'
+import { insertMessages } from '../test/server/chat'
 import { expect, test } from './support/backend'
 import { getButton, getVisibleText, openTab, readClipboard } from './support/browser'
 import {
@@ -77,6 +78,20 @@ test('acceptance 11: 30 marks do not buy a 50-mark item', async ({ backend, open
   await expect(page.getByRole('alert')).toContainText('Not enough marks: you need 20 more.')
   await expect(getVisibleText(page, /^30 marks$/)).toBeVisible()
   expect((await hunter.call('getAccount', {})).currency).toBe(30)
+})
+
+test('an offline guest has today’s hunt and the settings that need no account', async ({
+  page,
+}) => {
+  await page.goto('/')
+  await openTab(page, 'Card')
+  await setOffline(page, true)
+
+  await openTab(page, 'Builds')
+  await expect(getVisibleText(page, /^Today’s hunt/)).toBeVisible()
+  await openFromCard(page, 'Settings')
+  await expect(getButton(page, 'Privacy')).toBeVisible()
+  await expect(getButton(page, 'Delete account')).toHaveCount(0)
 })
 
 test('a bought theme and dark mode are the first colors of an offline start', async ({
@@ -209,6 +224,24 @@ test('an effect runs only while its card is on screen', async ({ backend, openPh
   await page.getByTestId('guild-card').hover()
   await page.mouse.wheel(0, 400)
   await expect.poll(() => countParticleUpdates(page), 'scrolled away').toBe(0)
+})
+
+test('a name in chat wears its banner and halo, plays no effect, and opens the card', async ({
+  backend,
+  openPhone,
+}) => {
+  const owner = await backend.createHunter({
+    equipped: createEquipped('snowfall', 'clockwork', 'well-done'),
+  })
+  await insertMessages(backend, owner, 'world', ['One more hunt?'])
+  const page = await openPhone(await backend.createHunter(), '/chat')
+  await pressRow(page, 'World')
+
+  await expect(getButton(page, owner.displayName).locator('img[src*="well-done"]')).toBeVisible()
+  await expect(page.locator('img[src*="clockwork"]').last()).toBeVisible()
+  await expect(page.getByTestId('particle-effect')).toHaveCount(0)
+  await getButton(page, owner.displayName).click()
+  await expect(page.getByTestId('hunter-id')).toHaveText(owner.hunterId)
 })
 
 test('a hunter exports their data, then deletes their account', async ({ backend, openPhone }) => {

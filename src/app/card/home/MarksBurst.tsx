@@ -45,7 +45,9 @@ function FlyingMark({
   })
   return (
     <Animated.View style={[{ position: 'absolute' }, flightStyle]}>
-      <MarksGlyph size={22} />
+      <View className="rounded-full bg-highlight">
+        <MarksGlyph size={20} />
+      </View>
     </Animated.View>
   )
 }

@@ -42,7 +42,7 @@ export function ProfilePrompt({ account }: AccountProps): ReactElement {
       isVisible={isVisible}
       onClose={closeProfilePrompt}
       title="Before your first hunt"
-      message="These find you hunters you can really play with."
+      message="Your rank and platform decide who you can hunt with."
     >
       <PlayDetailsForm account={account} />
     </Dialog>

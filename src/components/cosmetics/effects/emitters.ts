@@ -40,7 +40,7 @@ export interface Particle extends Pick<Emitter, 'image' | 'motion'> {
 
 const EMITTERS: Record<CosmeticId<'effect'>, readonly Emitter[]> = {
   'drifting-embers': [
-    { image: 'ember', motion: moveEmber, count: 20, size: [14, 32], lifetimesPerLoop: [4, 7] },
+    { image: 'ember', motion: moveEmber, count: 20, size: [20, 42], lifetimesPerLoop: [4, 7] },
   ],
   snowfall: [
     {
@@ -72,7 +72,7 @@ const EMITTERS: Record<CosmeticId<'effect'>, readonly Emitter[]> = {
       image: 'raindrop',
       motion: moveRaindrop,
       count: 22,
-      size: [22, 40],
+      size: [60, 100],
       lifetimesPerLoop: [26, 38],
     },
   ],

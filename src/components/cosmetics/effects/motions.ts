@@ -98,7 +98,7 @@ export function moveRaindrop({
   height,
 }: ParticleInput): ParticlePose {
   'worklet'
-  const y = height * (age * 1.4 - 0.2)
+  const y = height * (age * 1.6 - 0.3)
   return { x: spread * width * 1.1 - y / 4, y, opacity: 0.4 + 0.5 * variation, rotationDeg: 14 }
 }
 
