@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 
 import { Button } from '../../components/atoms'
 import { ScrollPage } from '../../components/templates'
-import { useSocialQuery } from '../../features/social/queries'
+import { useReceivedInvites, useSocialQuery } from '../../features/social/queries'
 import type { RootNavigation } from '../../navigation/routes'
 import { OfflineBanner } from '../account/OfflineBanner'
 import { AccountGate, type AccountProps } from '../card/AccountGate'
@@ -16,6 +16,7 @@ const TITLE = 'Guild'
 function GuildPage({ account }: AccountProps): ReactElement {
   const navigation = useNavigation<RootNavigation>()
   const query = useSocialQuery('getOwnGuild', { isPolling: useIsFocused() })
+  const hasInvites = useReceivedInvites('guild').length > 0
   const { data } = query
   if (data?.guild) return <GuildRoster guild={data.guild} userId={account.id} />
   return (
@@ -23,7 +24,13 @@ function GuildPage({ account }: AccountProps): ReactElement {
       title={TITLE}
       toolbar={<OfflineBanner />}
       footer={
-        data && <Button label="Start a guild" onPress={() => navigation.navigate('CreateGuild')} />
+        data && (
+          <Button
+            label="Start a guild"
+            variant={hasInvites ? 'outline' : 'primary'}
+            onPress={() => navigation.navigate('CreateGuild')}
+          />
+        )
       }
     >
       {data ? (

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
+import { StackActions, useNavigation } from '@react-navigation/native'
+import { dequal } from 'dequal'
 import { useEffect } from 'react'
 
 import type { NotificationLink } from '../../../core/contract/notification'
@@ -6,12 +7,17 @@ import {
   clearOpenedNotification,
   useOpenedNotification,
 } from '../../features/notifications/delivery'
-import type { RootNavigation } from '../../navigation/routes'
+import type { RootNavigation, RootRoutes } from '../../navigation/routes'
 
-function openLink(navigation: RootNavigation, { kind, targetId }: NotificationLink): void {
-  if (targetId === null) navigation.navigate('Friends')
-  else if (kind === 'partyInvite') navigation.navigate('PartyRoom', { partyId: targetId })
-  else navigation.navigate('ChatRoom', { roomId: targetId })
+type Destination<Name extends keyof RootRoutes = keyof RootRoutes> = Name extends unknown
+  ? { name: Name; params: RootRoutes[Name] }
+  : never
+
+function getDestination({ kind, targetId }: NotificationLink): Destination {
+  if (targetId === null) return { name: 'Friends', params: undefined }
+  return kind === 'partyInvite'
+    ? { name: 'PartyRoom', params: { partyId: targetId } }
+    : { name: 'ChatRoom', params: { roomId: targetId } }
 }
 
 /** Opens the screen of a tapped notification on top of the current one, so no edit is lost. */
@@ -21,7 +27,11 @@ export function NotificationRouter(): null {
   useEffect(() => {
     if (!link) return
     clearOpenedNotification()
-    openLink(navigation, link)
+    const { name, params } = getDestination(link)
+    // Outside a screen, the state is undefined until the first navigation.
+    const currentRoute = navigation.getState()?.routes.at(-1)
+    if (currentRoute?.name === name && dequal(currentRoute.params, params)) return
+    navigation.dispatch(StackActions.push(name, params))
   }, [link, navigation])
   return null
 }

@@ -29,7 +29,7 @@ export function useSocialQuery<Name extends SocialQueryName>(
   })
 }
 
-/** Cancels first, because a first fetch in flight may predate the change and would be kept. */
+/** Like `invalidateApiQueries`, but it resolves with the reload, so a button stays busy until then. */
 export async function reloadSocialQueries(...names: SocialQueryName[]): Promise<void> {
   await Promise.all(
     names.map(async (name) => {

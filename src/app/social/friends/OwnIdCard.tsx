@@ -11,7 +11,7 @@ import type { AccountProps } from '../../card/AccountGate'
 export function OwnIdCard({ account: { hunterId, discordName } }: AccountProps): ReactElement {
   return (
     <ArtCard
-      minHeight={96}
+      minHeight={120}
       background={<ThemeScene />}
       accessibilityLabel={`Copy your hunter ID ${hunterId}`}
       onPress={() => void copyText(hunterId, 'Hunter ID')}

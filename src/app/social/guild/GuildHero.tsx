@@ -38,7 +38,7 @@ export function GuildHero({ name, tag, caption }: GuildHeroProps): ReactElement 
       minHeight={136}
       background={
         // A long name reaches past the card's own fade.
-        <View className="flex-1 opacity-60">
+        <View className="flex-1 opacity-50">
           <LocaleScene localeId={heraldry.localeId} />
         </View>
       }
@@ -47,7 +47,7 @@ export function GuildHero({ name, tag, caption }: GuildHeroProps): ReactElement 
         <GuildBanner heraldry={heraldry} />
         <View className="flex-1 gap-1">
           {tag ? <Badge tone="highlight" label={`[${tag}]`} className="self-start" /> : null}
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={3}>
             {name}
           </Text>
           <Text variant="caption">{caption}</Text>

@@ -13,7 +13,7 @@ export function ActionTile({ label, icon, isDestructive, action }: MenuItem): Re
       disabled={isPending}
       aria-busy={isPending}
       onPress={() => mutate()}
-      className="flex-1 items-center gap-1 py-2.5"
+      className="shrink grow items-center gap-1 px-1 py-2.5"
     >
       <View className="h-5 justify-center">
         {isPending ? <Spinner /> : <Icon source={icon} tone={isDestructive ? 'danger' : 'brand'} />}

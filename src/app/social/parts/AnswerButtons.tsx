@@ -9,6 +9,8 @@ interface AnswerButtonsProps extends Pick<ButtonProps, 'size'> {
   inviteId: string
   acceptLabel: string
   canAccept?: boolean
+  /** Runs first, and stops the accept by resolving to false. */
+  prepareToAccept?: () => Promise<boolean>
   onDeclined?: () => void
 }
 
@@ -17,8 +19,13 @@ export function AnswerButtons({
   acceptLabel,
   canAccept = true,
   size = 'compact',
+  prepareToAccept,
   onDeclined,
 }: AnswerButtonsProps): ReactElement {
+  async function handleAccept(): Promise<void> {
+    if (!prepareToAccept || (await prepareToAccept())) await acceptInvite(inviteId)
+  }
+
   return (
     <View key={inviteId} className="flex-row gap-2">
       <ActionButton
@@ -32,7 +39,7 @@ export function AnswerButtons({
         label={acceptLabel}
         size={size}
         isDisabled={!canAccept}
-        action={() => acceptInvite(inviteId)}
+        action={handleAccept}
         className="flex-1"
       />
     </View>

@@ -35,7 +35,7 @@ export function HunterRow({
           onOpen?.()
           navigation.navigate('HunterCard', { hunterId: hunter.hunterId })
         }}
-        className="flex-1 flex-row items-center gap-3"
+        className="flex-1 flex-row items-center gap-3.5 pl-1"
       >
         <View>
           <HunterAvatar hunter={hunter} />
@@ -43,7 +43,7 @@ export function HunterRow({
             <View className="absolute -bottom-0.5 -right-0.5 size-3.5 rounded-full border-2 border-surface bg-increase-text" />
           )}
         </View>
-        <View className="flex-1">
+        <View className="flex-1 gap-0.5">
           <View className="flex-row">
             <HunterName hunter={hunter} isPressable={false} />
           </View>

@@ -5,6 +5,7 @@ import type { ReceivedInvite } from '../../../../core/contract/social'
 import { getPartyCapacity, type PartyPreview } from '../../../../core/hunts'
 import { Text } from '../../../components/atoms'
 import { Notice } from '../../../components/molecules'
+import { useRequireHunterProfile } from '../../../features/card/profile-prompt'
 import { useServerTime } from '../../../features/card/use-server-time'
 import { formatTimer } from '../../../features/hunt/format'
 import { AnswerButtons } from '../parts/AnswerButtons'
@@ -17,6 +18,7 @@ interface PartyInviteFooterProps {
 /** Join and Decline, under the party room as an invitee sees it. */
 export function PartyInviteFooter({ invite, party }: PartyInviteFooterProps): ReactElement {
   const navigation = useNavigation()
+  const requireProfile = useRequireHunterProfile()
   const timeLeft = formatTimer(invite.expiresAt - useServerTime(1_000))
   const isFull = party.members.length >= getPartyCapacity(party.questId)
   const { displayName } = invite.sender
@@ -37,6 +39,7 @@ export function PartyInviteFooter({ invite, party }: PartyInviteFooterProps): Re
         acceptLabel="Join"
         canAccept={!isFull}
         size="regular"
+        prepareToAccept={async () => (await requireProfile()) !== null}
         onDeclined={() => navigation.isFocused() && navigation.goBack()}
       />
     </>
