@@ -48,6 +48,9 @@ async function main(): Promise<void> {
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // Stops Expo's DevTools download and its Bonjour announcements.
+      EXPO_UNSTABLE_HEADLESS: '1',
+      ...(lan && { REACT_NATIVE_PACKAGER_HOSTNAME: host }),
       EXPO_PUBLIC_DEV_SERVER_URL: server.url,
     },
   })
