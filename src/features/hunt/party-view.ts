@@ -40,18 +40,19 @@ export function describeRankShortfall({ members, questId }: Party): string | nul
   return member ? `${member.displayName} is below HR ${minRank}. Roll a quest for everyone.` : null
 }
 
-export function listMeetupSteps({ kind, gameId, passcode }: Meetup): string[] {
+export function listMeetupSteps({ kind, passcode }: Meetup): string[] {
   const findingSteps = {
     lobby: [
       'In the game, open the lobby search and choose to search by Lobby ID.',
-      `Enter ${gameId}, with its capitals as shown, and join the lobby.`,
+      'Enter the ID above, with its capitals as shown, and join the lobby.',
     ],
     hunter: [
       'In the game’s menu, open Communication, then Player List, and search by Hunter ID.',
-      `Enter ${gameId}, with its capitals as shown, and form a Link Party with that hunter.`,
+      'Enter the ID above, with its capitals as shown, and form a Link Party with that hunter.',
     ],
   }
-  const passcodeHint = passcode === null ? '' : ` The passcode is ${passcode}.`
+  const passcodeHint =
+    passcode === null ? '' : ` If the game asks for a passcode, it is ${passcode}.`
   return [...findingSteps[kind], `Join the quest that your leader posts.${passcodeHint}`]
 }
 

@@ -1,41 +1,12 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
-import Copy from 'lucide-react-native/icons/copy'
 import Gamepad from 'lucide-react-native/icons/gamepad-2'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
-import { Platform, View } from 'react-native'
 
-import { Card, Icon, IconButton, Text, Touchable } from '../../../components/atoms'
+import { Card, IconButton } from '../../../components/atoms'
 import { Notice } from '../../../components/molecules'
-import { copyText } from '../../../features/feedback/clipboard'
-import { MEETUP_LABELS } from '../../../features/hunt/party-view'
+import { MeetupCodes } from './MeetupCodes'
 import type { PartyProps } from './party-props'
-
-/** In-game IDs are case-sensitive, and Inter draws a capital I like a lowercase L. */
-const CODE_STYLE = {
-  fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-  fontWeight: 'bold',
-} as const
-
-function CopyableCode({ label, code }: { label: string; code: string }): ReactElement {
-  return (
-    <Touchable
-      accessibilityHint="Copies it"
-      onPress={() => void copyText(code, label)}
-      className="justify-center"
-    >
-      <Text variant="micro" tone="muted">
-        {label}
-      </Text>
-      <View className="flex-row items-center gap-1.5">
-        <Text variant="title" style={CODE_STYLE}>
-          {code}
-        </Text>
-        <Icon source={Copy} size={15} tone="brand" />
-      </View>
-    </Touchable>
-  )
-}
 
 interface MeetupCardProps extends PartyProps {
   onEdit: () => void
@@ -63,10 +34,7 @@ export function MeetupCard({
   }
   return (
     <Card padding="none" className="flex-row items-center py-1.5 pl-3">
-      <View className="flex-1 flex-row flex-wrap gap-x-4">
-        <CopyableCode label={MEETUP_LABELS[meetup.kind]} code={meetup.gameId} />
-        {meetup.passcode !== null && <CopyableCode label="Passcode" code={meetup.passcode} />}
-      </View>
+      <MeetupCodes meetup={meetup} />
       {isLeader ? (
         <IconButton icon={Pencil} label="Edit the pinned ID" size={20} onPress={onEdit} />
       ) : (

@@ -5,6 +5,7 @@ import type { Meetup } from '../../../../core/hunts'
 import { Badge, Card, Text } from '../../../components/atoms'
 import { Sheet, type SheetVisibility } from '../../../components/organisms'
 import { listMeetupSteps } from '../../../features/hunt/party-view'
+import { MeetupCodes } from './MeetupCodes'
 
 export function MeetupStepsSheet({
   meetup,
@@ -12,6 +13,9 @@ export function MeetupStepsSheet({
 }: SheetVisibility & { meetup: Meetup }): ReactElement {
   return (
     <Sheet title="How to join" {...visibility}>
+      <Card padding="tile" className="flex-row">
+        <MeetupCodes meetup={meetup} />
+      </Card>
       <Card className="gap-4">
         {listMeetupSteps(meetup).map((step, index) => (
           <View key={step} className="flex-row items-start gap-3">
