@@ -62,7 +62,7 @@ export function createPublicFeed(context: ServerContext): PublicFeed {
     const frame = encodeEvent('message', message)
     const excludedIds = new Set(blockerIds)
     for (const connection of hub.getChannelConnections(getRoomChannel(message.roomId))) {
-      if (!excludedIds.has(connection.userId)) connection.sendFrame(frame)
+      if (excludedIds.size === 0 || !excludedIds.has(connection.userId)) connection.sendFrame(frame)
     }
     cursor.sequence = message.sequence
   }

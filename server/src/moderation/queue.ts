@@ -3,7 +3,6 @@ import type { ModerationQueue } from '../../../core/contract/moderation'
 import { loadHunters, toUnredactedMessage } from '../chat/messages'
 import type { MessageRow } from '../chat/tables'
 import type { Context } from '../kernel/context'
-import type { OpenSubject } from './stores'
 
 const QUEUE_LENGTH = 20
 const CONTEXT_BEFORE_COUNT = 3
@@ -12,9 +11,9 @@ const CONTEXT_LENGTH = CONTEXT_BEFORE_COUNT + 1 + CONTEXT_AFTER_COUNT
 
 async function listContextRows(
   { stores }: Context,
-  { targetId, messageId }: OpenSubject,
+  targetId: string | null,
+  message: MessageRow | undefined,
 ): Promise<MessageRow[]> {
-  const message = messageId && (await stores.messages.findById(messageId))
   if (message) {
     return stores.messages.listLatest({
       roomId: message.roomId,
@@ -32,13 +31,16 @@ async function listContextRows(
 }
 
 export async function getModerationQueue(context: Context): Promise<ModerationQueue> {
-  const { reports, hunters } = context.stores
+  const { reports, hunters, messages } = context.stores
   const openSubjects = await reports.listOpenSubjects(QUEUE_LENGTH)
+  const reportedMessages = await messages.listByIds(
+    openSubjects.flatMap((subject) => subject.messageId ?? []),
+  )
   const subjects = await Promise.all(
-    openSubjects.map(async (subject) => ({
-      ...subject,
-      rows: await listContextRows(context, subject),
-    })),
+    openSubjects.map(async (subject) => {
+      const message = reportedMessages.find(({ id }) => id === subject.messageId)
+      return { ...subject, rows: await listContextRows(context, subject.targetId, message) }
+    }),
   )
   const targetIds = subjects.flatMap((subject) => subject.targetId ?? [])
   const accounts = await hunters.listByIds(targetIds)

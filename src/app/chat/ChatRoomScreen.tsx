@@ -27,7 +27,7 @@ const SUBTITLES: Partial<Record<RoomKind, string>> = {
 function PeerTitle({ peer }: { peer: HunterSummary }): ReactElement {
   return (
     <View className="flex-row items-center gap-3 pl-1">
-      <HunterAvatar hunter={peer} size={36} />
+      <HunterAvatar hunter={peer} size={32} />
       <View className="flex-1">
         <View className="flex-row">
           <HunterName hunter={peer} />

@@ -12,6 +12,8 @@ export const STATUS_PLACEHOLDERS: Record<Exclude<MessageStatus, 'visible'>, stri
   erased: 'Message deleted',
 }
 
+const EXCERPT_LENGTH = 80
+
 // The phone's locale decides between the 12- and 24-hour clock.
 const clockFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' })
 
@@ -59,11 +61,18 @@ export function formatNotice({ sender, body }: Message): string {
   return sender ? `${sender.displayName} ${body}` : body
 }
 
+/** The start of `text` on one line, cut between code points. */
+export function formatExcerpt(text: string): string {
+  const characters = Array.from(text.replace(/\s+/g, ' '))
+  const excerpt = characters.slice(0, EXCERPT_LENGTH).join('')
+  return characters.length > EXCERPT_LENGTH ? `${excerpt}…` : excerpt
+}
+
 /** One line for a list of rooms. */
 export function formatPreview(message: Message, userId: string | undefined): string {
   if (message.status !== 'visible') return STATUS_PLACEHOLDERS[message.status]
   if (message.kind === 'notice') return formatNotice(message)
-  const text = message.body.replace(/\s+/g, ' ') || 'Shared a build'
+  const text = formatExcerpt(message.body) || 'Shared a build'
   if (message.sender?.id === userId) return `You: ${text}`
   return parseRoomId(message.roomId)?.kind === 'dm'
     ? text

@@ -6,7 +6,7 @@ import {
   type RoomSummary,
 } from '../../../core/contract/chat'
 import { useSessionStore } from '../account/session-store'
-import { callApi, queryClient } from '../connection'
+import { callApi, invalidateApiQueries, queryClient } from '../connection'
 
 const QUERY_KEY = ['listRooms']
 const FIRST_CONVERSATION_LIMIT = 100
@@ -23,11 +23,8 @@ export function useRoomList(refetchInterval: number | false = false): UseQueryRe
   return useQuery({ ...roomListQuery, enabled, refetchInterval })
 }
 
-/** Cancels first, because a first fetch in flight may predate the change and would be kept. */
 export function reloadRoomList(): void {
-  void queryClient
-    .cancelQueries({ queryKey: QUERY_KEY })
-    .then(() => queryClient.invalidateQueries({ queryKey: QUERY_KEY }))
+  invalidateApiQueries('listRooms')
 }
 
 export function loadMoreConversations(): void {

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react'
 
 import type { Message, RoomDetails } from '../../../../core/contract/chat'
 import { ActionSheet, type SheetAction } from '../../../components/organisms'
-import { getDisplayName } from '../../../features/chat/format'
+import { formatExcerpt, getDisplayName } from '../../../features/chat/format'
 import { showErrorToast } from '../../../features/connection'
 import { copyText } from '../../../features/feedback/clipboard'
 import { moderateGuildMessage } from '../../../features/moderation/actions'
@@ -28,7 +28,14 @@ function listCopyActions({ body, buildCode }: Message): SheetAction[] {
     { label: 'Copy text', subject: 'Message', text: body },
     { label: 'Copy build code', subject: 'Build code', text: buildCode },
   ].flatMap(({ label, subject, text }) =>
-    text ? { label, icon: Copy, onPress: () => void copyText(text, subject) } : [],
+    text
+      ? {
+          label,
+          description: formatExcerpt(text),
+          icon: Copy,
+          onPress: () => void copyText(text, subject),
+        }
+      : [],
   )
 }
 
