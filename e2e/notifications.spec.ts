@@ -79,6 +79,7 @@ test('a new hunter who opens a push is asked for their rank on Join, and can dec
   await sender.call('inviteToParty', { userId: invitee.id })
   await expect(getNotificationBanners(page)).toBeVisible()
 
+  await backend.settle()
   await setBackground(page, false)
   await triggerPush(page, 'open', backend.pushes[0].notification)
   await getButton(page, 'Join').click()

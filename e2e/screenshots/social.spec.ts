@@ -64,6 +64,22 @@ test('friends', async ({ backend, openPhone }) => {
   await captureScreen(page, 'social-friends-menu')
 })
 
+test('friends and guild while offline', async ({ backend, openPhone }) => {
+  const { kestrel, osprey, heron } = await createHunters(backend)
+  await makeFriends(kestrel, [osprey, heron])
+  await createGuild([osprey, kestrel])
+  const page = await openPhone(kestrel, '/card')
+  for (const text of ['2 friends', '2 members'])
+    await expect(getVisibleText(page, text)).toBeVisible()
+  await setOffline(page, true)
+  for (const title of ['Friends', 'Guild']) {
+    await openCardLink(page, title)
+    await expect(getButton(page, 'Message Osprey')).toBeVisible()
+    await captureScreen(page, `social-${title.toLowerCase()}-offline`)
+    await getButton(page, 'Back').click()
+  }
+})
+
 test('guild', async ({ backend, openPhone }) => {
   const { kestrel, osprey, heron, wren, finch, longNamed } = await createHunters(backend)
   const guildId = await createGuild([kestrel, osprey, heron, longNamed])

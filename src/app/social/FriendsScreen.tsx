@@ -63,7 +63,7 @@ function FriendsPage({ account }: AccountProps): ReactElement {
             <Section title={item.title} detail={item.detail} />
           </View>
         ) : (
-          <FriendCard {...item} contact={getContactActions(item.hunter)} />
+          <FriendCard {...item} getContactActions={getContactActions} />
         )
       }
       ListHeaderComponent={

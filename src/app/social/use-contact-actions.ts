@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { useCallback } from 'react'
 
 import { getDirectRoomId } from '../../../core/chat/room-id'
 import type { HunterSummary } from '../../../core/contract/hunter'
@@ -24,17 +25,20 @@ export function useContactActions(): (hunter: HunterSummary) => ContactActions {
   const requireProfile = useRequireHunterProfile()
   const guild = useRecruitingGuild()
 
-  return (hunter) => ({
-    openConversation() {
-      if (userId) navigation.navigate('ChatRoom', { roomId: getDirectRoomId(userId, hunter.id) })
-    },
-    async sendPartyInvite() {
-      if (!isInParty && !(await requireProfile())) return
-      const partyId = await inviteToParty(hunter)
-      if (!isInParty && navigation.isFocused()) navigation.navigate('PartyRoom', { partyId })
-    },
-    sendGuildInvite: guild?.members.every(({ id }) => id !== hunter.id)
-      ? () => inviteToGuild(guild, hunter)
-      : null,
-  })
+  return useCallback(
+    (hunter) => ({
+      openConversation() {
+        if (userId) navigation.navigate('ChatRoom', { roomId: getDirectRoomId(userId, hunter.id) })
+      },
+      async sendPartyInvite() {
+        if (!isInParty && !(await requireProfile())) return
+        const partyId = await inviteToParty(hunter)
+        if (!isInParty && navigation.isFocused()) navigation.navigate('PartyRoom', { partyId })
+      },
+      sendGuildInvite: guild?.members.every(({ id }) => id !== hunter.id)
+        ? () => inviteToGuild(guild, hunter)
+        : null,
+    }),
+    [guild, isInParty, navigation, requireProfile, userId],
+  )
 }

@@ -3,7 +3,13 @@ import type { HunterSummary } from '../../../core/contract/hunter'
 import type { HunterMatch, HunterWithPresence } from '../../../core/contract/social'
 import { sortByKey } from '../builds/sort-by-key'
 import { joinParts } from '../compendium/format'
-import { getRelation, listReceivedInvites, type Relation, type SocialGraph } from './relations'
+import {
+  FRIEND_RELATION,
+  getRelation,
+  listReceivedInvites,
+  type Relation,
+  type SocialGraph,
+} from './relations'
 
 export interface ListedHunter {
   hunter: HunterSummary & { isOnline?: boolean }
@@ -13,8 +19,6 @@ export interface ListedHunter {
 export type FriendListItem =
   | { type: 'heading'; title: string; detail?: string }
   | ({ type: 'hunter'; relation: Relation } & ListedHunter)
-
-const FRIEND_RELATION: Relation = { kind: 'friend' }
 
 /** Ignores case, character width and Latin accents. */
 function foldName(text: string): string {

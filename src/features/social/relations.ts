@@ -11,6 +11,9 @@ export type Relation =
   | { kind: 'self' | 'blocked' | 'friend' | 'stranger' }
   | { kind: 'requestReceived' | 'requestSent'; inviteId: string }
 
+/** One shared object, so that a friend's row is not rendered again when its list is rebuilt. */
+export const FRIEND_RELATION: Relation = { kind: 'friend' }
+
 export interface SocialGraph {
   userId: string
   friends: readonly HunterWithPresence[]
@@ -50,7 +53,7 @@ export function findSentInvite(
 export function getRelation(graph: SocialGraph, otherId: string): Relation {
   if (otherId === graph.userId) return { kind: 'self' }
   if (graph.blockedHunters.some(({ id }) => id === otherId)) return { kind: 'blocked' }
-  if (graph.friends.some(({ id }) => id === otherId)) return { kind: 'friend' }
+  if (graph.friends.some(({ id }) => id === otherId)) return FRIEND_RELATION
   const received = graph.invites.received.find(
     ({ kind, sender }) => kind === 'friend' && sender.id === otherId,
   )

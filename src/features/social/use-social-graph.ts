@@ -11,6 +11,8 @@ interface SocialGraphQuery {
   refetch: () => Promise<unknown>
 }
 
+const NO_HUNTERS: SocialGraph['blockedHunters'] = []
+
 function reloadGraph(): Promise<void> {
   return reloadSocialQueries('listFriends', 'listInvites', 'listBlockedHunters')
 }
@@ -19,7 +21,9 @@ export function useSocialGraph({ isPolling = false } = {}): SocialGraphQuery {
   const userId = useSessionStore((state) => state.account?.id)
   const { data: friends, error: friendsError } = useSocialQuery('listFriends', { isPolling })
   const { data: invites, error: invitesError } = useSocialQuery('listInvites')
-  const { data: blockedHunters, error: blocksError } = useSocialQuery('listBlockedHunters')
+  const blocksQuery = useSocialQuery('listBlockedHunters')
+  // The block list loads last, and its failure must not hide cached friends. The server enforces it.
+  const blockedHunters = blocksQuery.data ?? (blocksQuery.isError ? NO_HUNTERS : undefined)
   const data = useMemo(
     () =>
       userId && friends && invites && blockedHunters
@@ -27,5 +31,5 @@ export function useSocialGraph({ isPolling = false } = {}): SocialGraphQuery {
         : undefined,
     [userId, friends, invites, blockedHunters],
   )
-  return { data, error: friendsError ?? invitesError ?? blocksError, refetch: reloadGraph }
+  return { data, error: friendsError ?? invitesError, refetch: reloadGraph }
 }

@@ -1,6 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban'
 import UserMinus from 'lucide-react-native/icons/user-minus'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 
 import type { HunterSummary } from '../../../../core/contract/hunter'
 import { Badge, Card } from '../../../components/atoms'
@@ -17,7 +17,7 @@ import type { ContactActions } from '../use-contact-actions'
 
 interface FriendCardProps extends ListedHunter {
   relation: Relation
-  contact: ContactActions
+  getContactActions: (hunter: HunterSummary) => ContactActions
 }
 
 function listRemovalItems(hunter: HunterSummary): MenuItem[] {
@@ -32,12 +32,20 @@ function listRemovalItems(hunter: HunterSummary): MenuItem[] {
   ]
 }
 
-function RelationControls({ hunter, relation, contact }: FriendCardProps): ReactElement | null {
+function RelationControls({
+  hunter,
+  relation,
+  getContactActions,
+}: FriendCardProps): ReactElement | null {
   const { displayName } = hunter
   switch (relation.kind) {
     case 'friend':
       return (
-        <ContactButtons hunter={hunter} contact={contact} extraItems={listRemovalItems(hunter)} />
+        <ContactButtons
+          hunter={hunter}
+          contact={getContactActions(hunter)}
+          extraItems={listRemovalItems(hunter)}
+        />
       )
     case 'stranger':
       return (
@@ -66,7 +74,7 @@ function RelationControls({ hunter, relation, contact }: FriendCardProps): React
   }
 }
 
-export function FriendCard(props: FriendCardProps): ReactElement {
+export const FriendCard = memo(function FriendCard(props: FriendCardProps): ReactElement {
   const { hunter, detail, relation } = props
   return (
     <Card padding="tile" className="gap-2">
@@ -78,4 +86,4 @@ export function FriendCard(props: FriendCardProps): ReactElement {
       )}
     </Card>
   )
-}
+})
