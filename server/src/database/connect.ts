@@ -21,6 +21,8 @@ export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZ
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // Every query here is short, so compiling one costs more than running it.
+    onConnect: (client): unknown => client.query('set jit = off'),
   })
   // An unhandled 'error' event would end the process. The affected query rejects by itself, and the
   // pool replaces the connection.
