@@ -64,7 +64,7 @@ export function NewAccountScreen({ navigation }: ScreenProps<'NewAccount'>): Rea
       <SceneHeading
         localeId="scarlet-forest"
         headline={displayName.trim() || 'New hunter'}
-        detail={region ? `Hunts in ${REGION_NAMES[region]}` : 'Tell the others who you are.'}
+        detail={region ? `Hunts in ${REGION_NAMES[region]}` : 'Introduce yourself.'}
       />
       <FormTextField
         control={control}

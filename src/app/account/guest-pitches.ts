@@ -12,7 +12,7 @@ export const GUEST_PITCHES = {
   hunt: {
     heading: {
       localeId: 'oilwell-basin',
-      headline: 'Never hunt alone',
+      headline: 'Hunt together',
       detail: 'Sign in to find a party for any quest.',
     },
     benefits: [

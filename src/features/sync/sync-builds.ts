@@ -1,3 +1,4 @@
+import type { Build } from '../../../core/builds/types'
 import type { RouteInput, RouteName, RouteOutput } from '../../../core/contract'
 import { SYNC_PAGE_SIZE } from '../../../core/contract/builds'
 import type { BuildChanges } from '../../../core/contract/builds'
@@ -8,6 +9,11 @@ import type { BuildRecords, BuildsStore } from '../builds/create-builds-store'
 
 /** A smaller measured offset is more likely network latency than a wrong clock. */
 const CLOCK_TOLERANCE_MS = 2_000
+/** Each write reindexes every record, so pages are held until they are this share of the store. */
+const MIN_WRITE_RATIO = 0.1
+
+/** The latest pulled version of each build; null for a deletion. */
+type PulledBuilds = Map<string, Build | null>
 
 export interface SyncSession {
   userId: string
@@ -43,19 +49,27 @@ function acknowledgeRecords(
 }
 
 /** A record that is dirty during the pull was edited since the push, so it is the newer one. */
-function mergeChanges(
+function mergeBuilds(
   records: BuildRecords,
-  changes: BuildChanges,
+  pulledBuilds: PulledBuilds,
   clockOffsetMs: number,
 ): RecordChanges {
-  const isReplaceable = ({ id }: { id: string }): boolean => !records.get(id)?.isDirty
-  return {
-    put: changes.builds.filter(isReplaceable).map((build) => {
+  const put: BuildRecord[] = []
+  const remove: string[] = []
+  for (const [id, build] of pulledBuilds) {
+    if (records.get(id)?.isDirty) continue
+    if (build) {
       const updatedAt = Math.max(0, build.updatedAt - clockOffsetMs)
-      return { id: build.id, updatedAt, build: { ...build, updatedAt }, isDirty: false }
-    }),
-    remove: changes.deletions.filter(isReplaceable).map(({ id }) => id),
+      put.push({ id, updatedAt, build: { ...build, updatedAt }, isDirty: false })
+    } else {
+      remove.push(id)
+    }
   }
+  return { put, remove }
+}
+
+function isWriteDue({ buildsStore }: SyncSession, pendingCount: number): boolean {
+  return pendingCount >= buildsStore.getState().records.size * MIN_WRITE_RATIO
 }
 
 async function updateRecords(
@@ -70,23 +84,38 @@ async function pushChanges(session: SyncSession): Promise<void> {
   const { ownerId, records } = session.buildsStore.getState()
   if (ownerId !== session.userId) return
   const dirtyRecords = [...records.values()].filter(({ isDirty }) => isDirty)
+  let cursor = (await session.cursor.read()) ?? 0
+  let acknowledgedCount = 0
   for (let start = 0; start < dirtyRecords.length; start += SYNC_PAGE_SIZE) {
-    const page = dirtyRecords.slice(start, start + SYNC_PAGE_SIZE)
-    const { cursor } = await session.call('pushBuilds', {
-      ...toChanges(page, session.clockOffsetMs),
-      cursor: (await session.cursor.read()) ?? 0,
-    })
-    await updateRecords(session, (current) => acknowledgeRecords(current, page))
+    const end = start + SYNC_PAGE_SIZE
+    const changes = toChanges(dirtyRecords.slice(start, end), session.clockOffsetMs)
+    cursor = (await session.call('pushBuilds', { ...changes, cursor })).cursor
+    if (end < dirtyRecords.length && !isWriteDue(session, end - acknowledgedCount)) continue
+
+    const sentRecords = dirtyRecords.slice(acknowledgedCount, end)
+    await updateRecords(session, (current) => acknowledgeRecords(current, sentRecords))
     await session.cursor.write(cursor)
+    acknowledgedCount = end
   }
 }
 
 async function pullChanges(session: SyncSession): Promise<void> {
-  for (let hasMore = true; hasMore;) {
-    const page = await session.call('pullBuilds', { cursor: (await session.cursor.read()) ?? 0 })
-    await updateRecords(session, (records) => mergeChanges(records, page, session.clockOffsetMs))
-    await session.cursor.write(page.cursor)
+  const pulledBuilds: PulledBuilds = new Map()
+  let cursor = (await session.cursor.read()) ?? 0
+  let hasMore = true
+  while (hasMore) {
+    const page = await session.call('pullBuilds', { cursor })
+    for (const build of page.builds) pulledBuilds.set(build.id, build)
+    for (const { id } of page.deletions) pulledBuilds.set(id, null)
+    cursor = page.cursor
     hasMore = page.hasMore
+    if (hasMore && !isWriteDue(session, pulledBuilds.size)) continue
+
+    await updateRecords(session, (records) =>
+      mergeBuilds(records, pulledBuilds, session.clockOffsetMs),
+    )
+    await session.cursor.write(cursor)
+    pulledBuilds.clear()
   }
 }
 

@@ -3,6 +3,7 @@ import fc from 'fast-check'
 import { EMPTY_LOADOUT } from '../../../../core/builds'
 import { ApiError } from '../../../../core/contract/errors'
 import { createSyncDevice } from '../../../../test/app/sync-device'
+import { createBuild } from '../../../../test/builds/loadouts'
 import { describeOnPostgres } from '../../../../test/server/suite'
 
 const YEAR_MS = 365 * 24 * 60 * 60_000
@@ -157,10 +158,25 @@ describeOnPostgres(
       expect(transferredBuilds.map(({ name }) => name)).toEqual(['Second'])
     })
 
+    it('copies a collection of many pages whole', async () => {
+      const put = Array.from({ length: 2_700 }, () => createBuild()).map((build) => ({
+        id: build.id,
+        updatedAt: build.updatedAt,
+        build,
+        isDirty: true,
+      }))
+      await devices[0].store.getState().updateRecords(hunter.id, () => ({ put }))
+      await devices[0].sync(hunter.call)
+      await devices[1].sync(hunter.call)
+      const countCleanRecords = ({ store }) =>
+        [...store.getState().records.values()].filter(({ isDirty }) => !isDirty).length
+      expect(devices.map(countCleanRecords)).toEqual([put.length, put.length])
+    })
+
     it('uploads every build again to a server that has lost them', async () => {
       const { id } = await save(devices[0], undefined, 'First')
       await devices[0].sync(hunter.call)
-      await backend.database.query('delete from builds')
+      await backend.database.query('truncate builds, build_totals')
       await syncAll()
       expect(getNames(devices[1])).toEqual({ [id]: 'First' })
     })
