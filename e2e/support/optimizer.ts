@@ -32,10 +32,8 @@ export function slowDownSearch(page, { pauseMs, tickMs }) {
   return page.evaluateHandle(
     (clock) => {
       const getRealNow = performance.now.bind(performance)
-      const setRealTimeout = window.setTimeout
       performance.now = () => getRealNow() + (clock.offsetMs += clock.tickMs)
-      window.setTimeout = (handler, delayMs, ...args) =>
-        setRealTimeout(handler, delayMs === 0 ? clock.pauseMs : delayMs, ...args)
+      window.requestIdleCallback = (callback) => window.setTimeout(callback, clock.pauseMs)
       return clock
     },
     { offsetMs: 0, pauseMs, tickMs },

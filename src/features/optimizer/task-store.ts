@@ -4,6 +4,7 @@ import { runInSlices, type RunOutcome, type Scheduler, type Task } from '../../.
 
 /** A run shorter than this shows only its final result. */
 const PUBLISH_INTERVAL_MS = 150
+const IDLE_TIMEOUT_MS = 1
 
 export type TaskStatus = 'idle' | 'running' | 'failed' | RunOutcome
 
@@ -21,14 +22,16 @@ export interface TaskState<Input, Item> {
   resetTask: () => void
 }
 
-const timerScheduler: Scheduler = {
+const idleScheduler: Scheduler = {
   now: () => performance.now(),
-  yieldToHost: () => new Promise((resolve) => setTimeout(resolve, 0)),
+  // On a phone even a 0 ms timer waits for the next frame, which would allow one slice a frame.
+  yieldToHost: () =>
+    new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS })),
 }
 
 export function createTaskStore<Input, Item>(
   createTask: (input: Input) => Task<Item[]>,
-  scheduler = timerScheduler,
+  scheduler = idleScheduler,
 ): UseBoundStore<StoreApi<TaskState<Input, Item>>> {
   let currentRun: AbortController | null = null
 

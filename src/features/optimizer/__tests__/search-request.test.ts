@@ -15,6 +15,8 @@ import { useInventoryStore } from '../../inventory/inventory-store'
 import { createGearFields, createLoadout, createSearchRequest } from '../search-request'
 import { runSearches, useRelaxationsStore, useSetsStore, useStillFitsStore } from '../search-stores'
 
+Object.assign(globalThis, { requestIdleCallback: setImmediate })
+
 function createSkillLevels(levels) {
   return Object.entries(levels).map(([name, level]) => ({
     skillId: findSkillByName(name).id,
