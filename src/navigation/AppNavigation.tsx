@@ -1,9 +1,9 @@
-import { PortalProvider } from '@gorhom/portal'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { useMemo, type ReactElement } from 'react'
 
 import { ConfirmationHost } from '../app/shell/ConfirmationHost'
 import { ToastHost } from '../app/shell/ToastHost'
+import { ModalHost } from '../components/organisms'
 import { useTheme } from '../theme'
 import { APP_AREAS } from './areas'
 import { linking } from './linking'
@@ -25,11 +25,11 @@ export function AppNavigation(): ReactElement {
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <PortalProvider>
+      <ModalHost>
         <RootStack />
         {APP_AREAS.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
         <ConfirmationHost />
-      </PortalProvider>
+      </ModalHost>
       <ToastHost />
     </NavigationContainer>
   )

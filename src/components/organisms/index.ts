@@ -1,4 +1,5 @@
 export { Dialog } from './Dialog/Dialog'
+export { ModalHost } from './ModalPortal'
 export { SelectChip } from './SelectChip/SelectChip'
 export { ActionSheet, type SheetAction } from './Sheet/ActionSheet'
 export { ListSheet } from './Sheet/ListSheet'

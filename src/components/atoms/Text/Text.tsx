@@ -38,7 +38,8 @@ export function Text({
     <NativeText
       allowFontScaling={!isFixedSize}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={`min-w-0 ${sizeClass} ${WEIGHT_CLASSES[weight ?? defaultWeight]} ${className}`}
+      // On a phone, text in a row overflows instead of wrapping unless it may shrink.
+      className={`min-w-0 shrink ${sizeClass} ${WEIGHT_CLASSES[weight ?? defaultWeight]} ${className}`}
       style={[
         { color: colors[TONE_ROLES[tone]] },
         isTabular && { fontVariant: ['tabular-nums'] },

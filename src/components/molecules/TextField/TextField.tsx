@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { Input, Text, type InputProps } from '../../atoms'
+import { Input, Text, useAnnouncement, type InputProps } from '../../atoms'
 
 export interface TextFieldProps extends InputProps {
   label: string
@@ -20,6 +20,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false)
   const validBorderClass = isFocused ? 'border-brand' : 'border-border-strong'
+  useAnnouncement(error)
   return (
     <View className={`gap-1.5 ${className}`}>
       <Text variant="label">{label}</Text>

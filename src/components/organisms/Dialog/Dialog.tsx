@@ -23,6 +23,7 @@ function DialogCard({ onClose, title, message, children }: DialogProps): ReactEl
   return (
     <View
       accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
       className="absolute inset-0 items-center justify-center px-5"
       style={{
         paddingTop: insets.top + 16,

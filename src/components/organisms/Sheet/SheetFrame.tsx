@@ -1,4 +1,5 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet'
+import { useIsFocused } from '@react-navigation/native'
 import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
@@ -69,7 +70,8 @@ function AnimatedSheet({
   return (
     <View
       aria-hidden={!isVisible}
-      accessibilityViewIsModal
+      accessibilityViewIsModal={isVisible}
+      onAccessibilityEscape={onClose}
       className={`absolute inset-0 ${isVisible ? '' : 'pointer-events-none'}`}
     >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
@@ -98,10 +100,11 @@ function AnimatedSheet({
 }
 
 export function SheetFrame(props: SheetFrameProps): ReactElement | null {
-  const { isVisible, onClose } = props
+  // A link or a notification can open another screen, which the sheet would cover.
+  const isVisible = useIsFocused() && props.isVisible
   const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed')
   const [openCount, setOpenCount] = useState(0)
-  useModalBehavior(isVisible, onClose)
+  useModalBehavior(isVisible, props.onClose)
 
   if (isVisible && phase !== 'open') {
     setPhase('open')
@@ -118,7 +121,7 @@ export function SheetFrame(props: SheetFrameProps): ReactElement | null {
   if (phase === 'closed') return null
   return (
     <ModalPortal>
-      <AnimatedSheet key={openCount} {...props} />
+      <AnimatedSheet key={openCount} {...props} isVisible={isVisible} />
     </ModalPortal>
   )
 }

@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useEffectEvent, type ReactElement } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, {
   FadeIn,
@@ -13,7 +13,7 @@ import Animated, {
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { Icon, IconButton, Text, Touchable, WASH_CLASSES } from '../../atoms'
+import { Icon, IconButton, Text, Touchable, useAnnouncement, WASH_CLASSES } from '../../atoms'
 
 const SWIPE_DISMISS_DISTANCE = 70
 const ACTION_EXTRA_DURATION_MS = 3000
@@ -44,8 +44,8 @@ export function Toast({ tone, message, action, onDismiss }: ToastProps): ReactEl
       else offsetX.set(withTiming(0))
     })
 
+  useAnnouncement(message)
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message)
     if (durationMs === null) return
     const timer = setTimeout(
       () => handleTimeout(),
