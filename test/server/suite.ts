@@ -23,7 +23,8 @@ function describeWithBackend(
       Object.assign(backend, await startBackend({ ...options, database }))
     })
     afterEach(async () => {
-      await backend.close()
+      // `close` is absent when set-up failed, and that failure is the one to report.
+      await backend.close?.()
       await database?.deleteAllRows()
     })
     afterAll(() => database?.drop())
