@@ -20,6 +20,7 @@ import {
   sendMessage,
 } from '../support/chat'
 import { setOffline } from '../support/phone'
+import { chooseBuildAction } from '../support/sharing'
 
 const LONGEST_NAME = 'W'.repeat(20)
 const NO_COSMETICS = { theme: null, effect: null, halo: null, banner: null }
@@ -135,6 +136,13 @@ test('direct room', async ({ backend, openPhone }) => {
   await getButton(page, 'View image').click()
   await captureScreen(page, 'chat-image')
   await getButton(page, 'Close').click()
+  await getButton(page, 'Open build Dash bow').click()
+  await getButton(page, 'Import').click()
+  await chooseBuildAction(page, 'Dash bow', 'Share')
+  await captureScreen(page, 'chat-post-build')
+  await getButton(page, 'Close').click()
+
+  await openRoom(page, 'Wren')
   await kestrel.call('blockHunter', { userId: wren.id })
   await captureScreen(page, 'chat-room-blocked')
 })

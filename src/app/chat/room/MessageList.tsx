@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
-import { View, type NativeScrollEvent } from 'react-native'
+import { View } from 'react-native'
 
 import { isPublicRoom, parseRoomId } from '../../../../core/chat/room-id'
 import type { RoomDetails } from '../../../../core/contract/chat'
@@ -13,26 +13,16 @@ import type { TimelineRow } from '../../../features/chat/timeline-rows'
 import { useReadMarker } from '../../../features/chat/use-read-marker'
 import { JumpToNewest } from './JumpToNewest'
 import { MessageRow, type MessageHandlers } from './MessageRow'
+import { useFollowNewest } from './use-follow-newest'
 import { useSeenMessage } from './use-seen-message'
 
-/** Within this fraction of the list's height from its end, new messages scroll into view. */
-const END_THRESHOLD = 0.2
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: END_THRESHOLD,
-  // An animation falls behind in a busy room, and the list then stops following.
-  animateAutoScrollToBottom: false,
-}
+const SCROLL_ANCHORING = { startRenderingFromBottom: true }
 const VIEWABILITY = { viewAreaCoveragePercentThreshold: 20, minimumViewTime: 0 }
 
 interface MessageListProps extends MessageHandlers {
   room: RoomDetails
   rows: TimelineRow[]
   hasOlder: boolean
-}
-
-function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
-  return contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + END_THRESHOLD)
 }
 
 function getRowType({ message, isOwn, isGroupStart }: TimelineRow): string {
@@ -48,17 +38,20 @@ function findInitialIndex(roomId: string, rows: readonly TimelineRow[]): number 
 export function MessageList({ room, rows, hasOlder, ...handlers }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<TimelineRow>>(null)
   const [initialIndex] = useState(() => findInitialIndex(room.id, rows))
-  const [isAtEnd, setIsAtEnd] = useState(true)
+  const { isFollowing, jumpToNewest, listProps } = useFollowNewest(
+    listRef,
+    initialIndex === undefined,
+  )
   const [seenMessage, recordViewableRows] = useSeenMessage(rows)
   const olderPage = useMutation({ mutationFn: () => loadOlderMessages(room.id) })
   useReadMarker(room, seenMessage, useIsFocused())
 
   const lastQueuedAt = rows.at(-1)?.outboxEntry?.queuedAt
   useEffect(() => {
-    if (lastQueuedAt) listRef.current?.scrollToEnd({ animated: false })
-  }, [lastQueuedAt])
+    if (lastQueuedAt) jumpToNewest()
+  }, [lastQueuedAt, jumpToNewest])
 
-  const shouldTrim = isAtEnd && rows.length > MAX_TIMELINE_LENGTH
+  const shouldTrim = isFollowing && rows.length > MAX_TIMELINE_LENGTH
   useEffect(() => {
     if (shouldTrim) updateTimeline(room.id, trimTimeline)
   }, [shouldTrim, room.id])
@@ -96,18 +89,18 @@ export function MessageList({ room, rows, hasOlder, ...handlers }: MessageListPr
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
+        {...listProps}
         viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={recordViewableRows}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
-      {!isAtEnd && (
+      {!isFollowing && (
         <JumpToNewest
           unseenCount={
             rows.filter((row) => !row.isOwn && row.message.sequence > seenSequence).length
           }
-          onPress={() => listRef.current?.scrollToEnd({ animated: false })}
+          onPress={jumpToNewest}
         />
       )}
     </View>
