@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { CODE_LENGTH } from '../../../core/contract/accounts'
-import { Input, Text } from '../../components/atoms'
+import { Input, Text, useAnnouncement } from '../../components/atoms'
 import { extractCodeDigits } from '../../features/account/code-input'
 
 const DIGIT_STYLE = {
@@ -19,6 +19,7 @@ interface CodeFieldProps {
 }
 
 export function CodeField({ value, error, onChange }: CodeFieldProps): ReactElement {
+  useAnnouncement(error)
   return (
     <View className="gap-1.5">
       <Text variant="label">Code</Text>

@@ -24,14 +24,21 @@ export function ModalHost({ children }: { children: ReactNode }): ReactElement {
   )
 }
 
+interface ModalPortalProps {
+  /** False while the modal is mounted, but closing or hidden. */
+  isActive: boolean
+  children: ReactNode
+}
+
 /** The portal host renders its nodes as one array, so each needs a key to keep its state. */
-export function ModalPortal({ children }: { children: ReactNode }): ReactElement {
+export function ModalPortal({ isActive, children }: ModalPortalProps): ReactElement {
   const id = useId()
   const setModalCount = useContext(SetModalCountContext)
   useEffect(() => {
+    if (!isActive) return
     setModalCount((count) => count + 1)
     return () => setModalCount((count) => count - 1)
-  }, [setModalCount])
+  }, [isActive, setModalCount])
   return (
     <Portal>
       <Fragment key={id}>{children}</Fragment>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import type { ReactElement, ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
@@ -17,14 +18,20 @@ interface DialogProps {
   children: ReactNode
 }
 
-function DialogCard({ onClose, title, message, children }: DialogProps): ReactElement {
+function DialogCard({
+  onClose,
+  title,
+  message,
+  children,
+  isActive,
+}: DialogProps & { isActive: boolean }): ReactElement {
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState((state) => state.height)
   return (
     <View
-      accessibilityViewIsModal
+      accessibilityViewIsModal={isActive}
       onAccessibilityEscape={onClose}
-      className="absolute inset-0 items-center justify-center px-5"
+      className={`absolute inset-0 items-center justify-center px-5 ${isActive ? '' : 'hidden'}`}
       style={{
         paddingTop: insets.top + 16,
         paddingBottom: Math.max(keyboardHeight, insets.bottom) + 16,
@@ -51,11 +58,13 @@ function DialogCard({ onClose, title, message, children }: DialogProps): ReactEl
 }
 
 export function Dialog(props: DialogProps): ReactElement | null {
-  useModalBehavior(props.isVisible, props.onClose)
+  // Under a screen that a link opened, the dialog hides but keeps what was typed in it.
+  const isActive = useIsFocused() && props.isVisible
+  useModalBehavior(isActive, props.onClose)
   if (!props.isVisible) return null
   return (
-    <ModalPortal>
-      <DialogCard {...props} />
+    <ModalPortal isActive={isActive}>
+      <DialogCard {...props} isActive={isActive} />
     </ModalPortal>
   )
 }

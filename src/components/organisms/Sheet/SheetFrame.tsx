@@ -120,7 +120,7 @@ export function SheetFrame(props: SheetFrameProps): ReactElement | null {
 
   if (phase === 'closed') return null
   return (
-    <ModalPortal>
+    <ModalPortal isActive={isVisible}>
       <AnimatedSheet key={openCount} {...props} isVisible={isVisible} />
     </ModalPortal>
   )
