@@ -2,13 +2,16 @@ import { SPECIES_LABELS, type Species } from '../../../core/catalog'
 
 export { formatCount, formatSigned, formatSkillLevels, getDisplayedElement } from '../builds/format'
 
+/** On Hermes, `toLocaleString` builds a platform formatter at every call. */
+const integerFormat = new Intl.NumberFormat('en-US')
+
 /** Joins the parts that are present with a middle dot. */
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ')
 }
 
 export function formatInteger(value: number): string {
-  return value.toLocaleString('en-US')
+  return integerFormat.format(value)
 }
 
 export function formatSpecies(species: Species | null): string {
