@@ -25,6 +25,8 @@ const App = createApp(
 )
 
 if (Platform.OS === 'web') {
+  // React Native has idle callbacks, but Safari does not.
+  window.requestIdleCallback ??= (callback) => window.setTimeout(callback)
   listenForConditionEvents()
   listenForPushTriggers()
 }
