@@ -4,6 +4,24 @@ import { join } from 'node:path'
 const PLATFORMS = ['ios', 'android']
 const MAX_BUNDLE_BYTES = 8_000_000
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|e2e|bench)\/|^\/(src|core)\/.*__tests__/
+/** A color variable whose full name occurs only in the stylesheet that NativeWind compiles. */
+const STYLESHEET_MARKER = '--brandWash'
+
+function listBundleFaults(bytecode: Buffer, sources: string[]): string[] {
+  const faults = sources
+    .filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source))
+    .map((source) => `the bundle contains ${source}`)
+  if (!sources.includes('/src/boot/create-app.tsx')) {
+    faults.push('the source map does not list project files by root-relative path')
+  }
+  if (!bytecode.includes(STYLESHEET_MARKER)) {
+    faults.push(`the bundle lacks the compiled stylesheet: ${STYLESHEET_MARKER} was not found`)
+  }
+  if (bytecode.length > MAX_BUNDLE_BYTES) {
+    faults.push(`the bundle has ${bytecode.length} bytes; the limit is ${MAX_BUNDLE_BYTES}`)
+  }
+  return faults
+}
 
 function checkBundle(platform: string): void {
   const bundleDirectory = join(__dirname, '../dist/_expo/static/js', platform)
@@ -11,23 +29,13 @@ function checkBundle(platform: string): void {
   if (!bundleName) throw new Error(`${bundleDirectory} contains no Hermes bundle`)
 
   const bundlePath = join(bundleDirectory, bundleName)
+  const bytecode = readFileSync(bundlePath)
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] }
-  if (!sources.includes('/src/boot/create-app.tsx')) {
-    throw new Error(`The ${platform} source map does not list project files by root-relative path`)
+  console.log(`${platform}: ${(bytecode.length / 1e6).toFixed(2)} MB, ${sources.length} modules`)
+  for (const fault of listBundleFaults(bytecode, sources)) {
+    console.error(`${platform}: ${fault}`)
+    process.exitCode = 1
   }
-  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source))
-  if (developmentSources.length > 0) {
-    throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}`)
-  }
-  const byteCount = readFileSync(bundlePath).length
-  if (byteCount > MAX_BUNDLE_BYTES) {
-    throw new Error(
-      `The ${platform} bundle has ${byteCount} bytes; the limit is ${MAX_BUNDLE_BYTES}`,
-    )
-  }
-  console.log(
-    `${platform}: ${(byteCount / 1e6).toFixed(2)} MB, ${sources.length} modules, none from dev/ or test/`,
-  )
 }
 
 PLATFORMS.forEach(checkBundle)
