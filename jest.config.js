@@ -1,4 +1,6 @@
-const ESM_PACKAGES = 'lucide-react-native|@shopify/flash-list|react-error-boundary|@notifee'
+/** Packages that ship ES modules or worklets, and that the presets do not transform. */
+const TRANSFORMED_PACKAGES =
+  'lucide-react-native|@shopify/flash-list|react-error-boundary|@notifee|@gorhom/bottom-sheet'
 
 function createAppProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`)
@@ -8,10 +10,14 @@ function createAppProject(platform) {
     testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/app/setup.js'],
-    moduleNameMapper: { '\\.css$': '<rootDir>/test/app/empty-module.js' },
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/app/empty-module.js',
+      // Metro's entry. The worklets of the CommonJS build capture whole modules.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+      pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES}|`),
     ),
   }
 }

@@ -16,6 +16,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 )
 
+// The presets have no network or random source, so Node's take the place of the phone's.
+jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'))
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'))
+
 // FlashList renders no rows without measurements, and its own Jest setup is broken in 2.0.2.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const createMeasurement = (height) => () => ({ x: 0, y: 0, width: 390, height })
@@ -23,6 +27,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
     measureParentSize: createMeasurement(844),
     measureFirstChildLayout: createMeasurement(844),
-    measureItemLayout: createMeasurement(48),
+    measureItemLayout: createMeasurement(120),
   }
 })
