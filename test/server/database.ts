@@ -7,13 +7,13 @@ const ADMIN_URL = process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:543
 
 export interface TestDatabase {
   url: string
-  query<Row extends QueryResultRow>(text: string, values?: unknown[]): Promise<Row[]>
+  query: <Row extends QueryResultRow>(text: string, values?: unknown[]) => Promise<Row[]>
   listTables(): Promise<string[]>
   deleteAllRows(): Promise<void>
   drop(): Promise<void>
 }
 
-async function runQuery<Row extends QueryResultRow>(
+export async function runQuery<Row extends QueryResultRow>(
   url: string,
   text: string,
   values?: unknown[],
