@@ -2,6 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef, type ReactElement } from 'react'
 import { Keyboard } from 'react-native'
 
+import { FreezeWhileHidden } from './FreezeWhileHidden'
+
 /** Anchoring the visible row would hide new first results after a search or sort. */
 const NO_SCROLL_ANCHORING = { disabled: true }
 
@@ -21,12 +23,14 @@ export function VirtualList<Item>({
   }, [scrollResetKey])
 
   return (
-    <FlashList
-      ref={listRef}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={() => Keyboard.dismiss()}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      {...listProps}
-    />
+    <FreezeWhileHidden>
+      <FlashList
+        ref={listRef}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        {...listProps}
+      />
+    </FreezeWhileHidden>
   )
 }
