@@ -19,10 +19,11 @@ async function main(): Promise<void> {
     exitWithMessage(`Cannot use the database at DATABASE_URL: ${error.message || error.code}`),
   )
 
+  const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM)
   const server = await createServer({
     storage: createPostgresStorage(database),
     bus: createPostgresBus(settings.DATABASE_URL),
-    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mailer,
     clock: Date,
     log: { level: 'info' },
     trustedProxies: settings.TRUSTED_PROXIES,
@@ -34,7 +35,7 @@ async function main(): Promise<void> {
         DRAIN_TIMEOUT_MS,
         `Draining took over ${DRAIN_TIMEOUT_MS} ms`,
       ).unref()
-      void server.close()
+      void server.close().then(mailer.close)
     })
   }
   server.startTimers()

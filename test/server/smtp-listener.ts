@@ -5,7 +5,7 @@ import { waitUntil } from './wait-until'
 
 export interface SmtpListener {
   url: string
-  mails: { recipients: string[]; source: string }[]
+  mails: { recipients: string[]; source: string; sessionId: string }[]
   /** Removes the oldest mail to `address`, waiting for one, and returns its sign-in code. */
   takeCode(address: string): Promise<string>
   close(): Promise<void>
@@ -17,13 +17,15 @@ export async function startSmtpListener(): Promise<SmtpListener> {
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    closeTimeout: 1,
     onRcptTo({ address }, _session, callback) {
       callback(address.startsWith('refused@') ? new Error('Mailbox unavailable') : undefined)
     },
-    async onData(stream, { envelope }, callback) {
+    async onData(stream, { envelope, id }, callback) {
       mails.push({
         recipients: envelope.rcptTo.map((to) => to.address),
         source: await text(stream),
+        sessionId: id,
       })
       callback()
     },
