@@ -7,6 +7,8 @@ export interface Batch {
   senderId: string
   /** Consecutive for each sender, so a receiver can tell that it missed a batch. */
   sequence: number
+  /** The sender's previous batch failed. A receiver that has timed the sender out cannot tell. */
+  followsFailure: boolean
   isFinal: boolean
   messages: BusMessage[]
 }

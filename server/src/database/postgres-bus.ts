@@ -28,6 +28,7 @@ export function createPostgresBus(
   let sequence = 0
   let lastFlush = Promise.resolve()
   let isFlushScheduled = false
+  let hasFlushFailed = false
   let isClosed = false
   let heartbeatTimer: NodeJS.Timeout | undefined
 
@@ -35,7 +36,7 @@ export function createPostgresBus(
     const peer = peers.get(batch.senderId)
     if (batch.isFinal) peers.delete(batch.senderId)
     else peers.set(batch.senderId, { sequence: batch.sequence, missedHeartbeats: 0 })
-    if (peer && batch.sequence !== peer.sequence + 1) listener.onGap()
+    if (batch.followsFailure || (peer && batch.sequence !== peer.sequence + 1)) listener.onGap()
     for (const message of batch.messages) listener.onMessage(message)
     // Answering a new peer at once lets it notice if this process dies before its next heartbeat.
     if (!peer) scheduleFlush()
@@ -80,7 +81,13 @@ export function createPostgresBus(
   async function flush(): Promise<void> {
     if (!client && !isClosed) await connect().then(listener.onGap, listener.onError)
     isFlushScheduled = false
-    const batch = { senderId, sequence: ++sequence, isFinal: isClosed, messages: pendingMessages }
+    const batch = {
+      senderId,
+      sequence: ++sequence,
+      followsFailure: hasFlushFailed,
+      isFinal: isClosed,
+      messages: pendingMessages,
+    }
     pendingMessages = []
     const connection = client
     await connection
@@ -90,6 +97,7 @@ export function createPostgresBus(
         values: [encodeNotices(batch)],
       })
       .catch((error: unknown) => dropConnection(connection, error))
+    hasFlushFailed = client === null
   }
 
   function scheduleFlush(): void {

@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 import { createTestDatabase } from '../../../../test/server/database'
+import { startDatabaseProxy } from '../../../../test/server/database-proxy'
 import { waitUntil } from '../../../../test/server/wait-until'
 import { createNoticeDecoder, encodeNotices } from '../notices'
 import { BUS_CHANNEL, createPostgresBus } from '../postgres-bus'
@@ -7,6 +8,7 @@ import { BUS_CHANNEL, createPostgresBus } from '../postgres-bus'
 const createBatch = (fields) => ({
   senderId: 'peer',
   sequence: 1,
+  followsFailure: false,
   isFinal: false,
   messages: [],
   ...fields,
@@ -39,8 +41,8 @@ describe('the PostgreSQL bus', () => {
   afterEach(() => Promise.all(buses.splice(0).map((bus) => bus.close())))
   afterAll(() => database.drop())
 
-  async function startBus(heartbeatIntervalMs) {
-    const bus = createPostgresBus(database.url, heartbeatIntervalMs)
+  async function startBus(heartbeatIntervalMs, databaseUrl = database.url) {
+    const bus = createPostgresBus(databaseUrl, heartbeatIntervalMs)
     const observed = { bus, payloads: [], gapCount: 0, errorCount: 0 }
     await bus.start({
       onMessage: ({ payload }) => observed.payloads.push(payload),
@@ -80,6 +82,20 @@ describe('the PostgreSQL bus', () => {
     const receiver = await startBus(10)
     await notifyAsPeer()
     expect(await waitUntil(() => receiver.gapCount)).toBe(1)
+  })
+
+  it('reports a second gap when a silent peer returns without what it published meanwhile', async () => {
+    const proxy = await startDatabaseProxy(database.url)
+    const receiver = await startBus(100)
+    const sender = await startBus(10, proxy.url)
+    proxy.stop()
+    const gapCountDuringOutage = await waitUntil(() => receiver.gapCount)
+    await proxy.start()
+    await waitUntil(() => sender.gapCount)
+    sender.bus.publish({ topic: 'topic', payload: 'after' })
+    await waitUntil(() => receiver.payloads.includes('after'))
+    proxy.stop()
+    expect(receiver.gapCount).toBeGreaterThan(gapCountDuringOutage)
   })
 
   it('reconnects, and then reports a gap', async () => {
