@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import sharp from 'sharp'
 
@@ -264,4 +265,28 @@ test('a hunter exports their data, then deletes their account', async ({ backend
   const storedText = await page.evaluate(() => JSON.stringify(localStorage))
   for (const text of [hunter.email, hunter.token, 'Last build'])
     expect(storedText).not.toContain(text)
+})
+
+test('a banned hunter can still export and delete their account', async ({
+  backend,
+  openPhone,
+}) => {
+  const hunter = await backend.createHunter()
+  const moderator = await backend.createHunter({ role: 'mod' })
+  await saveBuild(hunter, 'Last build')
+  const page = await openPhone(hunter)
+  await expect(getVisibleText(page, 'Last build')).toBeVisible()
+  await openTab(page, 'Chat')
+  await moderator.call('createReport', { userId: hunter.id, reason: 'spam' })
+  await moderator.call('decideCase', { id: randomUUID(), subjectId: hunter.id, decision: 'ban' })
+  await expect(getVisibleText(page, 'This account is banned')).toBeVisible()
+
+  await pressRow(page, 'Settings')
+  await pressRow(page, 'Delete account')
+  expect(JSON.parse(await downloadFrom(page, 'Export my data'))).toMatchObject({
+    builds: [{ name: 'Last build' }],
+  })
+  await getButton(page, 'Delete my account').click()
+  await getButton(page, 'Delete forever').click()
+  await expect(getVisibleText(page, 'Your account was deleted')).toBeVisible()
 })

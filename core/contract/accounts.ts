@@ -1,5 +1,5 @@
 import { boolean, object, string } from 'yup'
-import { defineRoute, emptySchema } from './define'
+import { ALLOWS_BANNED, defineRoute, emptySchema } from './define'
 import { displayNameSchema, regionSchema } from './hunter'
 import type { Account } from './hunter'
 import { uuidSchema } from './schemas'
@@ -73,8 +73,8 @@ export const accountsRoutes = {
     newAccountFormSchema.shape({ token: string().required() }),
     PUBLIC,
   ).returns<Account>(),
-  signOut: defineRoute('POST', '/auth/signout', emptySchema).returns(),
-  getAccount: defineRoute('GET', '/me', emptySchema).returns<Account>(),
+  signOut: defineRoute('POST', '/auth/signout', emptySchema, ALLOWS_BANNED).returns(),
+  getAccount: defineRoute('GET', '/me', emptySchema, ALLOWS_BANNED).returns<Account>(),
 }
 
 export interface AccountsServerEvents {

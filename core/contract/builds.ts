@@ -1,7 +1,7 @@
 import { array, object } from 'yup'
 import { buildSchema } from '../builds/schema'
 import type { Build } from '../builds/types'
-import { defineRoute } from './define'
+import { ALLOWS_BANNED, defineRoute } from './define'
 import { integerSchema, timestampSchema, uuidSchema } from './schemas'
 
 export const SYNC_PAGE_SIZE = 200
@@ -24,9 +24,12 @@ export interface BuildChanges {
 const cursorSchema = integerSchema(0, Number.MAX_SAFE_INTEGER).default(0)
 
 export const buildsRoutes = {
-  pullBuilds: defineRoute('GET', '/builds', object({ cursor: cursorSchema })).returns<
-    BuildChanges & { cursor: number; hasMore: boolean }
-  >(),
+  pullBuilds: defineRoute(
+    'GET',
+    '/builds',
+    object({ cursor: cursorSchema }),
+    ALLOWS_BANNED,
+  ).returns<BuildChanges & { cursor: number; hasMore: boolean }>(),
   /** The returned cursor passes the phone's own changes, unless it has others still to pull. */
   pushBuilds: defineRoute(
     'PUT',

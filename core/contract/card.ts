@@ -3,7 +3,7 @@ import type { NamedLoadout } from '../builds/types'
 import { WEAPON_TYPES } from '../catalog/enums'
 import { COSMETIC_SLOTS } from '../progression/cosmetics'
 import type { HuntRewardOutcome, Reward } from '../progression/rewards'
-import { defineRoute, emptySchema } from './define'
+import { ALLOWS_BANNED, defineRoute, emptySchema } from './define'
 import {
   displayNameSchema,
   hunterRankSchema,
@@ -89,11 +89,15 @@ export const cardRoutes = {
     object({ slot: string().oneOf(COSMETIC_SLOTS).required(), itemId: itemIdSchema.nullable() }),
   ).returns<Account>(),
   getPaidHuntCount: defineRoute('GET', '/me/paid-hunts', emptySchema).returns<{ count: number }>(),
-  exportAccount: defineRoute('GET', '/me/export', emptySchema).returns<Record<string, unknown>>(),
+  /** Everything but the builds and messages, which have no bound and are read in pages. */
+  exportAccount: defineRoute('GET', '/me/export', emptySchema, ALLOWS_BANNED).returns<
+    Record<string, unknown>
+  >(),
   deleteAccount: defineRoute(
     'DELETE',
     '/me',
     object({ eraseMessages: boolean().required() }),
+    ALLOWS_BANNED,
   ).returns(),
 }
 

@@ -18,6 +18,8 @@ export interface Route<
   method: HttpMethod
   path: string
   access?: Access
+  /** Serves a banned hunter too. */
+  allowsBanned?: boolean
   bodyLimitBytes?: number
 }
 
@@ -25,6 +27,9 @@ export type InputOf<Definition extends Operation> = NonNullable<Definition['type
 export type OutputOf<Definition extends Operation> = NonNullable<Definition['types']>['output']
 
 export const emptySchema = object({})
+
+/** The options of a route that a hunter needs to sign out, or to export or delete their data. */
+export const ALLOWS_BANNED = { allowsBanned: true }
 
 /**
  * Defines an HTTP route. Its input is one flat object: fields named in `path` travel there, and the
@@ -34,7 +39,7 @@ export function defineRoute<Schema extends AnyObjectSchema, Access extends Route
   method: HttpMethod,
   path: string,
   schema: Schema,
-  options: { access?: Access; bodyLimitBytes?: number } = {},
+  options: { access?: Access; allowsBanned?: boolean; bodyLimitBytes?: number } = {},
 ): { returns: <Output = void>() => Route<InferType<Schema>, Output, Access> } {
   return { returns: () => ({ method, path, schema, ...options }) }
 }

@@ -57,6 +57,10 @@ export async function findOrCreateHunter(
   throw new Error(`No unused hunter ID after ${MAX_HUNTER_ID_ATTEMPTS} attempts`)
 }
 
+export function assertNotBanned({ bannedAt }: Account): void {
+  if (bannedAt !== null) throw new ApiError('banned')
+}
+
 /** Locks the hunter's row until `tx` ends and returns its current values, or throws `not_found`. */
 export async function lockHunter(tx: Context, userId: string): Promise<Account> {
   const [hunter] = await tx.stores.hunters.lock([userId])

@@ -42,7 +42,6 @@ export async function authenticate({ stores, clock }: Context, token: string): P
   const now = clock.now()
   if (!session || session.expiresAt <= now) throw new ApiError('unauthorized')
   const { hunter, sessionId, expiresAt } = session
-  if (hunter.bannedAt !== null) throw new ApiError('banned')
 
   const renewedExpiry = now + SESSION_LIFETIME_MS
   if (renewedExpiry - expiresAt > DAY_MS) await stores.sessions.extend(sessionId, renewedExpiry)

@@ -77,8 +77,6 @@ export async function verifyCode(
     }
 
     const account = (await hunters.findByEmail(attempt.email)) ?? null
-    if (account && account.bannedAt !== null) throw new ApiError('banned')
-
     // Deriving the token lets a repeat of this one request get the same session again.
     const token = computeHmac(attempt.tokenKey, attemptId + requestId)
     if (attempt.tokenHash === null) {
@@ -109,7 +107,6 @@ export function createAccount(
     if (!attempt.needsProfile) return (await authenticate(tx, token)).hunter
 
     const hunter = await findOrCreateHunter(tx, { email: attempt.email, displayName, region })
-    if (hunter.bannedAt !== null) throw new ApiError('banned')
     await createSession(tx, hunter.id, token)
     await tx.stores.signInAttempts.update(attempt.idHash, { needsProfile: false })
     return hunter

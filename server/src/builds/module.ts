@@ -1,8 +1,7 @@
-import { MAX_SYNCED_BUILDS } from '../../../core/contract/builds'
 import type { buildsRoutes } from '../../../core/contract/builds'
 import type { ServerContext } from '../kernel/context'
 import type { ServerModule } from '../kernel/module'
-import { extractBuilds, pullBuilds, pushBuilds } from './sync'
+import { pullBuilds, pushBuilds } from './sync'
 
 export function createBuildsModule(context: ServerContext): ServerModule<typeof buildsRoutes> {
   return {
@@ -10,8 +9,5 @@ export function createBuildsModule(context: ServerContext): ServerModule<typeof 
       pullBuilds: ({ hunter, input }) => pullBuilds(context, hunter.id, input.cursor),
       pushBuilds: ({ hunter, input }) => pushBuilds(context, hunter.id, input),
     },
-    exportData: async (hunter) => ({
-      builds: extractBuilds(await context.stores.builds.listAfter(hunter.id, 0, MAX_SYNCED_BUILDS)),
-    }),
   }
 }

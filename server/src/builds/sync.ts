@@ -9,7 +9,7 @@ import type { BuildRow, BuildTotalsRow } from './tables'
 
 type Change = Pick<BuildRow, 'id' | 'updatedAt' | 'content'>
 
-export function extractBuilds(rows: readonly BuildRow[]): Build[] {
+function extractBuilds(rows: readonly BuildRow[]): Build[] {
   return rows.flatMap(({ id, updatedAt, content }) =>
     content ? { ...content, id, updatedAt } : [],
   )

@@ -5,6 +5,7 @@ import type { RouteName } from '../../../core/contract'
 import type { Route } from '../../../core/contract/define'
 import { ApiError } from '../../../core/contract/errors'
 import { hasRequestBody } from '../../../core/contract/wire'
+import { assertNotBanned } from '../accounts/hunters'
 import { authenticate } from '../accounts/sessions'
 import type { Caller } from '../accounts/sessions'
 import type { Context } from '../kernel/context'
@@ -20,6 +21,7 @@ async function authorize(context: Context, route: Route, request: FastifyRequest
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/)?.[1]
   if (!token) throw new ApiError('unauthorized')
   const caller = await authenticate(context, token)
+  if (!route.allowsBanned) assertNotBanned(caller.hunter)
   if (route.access === 'moderator' && caller.hunter.role !== 'mod') throw new ApiError('forbidden')
   return caller
 }

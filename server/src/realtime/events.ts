@@ -15,8 +15,7 @@ export interface Events {
     data: ServerEvents[Name],
     exceptUserIds?: readonly string[],
   ): void
-  removeFromChannel(channel: string, userIds: readonly string[]): void
-  /** Closes the sockets of one session, or all of the hunter's. Their apps sign out. */
+  /** Closes the sockets of one session, or all of the hunter's. */
   disconnectHunter(userId: string, sessionId?: string): void
   /** `payload` must survive JSON. */
   publish<Payload>(topic: Topic<Payload>, payload: NoInfer<Payload>): void
@@ -30,9 +29,6 @@ export const channelFrameTopic = defineTopic<{
   frame: string
   exceptUserIds?: readonly string[]
 }>('channel.frame')
-export const channelRemovalTopic = defineTopic<{ channel: string; userIds: readonly string[] }>(
-  'channel.removal',
-)
 export const disconnectTopic = defineTopic<{ userId: string; sessionId?: string }>(
   'hunter.disconnect',
 )
@@ -52,7 +48,6 @@ export function createEvents(publishMessage: (message: BusMessage) => void): Eve
     sendToChannel(channel, event, data, exceptUserIds) {
       publish(channelFrameTopic, { channel, frame: JSON.stringify({ event, data }), exceptUserIds })
     },
-    removeFromChannel: (channel, userIds) => publish(channelRemovalTopic, { channel, userIds }),
     disconnectHunter: (userId, sessionId) => publish(disconnectTopic, { userId, sessionId }),
   }
 }

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../kernel/context'
 import type { AnyModule } from '../kernel/module'
 import { encodeEvent } from './connection'
-import { channelFrameTopic, channelRemovalTopic, disconnectTopic, hunterFrameTopic } from './events'
+import { channelFrameTopic, disconnectTopic, hunterFrameTopic } from './events'
 
 /** A connected hunter's `lastSeenAt` is at most this old. */
 export const PRESENCE_REFRESH_MS = 10_000
@@ -19,11 +19,6 @@ function deliverBusMessages({ hub, subscribe }: ServerContext): void {
     const excludedIds = new Set(exceptUserIds)
     for (const connection of hub.getChannelConnections(channel)) {
       if (!excludedIds.has(connection.userId)) connection.sendFrame(bytes)
-    }
-  })
-  subscribe(channelRemovalTopic, ({ channel, userIds }) => {
-    for (const userId of userIds) {
-      for (const connection of hub.getHunterConnections(userId)) hub.leave(connection, channel)
     }
   })
   subscribe(disconnectTopic, ({ userId, sessionId }) => {
@@ -56,7 +51,7 @@ export function createRealtimeModule(context: ServerContext): AnyModule {
     onConnect: ({ userId }) => stores.presence.markSeen([userId], clock.now()),
     onDisconnect: ({ userId }) => stores.presence.markSeen([userId], clock.now()),
     async onBusGap() {
-      // A lost message may have been a removal or a sign-out, so every grant is checked again.
+      // A lost message may have been a ban or a sign-out, so every session is checked again.
       const frame = encodeEvent('resync', null)
       for (const connection of hub.listConnections()) {
         hub.leaveAll(connection)

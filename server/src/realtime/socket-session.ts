@@ -4,6 +4,7 @@ import type { ClientEventInput, ClientEventName, ClientEventOutput } from '../..
 import { SESSION_ENDED_CLOSE_CODE } from '../../../core/contract/common'
 import { ApiError, hasErrorCode } from '../../../core/contract/errors'
 import type { ClientFrame, ReplyFrame } from '../../../core/contract/wire'
+import { assertNotBanned } from '../accounts/hunters'
 import { authenticate } from '../accounts/sessions'
 import type { ServerContext } from '../kernel/context'
 import { callHooks } from '../kernel/module'
@@ -105,6 +106,7 @@ export class SocketSession {
     if (event !== 'auth') throw new ApiError('unauthorized')
     const { token } = parseInput(clientEvents.auth, data) as ClientEventInput<'auth'>
     const { hunter, sessionId } = await authenticate(this.context, token)
+    assertNotBanned(hunter)
     if (this.context.hub.getHunterConnections(hunter.id).size >= MAX_SOCKETS_PER_HUNTER) {
       throw new ApiError('rate_limited')
     }

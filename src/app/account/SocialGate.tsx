@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { Card, Icon } from '../../components/atoms'
 import { ScrollPage } from '../../components/templates'
 import { useSessionStore } from '../../features/account/session-store'
+import { BannedPage } from './BannedPage'
 import { BenefitRow } from './BenefitRow'
 import { GUEST_PITCHES } from './guest-pitches'
 import { SceneHeading } from './SceneHeading'
@@ -16,6 +17,8 @@ interface SocialGateProps {
   guestActions?: ReactNode
   /** What a guest can use without an account, shown under the invitation. */
   guestContent?: ReactNode
+  /** Shows `children` to a banned hunter too. */
+  allowsBanned?: boolean
   children: ReactNode
 }
 
@@ -25,9 +28,12 @@ export function SocialGate({
   title,
   guestActions,
   guestContent,
+  allowsBanned,
   children,
 }: SocialGateProps): ReactElement {
   const userId = useSessionStore((state) => state.account?.id)
+  const isBanned = useSessionStore((state) => Boolean(state.account?.bannedAt))
+  if (isBanned && !allowsBanned) return <BannedPage title={title} />
   if (userId) return <Fragment key={userId}>{children}</Fragment>
 
   const { heading, benefits } = GUEST_PITCHES[feature]

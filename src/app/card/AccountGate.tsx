@@ -11,6 +11,7 @@ export interface AccountProps {
 interface AccountGateProps {
   title: string
   guestActions?: ReactNode
+  allowsBanned?: boolean
   children: (account: Account) => ReactNode
 }
 

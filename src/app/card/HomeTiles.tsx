@@ -12,7 +12,7 @@ export function HomeTiles(): ReactElement {
   const account = useSessionStore((state) => state.account)
   return (
     <View className="gap-3">
-      {account && (
+      {account?.bannedAt === null && (
         <CheckInPanel
           key={account.id}
           history={account}

@@ -40,7 +40,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   }
 
   return (
-    <AccountGate title={TITLE}>
+    <AccountGate title={TITLE} allowsBanned>
       {({ displayName }) => (
         <ScrollPage
           title={TITLE}

@@ -78,7 +78,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
         )}
       </RowGroup>
-      {account && <NotificationSettings />}
+      {account?.bannedAt === null && <NotificationSettings />}
       <RowGroup>
         <Row
           icon={Palette}
@@ -86,7 +86,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           value={COLOR_MODE_LABELS[colorMode]}
           onPress={() => navigation.navigate('Appearance')}
         />
-        {account && (
+        {account?.bannedAt === null && (
           <Row
             icon={ShieldBan}
             title="Blocked hunters"

@@ -11,7 +11,7 @@ export async function revokeSignedOutSessions(): Promise<void> {
     try {
       await getServices().api.request('signOut', {}, token)
     } catch (error) {
-      if (!hasErrorCode(error, 'unauthorized', 'banned')) return
+      if (!hasErrorCode(error, 'unauthorized')) return
     }
     const tokens = await storedSignedOutTokens.read()
     await storedSignedOutTokens.write(tokens.filter((storedToken) => storedToken !== token))

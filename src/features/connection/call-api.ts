@@ -1,7 +1,7 @@
 import type { RouteInput, RouteName, RouteOutput } from '../../../core/contract'
 import { ApiError, hasErrorCode } from '../../../core/contract/errors'
 import { getServices } from '../../services'
-import { continueAsGuest, useSessionStore } from '../account/session-store'
+import { applyAccount, continueAsGuest, useSessionStore } from '../account/session-store'
 import { showToast } from '../feedback/toasts'
 import { describeError } from './describe-error'
 
@@ -17,10 +17,15 @@ export async function expectSessionEnd(work: () => Promise<void>): Promise<void>
   }
 }
 
-/** Signs out if `error` is the server's refusal of the current token. An outage never signs out. */
+/**
+ * Signs out if `error` is the server's refusal of the current token. An outage never signs out, nor
+ * does a ban: the hunter can still export or delete their account.
+ */
 export async function handleSessionRefusal(error: unknown, token: string | null): Promise<void> {
   if (isRefusalExpected || !token || token !== useSessionStore.getState().token) return
-  if (!hasErrorCode(error, 'unauthorized', 'banned')) return
+  // On a failure, the next refusal fetches the account again.
+  if (hasErrorCode(error, 'banned')) return callApi('getAccount', {}).then(applyAccount, () => {})
+  if (!hasErrorCode(error, 'unauthorized')) return
   showToast({ tone: 'error', message: describeError(error) })
   await continueAsGuest()
 }

@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../../native/ports'
 
 export interface ConnectionState {
   /** 'connecting' is a first attempt. After a failure the status is 'offline' until one succeeds. */
-  status: 'signedOut' | 'connecting' | 'online' | 'offline'
+  status: 'signedOut' | 'connecting' | 'online' | 'offline' | 'banned'
   /** Incremented whenever server state must be fetched again and channels joined again. */
   epoch: number
   /** The server's clock minus this phone's. */

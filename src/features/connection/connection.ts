@@ -1,4 +1,4 @@
-import { ApiError } from '../../../core/contract/errors'
+import { ApiError, hasErrorCode } from '../../../core/contract/errors'
 import type { SocketConnection } from '../../api/socket-client'
 import type { Unsubscribe } from '../../native/ports'
 import { getServices } from '../../services'
@@ -33,7 +33,14 @@ function createSessionSocket(token: string): ReconnectingSocket {
       beginEpoch()
     },
     onOffline: () => useConnectionStore.setState({ status: 'offline' }),
-    onAuthFailure: (error) => void handleSessionRefusal(error, token),
+    onAuthFailure(error) {
+      if (hasErrorCode(error, 'banned') && token === useSessionStore.getState().token) {
+        // The next return to the foreground tries again, and so finds a ban that has been lifted.
+        socket?.disconnect()
+        useConnectionStore.setState({ status: 'banned' })
+      }
+      void handleSessionRefusal(error, token)
+    },
   })
 }
 

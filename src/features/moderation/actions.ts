@@ -33,7 +33,7 @@ export async function decideCase(
     decision !== 'ban' ||
     (await requestConfirmation({
       title: `Ban ${getDisplayName(target)}?`,
-      message: 'They are signed out at once and can’t sign in again. You can undo this in the log.',
+      message: 'They lose chat, parties and friends at once. You can undo this in the log.',
       confirmLabel: 'Ban hunter',
       isDestructive: true,
     }))

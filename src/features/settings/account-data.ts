@@ -1,3 +1,4 @@
+import type { Build } from '../../../core/builds'
 import { hasErrorCode } from '../../../core/contract/errors'
 import { getServices } from '../../services'
 import { forgetAccountAfter } from '../account/sign-out'
@@ -5,11 +6,23 @@ import { callApi, getServerTime } from '../connection'
 
 const EXPORT_FORMAT_VERSION = 1
 
+async function fetchAllBuilds(): Promise<Build[]> {
+  // A build that changes between two pages comes twice.
+  const buildsById = new Map<string, Build>()
+  for (let cursor = 0; ;) {
+    const page = await callApi('pullBuilds', { cursor })
+    for (const build of page.builds) buildsById.set(build.id, build)
+    if (!page.hasMore) return [...buildsById.values()]
+    cursor = page.cursor
+  }
+}
+
 export async function exportAccountData(): Promise<void> {
   const contents = {
     formatVersion: EXPORT_FORMAT_VERSION,
     exportedAt: getServerTime(),
     ...(await callApi('exportAccount', {})),
+    builds: await fetchAllBuilds(),
   }
   await getServices().fileExporter.shareJson({
     fileName: 'whetstone-data.json',

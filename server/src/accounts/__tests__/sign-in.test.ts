@@ -162,9 +162,9 @@ describeOnEachStore('sign-in codes', (backend) => {
     expect(await verify(request)).toEqual(await verify(request))
   })
 
-  it('refuses a banned hunter', async () => {
+  it('signs in a banned hunter, who may want to export or delete the account', async () => {
     await backend.createHunter({ email: EMAIL, bannedAt: 1 })
-    await expect(verify(await requestCode())).rejects.toMatchObject({ code: 'banned' })
+    expect((await verify(await requestCode())).account).toMatchObject({ bannedAt: 1 })
   })
 })
 

@@ -60,6 +60,22 @@ describeOnPostgres('HTTP requests', (backend) => {
     expect([...new Set(codes)]).toEqual(['forbidden'])
   })
 
+  it('serves a banned hunter only what signing out, exporting and deleting need', async () => {
+    const servedNames = []
+    for (const name of listRouteNames((access) => access !== 'public')) {
+      const hunter = await backend.createHunter({ bannedAt: 1 })
+      const reply = await hunter.call(name).catch((error) => error)
+      if (reply?.code !== 'banned') servedNames.push(name)
+    }
+    expect(servedNames.sort()).toEqual([
+      'deleteAccount',
+      'exportAccount',
+      'getAccount',
+      'pullBuilds',
+      'signOut',
+    ])
+  })
+
   it('refuses a client that floods a route', async () => {
     for (let index = 0; index < MAX_REQUESTS_PER_MINUTE; index++) await postJson('[]')
     expect((await postJson('[]')).json()).toEqual({

@@ -111,9 +111,9 @@ describeOnEachStore('moderation', (backend) => {
     await report(reporters[0])
     const id = await decide('ban')
     expect(await socket.closed).toBe(4401)
-    await expect(author.call('getAccount', {})).rejects.toMatchObject({ code: 'banned' })
+    await expect(author.call('listFriends', {})).rejects.toMatchObject({ code: 'banned' })
     await undo(id)
-    await expect(author.call('getAccount', {})).resolves.toMatchObject({ bannedAt: null })
+    await expect(author.call('listFriends', {})).resolves.toEqual([])
   })
 
   it('refuses to sanction another moderator', async () => {

@@ -15,7 +15,8 @@ import {
 } from '..'
 import { getRetryDelayMs, HEARTBEAT_INTERVAL_MS } from '../reconnecting-socket'
 
-const ACCOUNT = { id: 'first', equipped: {} }
+const ACCOUNT = { id: 'first', equipped: {}, version: 1 }
+const BANNED_ACCOUNT = { ...ACCOUNT, bannedAt: 1, version: 2 }
 const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs)
 const getStatus = () => useConnectionStore.getState().status
 const refuseWith = (code) => () => Promise.reject(new ApiError(code))
@@ -36,7 +37,7 @@ describe('the connection', () => {
   async function startSignedIn(socketOptions) {
     const services = {
       socket: createScriptedSocket(socketOptions),
-      api: { request: jest.fn() },
+      api: { request: jest.fn(async () => BANNED_ACCOUNT) },
       network: createMonitor(),
       appState: createMonitor(),
       keyValueStore: createMemoryKeyValueStore(),
@@ -124,12 +125,25 @@ describe('the connection', () => {
 
   it.each([
     ['unauthorized', 'guest'],
-    ['banned', 'guest'],
+    ['banned', 'signedIn'],
     ['unavailable', 'signedIn'],
     ['internal', 'signedIn'],
   ])('after auth is refused with %s, has the session status %s', async (code, expectedStatus) => {
     await startSignedIn({ replies: { auth: refuseWith(code) } })
     expect(useSessionStore.getState().status).toBe(expectedStatus)
+  })
+
+  it('loads the banned account after auth is refused for a ban', async () => {
+    await startSignedIn({ replies: { auth: refuseWith('banned') } })
+    expect(useSessionStore.getState().account).toEqual(BANNED_ACCOUNT)
+  })
+
+  it('retries a banned hunter’s socket only on a return to the foreground', async () => {
+    const { socket, appState } = await startSignedIn({ replies: { auth: refuseWith('banned') } })
+    await advanceTime(60_000)
+    appState.emit(true)
+    await advanceTime(60_000)
+    expect([socket.requests.length, getStatus()]).toEqual([2, 'banned'])
   })
 
   it('closes the socket and empties the query cache on signing out', async () => {
