@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react'
+import { memo, type ComponentType, type ReactElement } from 'react'
 
 import { useTheme } from '../../../theme'
 import { TONE_ROLES, type Tone } from '../Text/variants'
@@ -12,7 +12,7 @@ interface IconProps {
   strokeWidth?: number
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   source: Source,
   size = 20,
   tone = 'default',
@@ -20,4 +20,4 @@ export function Icon({
 }: IconProps): ReactElement {
   const { colors } = useTheme()
   return <Source color={colors[TONE_ROLES[tone]]} size={size} strokeWidth={strokeWidth} />
-}
+})

@@ -3,9 +3,11 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { Freeze } from 'react-freeze'
 import { View } from 'react-native'
 
+import { Retained } from '../../atoms'
+
 /**
- * Suspends a list while the navigator has taken its screen out of layout. Its rows would measure
- * zero, so it would mount hundreds of them to fill the viewport, and lose its scroll position.
+ * Holds back updates to a list while its screen is covered. If the navigator also takes the screen
+ * out of layout, the list is suspended: its rows would measure zero, and it would mount hundreds.
  */
 export function FreezeWhileHidden({ children }: { children: ReactNode }): ReactElement {
   const isFocused = useIsFocused()
@@ -15,7 +17,9 @@ export function FreezeWhileHidden({ children }: { children: ReactNode }): ReactE
       className="flex-1"
       onLayout={({ nativeEvent }) => setHasWidth(nativeEvent.layout.width > 0)}
     >
-      <Freeze freeze={!isFocused && !hasWidth}>{children}</Freeze>
+      <Freeze freeze={!isFocused && !hasWidth}>
+        <Retained isActive={isFocused}>{children}</Retained>
+      </Freeze>
     </View>
   )
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { VirtualList, type VirtualListProps } from '../../molecules'
@@ -25,9 +25,11 @@ export function ListSheet<Item>({
   ...listProps
 }: ListSheetProps<Item>): ReactElement {
   const insets = useSafeAreaInsets()
+  const { height: windowHeight } = useWindowDimensions()
   return (
     <SheetFrame isFullHeight isVisible={isVisible} onClose={onClose}>
-      <View role="dialog" aria-label={title} className="flex-1">
+      {/* Until the sheet has measured itself its content is unbounded, and every row would mount. */}
+      <View role="dialog" aria-label={title} className="flex-1" style={{ maxHeight: windowHeight }}>
         <View className="gap-1 px-4 pb-1">
           <SheetHeader title={title} onClose={onClose} />
           {toolbar}

@@ -1,10 +1,11 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet'
 import { useIsFocused } from '@react-navigation/native'
-import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 
 import { useTheme } from '../../../theme'
+import { Retained } from '../../atoms'
 import { ModalPortal } from '../ModalPortal'
 import { Scrim } from '../Scrim'
 import { useModalBehavior } from '../use-modal-behavior'
@@ -43,14 +44,6 @@ function SheetHandle(): ReactElement {
     </View>
   )
 }
-
-/** Keeps the last visible content during the closing animation. */
-const RetainedContent = memo(
-  function RetainedContent({ children }: { isVisible: boolean; children: ReactNode }) {
-    return children
-  },
-  (_previousProps, nextProps) => !nextProps.isVisible,
-)
 
 function AnimatedSheet({
   isVisible,
@@ -93,7 +86,7 @@ function AnimatedSheet({
         handleComponent={SheetHandle}
         onClose={isVisible ? onClose : undefined}
       >
-        <RetainedContent isVisible={isVisible}>{children}</RetainedContent>
+        <Retained isActive={isVisible}>{children}</Retained>
       </BottomSheet>
     </View>
   )
