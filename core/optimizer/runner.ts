@@ -22,7 +22,7 @@ export type RunOutcome = 'complete' | 'timeout' | 'canceled'
 
 /** Runs `task` in slices. Whatever the outcome, `task.getResult()` holds what it found. */
 export async function runInSlices(
-  task: Task<unknown>,
+  task: Pick<Task<unknown>, 'steps'>,
   { scheduler, signal, onPause }: RunOptions,
 ): Promise<RunOutcome> {
   const startedAt = scheduler.now()

@@ -1,10 +1,10 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand'
 
-import { runInSlices, type RunOutcome, type Scheduler, type Task } from '../../../core/optimizer'
+import { runInSlices, type RunOutcome, type Task } from '../../../core/optimizer'
+import { idleScheduler } from './idle-scheduler'
 
 /** A run shorter than this shows only its final result. */
 const PUBLISH_INTERVAL_MS = 150
-const IDLE_TIMEOUT_MS = 1
 
 export type TaskStatus = 'idle' | 'running' | 'failed' | RunOutcome
 
@@ -20,13 +20,6 @@ export interface TaskState<Input, Item> {
   cancelTask: () => void
   /** Stops the run and discards what it found. */
   resetTask: () => void
-}
-
-const idleScheduler: Scheduler = {
-  now: () => performance.now(),
-  // On a phone even a 0 ms timer waits for the next frame, which would allow one slice a frame.
-  yieldToHost: () =>
-    new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS })),
 }
 
 export function createTaskStore<Input, Item>(

@@ -4,7 +4,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import Plus from 'lucide-react-native/icons/plus'
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import { useCallback, useDeferredValue, useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -15,11 +15,11 @@ import { Notice, SearchField, Section } from '../../../components/molecules'
 import { SelectChip } from '../../../components/organisms'
 import type { SheetOption } from '../../../components/organisms'
 import { ListPage } from '../../../components/templates'
-import { selectBuilds } from '../../../features/builds/build-list'
 import type { BuildSortOrder } from '../../../features/builds/build-list'
 import { useBuildsStore } from '../../../features/builds/builds-store'
 import { useDamageSwitches } from '../../../features/builds/damage-switches-store'
 import { formatCount } from '../../../features/builds/format'
+import { useListedBuilds } from '../../../features/builds/use-listed-builds'
 import type { RootNavigation } from '../../../navigation/routes'
 import { HomeTiles } from '../../card/HomeTiles'
 import { SavedBuildCard } from '../parts/SavedBuildCard'
@@ -48,12 +48,12 @@ export function BuildsScreen(): ReactElement {
   const [sortOrder, setSortOrder] = useState<BuildSortOrder>('recent')
   const [menuBuild, setMenuBuild] = useState<Build | null>(null)
   const isSearching = query !== null
-  const deferredQuery = useDeferredValue(query ?? '')
 
-  const listedBuilds = useMemo(
-    () => selectBuilds(builds, { query: deferredQuery, weaponType, sortOrder }, switches),
-    [builds, deferredQuery, weaponType, sortOrder, switches],
+  const options = useMemo(
+    () => ({ query: query ?? '', weaponType, sortOrder }),
+    [query, weaponType, sortOrder],
   )
+  const { listedBuilds, appliedOptions } = useListedBuilds(builds, options, switches)
 
   const renderBuild = useCallback(
     ({ item: build }: { item: Build }) => (
@@ -135,7 +135,7 @@ export function BuildsScreen(): ReactElement {
         data={listedBuilds}
         keyExtractor={(build) => build.id}
         renderItem={renderBuild}
-        scrollResetKey={`${isSearching} ${deferredQuery}`}
+        scrollResetKey={`${isSearching} ${appliedOptions.query}`}
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyBuildList />}
       />
