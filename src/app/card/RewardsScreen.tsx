@@ -8,7 +8,7 @@ import {
   MIN_PAID_HUNT_MINUTES,
   REWARD_WEEK_DAYS,
 } from '../../../core/progression'
-import { Card, Pips, Text } from '../../components/atoms'
+import { Card, Deferred, Pips, Text } from '../../components/atoms'
 import { Section } from '../../components/molecules'
 import { ScrollPage } from '../../components/templates'
 import { formatReward } from '../../features/card/format'
@@ -65,12 +65,14 @@ function RewardsPage({ account }: AccountProps): ReactElement {
           <ItemGrid account={account} items={listMilestoneItems('level')} />
         </View>
       </Section>
-      <Section title="Party hunts" detail={`${formatInteger(account.huntsCompleted)} completed`}>
-        <View className="gap-3">
-          <HuntRewardCard />
-          <ItemGrid account={account} items={listMilestoneItems('hunts')} />
-        </View>
-      </Section>
+      <Deferred>
+        <Section title="Party hunts" detail={`${formatInteger(account.huntsCompleted)} completed`}>
+          <View className="gap-3">
+            <HuntRewardCard />
+            <ItemGrid account={account} items={listMilestoneItems('hunts')} />
+          </View>
+        </Section>
+      </Deferred>
     </ScrollPage>
   )
 }

@@ -2,16 +2,14 @@ import { SPECIES_LABELS, type Species } from '../../../core/catalog'
 
 export { formatCount, formatSigned, formatSkillLevels, getDisplayedElement } from '../builds/format'
 
-/** On Hermes, `toLocaleString` builds a platform formatter at every call. */
-const integerFormat = new Intl.NumberFormat('en-US')
-
 /** Joins the parts that are present with a middle dot. */
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ')
 }
 
+/** Creating the first `Intl.NumberFormat` loads locale data, which takes several frames. */
 export function formatInteger(value: number): string {
-  return integerFormat.format(value)
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',')
 }
 
 export function formatSpecies(species: Species | null): string {

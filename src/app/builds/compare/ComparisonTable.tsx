@@ -4,7 +4,7 @@ import { View } from 'react-native'
 
 import { resolveLoadout } from '../../../../core/builds'
 import type { Loadout, ResolvedPiece } from '../../../../core/builds'
-import { Badge, Text, Touchable } from '../../../components/atoms'
+import { Badge, Deferred, Text, Touchable } from '../../../components/atoms'
 import { RowGroup, Section } from '../../../components/molecules'
 import { compareLoadouts, computeFigures } from '../../../features/builds/comparison'
 import type { ComparedFigure } from '../../../features/builds/comparison'
@@ -103,27 +103,29 @@ export function ComparisonTable({ left, right }: { left: Loadout; right: Loadout
             </RowGroup>
           </Section>
         ))}
-      <Section title="Equipment">
-        <RowGroup>
-          {equipment.map(({ pieces: [leftPiece, rightPiece], isDifferent }) => (
-            <View key={leftPiece.kind} className="gap-1.5 py-3">
-              <View className="flex-row items-center justify-between">
-                <Text variant="caption" weight="semibold" tone="muted">
-                  {PIECE_LABELS[leftPiece.kind]}
-                </Text>
-                <Badge
-                  label={isDifferent ? 'Different' : 'Same'}
-                  tone={isDifferent ? 'highlight' : 'muted'}
-                />
+      <Deferred>
+        <Section title="Equipment">
+          <RowGroup>
+            {equipment.map(({ pieces: [leftPiece, rightPiece], isDifferent }) => (
+              <View key={leftPiece.kind} className="gap-1.5 py-3">
+                <View className="flex-row items-center justify-between">
+                  <Text variant="caption" weight="semibold" tone="muted">
+                    {PIECE_LABELS[leftPiece.kind]}
+                  </Text>
+                  <Badge
+                    label={isDifferent ? 'Different' : 'Same'}
+                    tone={isDifferent ? 'highlight' : 'muted'}
+                  />
+                </View>
+                <View className="flex-row gap-4">
+                  <PieceCell loadout={left} piece={leftPiece} />
+                  <PieceCell loadout={right} piece={rightPiece} />
+                </View>
               </View>
-              <View className="flex-row gap-4">
-                <PieceCell loadout={left} piece={leftPiece} />
-                <PieceCell loadout={right} piece={rightPiece} />
-              </View>
-            </View>
-          ))}
-        </RowGroup>
-      </Section>
+            ))}
+          </RowGroup>
+        </Section>
+      </Deferred>
     </>
   )
 }

@@ -7,7 +7,7 @@ import { View } from 'react-native'
 
 import { resolveLoadout } from '../../../../core/builds'
 import type { NamedLoadout } from '../../../../core/builds'
-import { Button, Icon, IconButton, Text, Touchable } from '../../../components/atoms'
+import { Button, Deferred, Icon, IconButton, Text, Touchable } from '../../../components/atoms'
 import { Notice } from '../../../components/molecules'
 import { ScrollPage } from '../../../components/templates'
 import { saveOpenDraft } from '../../../features/builds/build-actions'
@@ -113,11 +113,13 @@ export function BuildEditorScreen({ navigation }: ScreenProps<'BuildEditor'>): R
       )}
       <EquipmentCard />
       <SkillCard skills={totals.skills} />
-      <BonusSection bonuses={totals.bonuses} />
-      <DecorationSection />
-      {damage && <DamageSection damage={damage} />}
-      <DefenseSection totals={totals} />
-      <EditorTools />
+      <Deferred>
+        <BonusSection bonuses={totals.bonuses} />
+        <DecorationSection />
+        {damage && <DamageSection damage={damage} />}
+        <DefenseSection totals={totals} />
+        <EditorTools />
+      </Deferred>
       <BuildNameDialog
         isVisible={nameDialogPurpose !== null}
         defaultName={name}

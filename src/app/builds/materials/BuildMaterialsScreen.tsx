@@ -8,6 +8,7 @@ import { Text } from '../../../components/atoms'
 import { Row, RowGroup, Section, StatTile, ToggleRow } from '../../../components/molecules'
 import { ScrollPage } from '../../../components/templates'
 import { useDraftLoadout } from '../../../features/builds/draft-store'
+import { formatInteger } from '../../../features/compendium/format'
 import type { ScreenProps } from '../../../navigation/routes'
 import { MissingEquipmentPage } from '../parts/MissingEquipmentPage'
 
@@ -37,7 +38,7 @@ export function BuildMaterialsScreen({ navigation }: ScreenProps<'BuildMaterials
   return (
     <ScrollPage title="Materials">
       <View className="flex-row gap-2.5">
-        <StatTile label="Zenny" tone="accent" value={`${zenny.toLocaleString('en-US')}z`} />
+        <StatTile label="Zenny" tone="accent" value={`${formatInteger(zenny)}z`} />
         <StatTile
           label="Items to gather"
           value={String(materials.reduce((sum, { amount }) => sum + amount, 0))}

@@ -14,7 +14,7 @@ import {
   WEAPON_TYPES,
 } from '../../../../core/catalog'
 import { LocaleScene, MonsterEmblem, WeaponGlyph } from '../../../components/art'
-import { Card, Chip, Text, Touchable } from '../../../components/atoms'
+import { Card, Chip, Deferred, Text, Touchable } from '../../../components/atoms'
 import { ArtCard, ChipRow, Row, RowGroup, Section } from '../../../components/molecules'
 import { createLocaleLink } from '../../../features/compendium/blocks'
 import { useHistoryStore } from '../../../features/compendium/history-store'
@@ -120,31 +120,33 @@ export const HomeFooter = memo(function HomeFooter(): ReactElement {
           ))}
         </Card>
       </Section>
-      <Section title="Locales" detail="Who lives where">
-        <ChipRow>
-          {LOCALE_IDS.map((id) => (
-            <View key={id} className="w-56">
-              <ArtCard
-                minHeight={88}
-                background={<LocaleScene localeId={id} />}
-                onPress={() => openLink(createLocaleLink(id))}
-              >
-                <Text variant="label" className="w-3/5">
-                  {LOCALE_LABELS[id]}
-                </Text>
-              </ArtCard>
-            </View>
-          ))}
-        </ChipRow>
-      </Section>
-      <RowGroup>
-        <Row
-          icon={ScrollText}
-          title="Game data and credits"
-          subtitle={`Version ${DATA_VERSION}, stored on this phone`}
-          onPress={() => navigation.navigate('Credits')}
-        />
-      </RowGroup>
+      <Deferred>
+        <Section title="Locales" detail="Who lives where">
+          <ChipRow>
+            {LOCALE_IDS.map((id) => (
+              <View key={id} className="w-56">
+                <ArtCard
+                  minHeight={88}
+                  background={<LocaleScene localeId={id} />}
+                  onPress={() => openLink(createLocaleLink(id))}
+                >
+                  <Text variant="label" className="w-3/5">
+                    {LOCALE_LABELS[id]}
+                  </Text>
+                </ArtCard>
+              </View>
+            ))}
+          </ChipRow>
+        </Section>
+        <RowGroup>
+          <Row
+            icon={ScrollText}
+            title="Game data and credits"
+            subtitle={`Version ${DATA_VERSION}, stored on this phone`}
+            onPress={() => navigation.navigate('Credits')}
+          />
+        </RowGroup>
+      </Deferred>
     </View>
   )
 })
