@@ -28,16 +28,17 @@ async function main(): Promise<void> {
     log: { level: 'info' },
     trustedProxies: settings.TRUSTED_PROXIES,
   })
-  for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.once(signal, () => {
-      setTimeout(
-        exitWithMessage,
-        DRAIN_TIMEOUT_MS,
-        `Draining took over ${DRAIN_TIMEOUT_MS} ms`,
-      ).unref()
-      void server.close().then(mailer.close)
-    })
-  }
+  // A supervisor signals both npm and this process, and npm forwards its copy, so signals repeat.
+  const signaled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve))
+  void signaled.then(async () => {
+    setTimeout(
+      exitWithMessage,
+      DRAIN_TIMEOUT_MS,
+      `Draining took over ${DRAIN_TIMEOUT_MS} ms`,
+    ).unref()
+    await server.close()
+    mailer.close()
+  })
   server.startTimers()
   await server.http
     .listen({ host: settings.HOST, port: settings.PORT })

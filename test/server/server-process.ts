@@ -22,9 +22,15 @@ export interface ServerProcess {
 export async function spawnServerProcess(
   databaseUrl: string,
   settings: Record<string, string | undefined> = {},
+  [command, ...commandArguments]: [string, ...string[]] = [
+    process.execPath,
+    '--import',
+    'tsx',
+    'src/main.ts',
+  ],
 ): Promise<ServerProcess> {
   const mailbox = await startSmtpListener()
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const child = spawn(command, commandArguments, {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,

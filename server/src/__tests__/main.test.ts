@@ -84,7 +84,12 @@ describe('the release server', () => {
     expect(await hunter.call('getAccount')).toMatchObject({ id: hunter.id })
   })
 
-  it('finishes a request in progress on SIGTERM', async () => {
+  it('drains when the SIGTERM goes to `npm start`', async () => {
+    const server = await spawnServerProcess(database.url, {}, ['npm', 'start'])
+    expect(await server.stop('SIGTERM')).toBe(0)
+  })
+
+  it('finishes a request in progress on SIGTERM, also when the signal repeats', async () => {
     const server = await backend.spawnProcess()
     const hunter = (await backend.createHunter()).via(server)
     const socket = await hunter.connect()
@@ -99,6 +104,7 @@ describe('the release server', () => {
       await waitUntil(async () => (await listBlockedQueries()).length)
       const exitCode = server.stop('SIGTERM')
       expect(await socket.closed).toBe(SERVICE_RESTART_CLOSE_CODE)
+      server.child.kill('SIGTERM')
       return { reply, exitCode }
     })
     expect(await reply).toHaveProperty('cursor')
