@@ -17,7 +17,7 @@ export const commonErrors = {
 } as const
 
 export const SOCKET_PATH = '/socket'
-/** The WebSocket close code for a session that has ended. The app must not reconnect with it. */
+/** The WebSocket close code for a session that has ended, or whose hunter is banned. */
 export const SESSION_ENDED_CLOSE_CODE = 4401
 
 export const commonClientEvents = {
