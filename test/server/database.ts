@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto'
 import { Client } from 'pg'
 import type { QueryResultRow } from 'pg'
 import { connectDatabase, migrateDatabase } from '../../server/src/database/connect'
+import { waitUntil } from './wait-until'
 
 const ADMIN_URL = process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/postgres'
 
@@ -9,6 +10,8 @@ export interface TestDatabase {
   url: string
   query: <Row extends QueryResultRow>(text: string, values?: unknown[]) => Promise<Row[]>
   listTables(): Promise<string[]>
+  /** Resolves once a query is waiting for a lock. */
+  waitForBlockedQuery(): Promise<unknown>
   deleteAllRows(): Promise<void>
   drop(): Promise<void>
 }
@@ -47,6 +50,10 @@ export async function createTestDatabase(): Promise<TestDatabase> {
         `select tablename from pg_tables where schemaname = 'public' and tablename !~ '^kysely'`,
       )
       return rows.map((row) => row.tablename)
+    },
+    waitForBlockedQuery() {
+      const text = `select from pg_stat_activity where datname = $1 and wait_event_type = 'Lock'`
+      return waitUntil(async () => (await database.query(text, [name])).length, 'a blocked query')
     },
     async deleteAllRows() {
       // One statement, so foreign keys are checked only once every table is empty.

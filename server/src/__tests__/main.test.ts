@@ -5,7 +5,6 @@ import { startBackend } from '../../../test/server/backend'
 import { createTestDatabase } from '../../../test/server/database'
 import { startDatabaseProxy } from '../../../test/server/database-proxy'
 import { spawnServerProcess } from '../../../test/server/server-process'
-import { waitUntil } from '../../../test/server/wait-until'
 
 const SERVICE_RESTART_CLOSE_CODE = 1012
 
@@ -93,15 +92,11 @@ describe('the release server', () => {
     const server = await backend.spawnProcess()
     const hunter = (await backend.createHunter()).via(server)
     const socket = await hunter.connect()
-    const listBlockedQueries = () =>
-      database.query(
-        `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-      )
 
     const { reply, exitCode } = await backend.context.transaction(async (tx) => {
       await tx.stores.hunters.lock([hunter.id])
       const reply = hunter.call('pushBuilds', { builds: [createBuild()] })
-      await waitUntil(async () => (await listBlockedQueries()).length)
+      await database.waitForBlockedQuery()
       const exitCode = server.stop('SIGTERM')
       expect(await socket.closed).toBe(SERVICE_RESTART_CLOSE_CODE)
       server.child.kill('SIGTERM')

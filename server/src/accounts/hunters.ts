@@ -61,10 +61,14 @@ export function assertNotBanned({ bannedAt }: Account): void {
   if (bannedAt !== null) throw new ApiError('banned')
 }
 
-/** Locks the hunter's row until `tx` ends and returns its current values, or throws `not_found`. */
+/**
+ * Locks an acting hunter's row until `tx` ends and returns its current values. Throws if they were
+ * deleted or banned after their request was authorized.
+ */
 export async function lockHunter(tx: Context, userId: string): Promise<Account> {
   const [hunter] = await tx.stores.hunters.lock([userId])
   if (!hunter) throw new ApiError('not_found')
+  assertNotBanned(hunter)
   return hunter
 }
 

@@ -94,7 +94,9 @@ export function leaveParty(context: Context, partyId: string, userId: string): P
 /** Removes the hunter's ticket, seat and posts, for a ban or an account deletion. */
 export function withdrawHunter(context: Context, userId: string): Promise<void> {
   return context.transaction(async (tx) => {
-    const { ownParty } = await prepareToSeat(tx, userId)
+    await tx.stores.hunters.lock([userId])
+    await cancelRunningSearch(tx, userId)
+    const ownParty = await lockOwnParty(tx, userId)
     const posts = await tx.stores.posts.listByAuthor(userId)
     for (const party of await tx.stores.parties.lock(posts.map(({ partyId }) => partyId))) {
       if (party.post?.authorId !== userId) continue

@@ -3,6 +3,7 @@ import { toHunterSummary } from '../../../core/contract/hunter'
 import type { Account } from '../../../core/contract/hunter'
 import type { HunterMatch, HunterWithPresence } from '../../../core/contract/social'
 import { parseHunterQuery } from '../../../core/social/hunter-query'
+import { assertNotBanned } from '../accounts/hunters'
 import type { Context } from '../kernel/context'
 import { enforceRateLimit } from '../kernel/rate-limit'
 import { PRESENCE_REFRESH_MS } from '../realtime/module'
@@ -60,5 +61,6 @@ export async function lockHunterPair(
   const actor = hunters.find(({ id }) => id === actorId)
   const target = hunters.find(({ id }) => id === targetId)
   if (!actor || !target) throw new ApiError('hunter_not_found')
+  assertNotBanned(actor)
   return { actor, target }
 }

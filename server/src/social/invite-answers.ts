@@ -1,4 +1,5 @@
 import { ApiError } from '../../../core/contract/errors'
+import { lockHunter } from '../accounts/hunters'
 import type { Context } from '../kernel/context'
 import { addFriend } from './friends'
 import { declineGuildInvites, joinGuild } from './guild-membership'
@@ -30,8 +31,9 @@ function applyInvite(tx: Context, invite: InviteRow): Promise<void> {
 export function acceptInvite(context: Context, inviteId: string, userId: string): Promise<void> {
   return context.transaction(async (tx) => {
     const unlockedInvite = await findReceivedInvite(tx, inviteId, userId)
-    const isFriendRequest = unlockedInvite?.kind === 'friend'
-    await tx.stores.hunters.lock(isFriendRequest ? [userId, unlockedInvite.fromId] : [userId])
+    if (unlockedInvite?.kind === 'friend')
+      await tx.stores.hunters.lock([userId, unlockedInvite.fromId])
+    await lockHunter(tx, userId)
 
     const invite = await findReceivedInvite(tx, inviteId, userId)
     if (invite?.status === 'accepted') return

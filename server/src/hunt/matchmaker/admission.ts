@@ -1,4 +1,5 @@
 import type { ErrorCode } from '../../../../core/contract'
+import type { Account } from '../../../../core/contract/hunter'
 import type { Ticket } from '../../../../core/hunts'
 import type { QueueSnapshot, TicketKey } from '../stores'
 import { endTicket } from './tickets'
@@ -19,11 +20,12 @@ export function formatTicketKey({ userId, id }: TicketKey): string {
 /** Gives each hunter at most one running ticket, however often and from wherever they ask. */
 export function admitArrivals(
   arrivals: readonly Ticket[],
-  existingUserIds: ReadonlySet<string>,
+  lockedHunters: readonly Account[],
   { arrivalTickets, seatedArrivalIds }: QueueSnapshot,
 ): Admission {
   const admitted: Ticket[] = []
   const superseded: Ticket[] = []
+  const huntersById = new Map(lockedHunters.map((hunter) => [hunter.id, hunter]))
   const seatedIds = new Set(seatedArrivalIds)
   const ticketsByKey = new Map<string, Ticket>()
   const runningByUserId = new Map<string, Ticket>()
@@ -35,7 +37,9 @@ export function admitArrivals(
   }
 
   function answerArrival(arrival: Ticket): Ticket | ErrorCode {
-    if (!existingUserIds.has(arrival.userId)) return 'unauthorized'
+    const hunter = huntersById.get(arrival.userId)
+    if (!hunter) return 'unauthorized'
+    if (hunter.bannedAt !== null) return 'banned'
     const stored = ticketsByKey.get(formatTicketKey(arrival))
     const running = runningByUserId.get(arrival.userId)
     if (running && !stored) {

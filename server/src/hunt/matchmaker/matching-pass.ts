@@ -66,11 +66,7 @@ export function runMatchingPass(
     const snapshot = await tx.stores.matchQueue.read(filter)
     const now = tx.clock.now()
 
-    const { admitted, superseded, answers } = admitArrivals(
-      arrivals,
-      new Set(hunters.map(({ id }) => id)),
-      snapshot,
-    )
+    const { admitted, superseded, answers } = admitArrivals(arrivals, hunters, snapshot)
     const storedQueue = toActiveQueue(snapshot, now)
     const queue = { ...storedQueue, tickets: [...storedQueue.tickets, ...admitted] }
     const { partyChanges, matchedTickets } = await planSeating(
