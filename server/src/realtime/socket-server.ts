@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from 'node:http'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { WebSocketServer } from 'ws'
 import { SOCKET_PATH } from '../../../core/contract/common'
 import type { ServerContext } from '../kernel/context'
@@ -8,11 +9,14 @@ import { SocketSession } from './socket-session'
 import type { SocketHandler } from './socket-session'
 
 export const MAX_FRAME_BYTES = 16 * 1024
+export const HEARTBEAT_BATCH_SIZE = 50
+const HEARTBEAT_PAUSE_MS = 5
 const CLOSE_TIMEOUT_MS = 1_000
 const SERVICE_RESTART_CLOSE_CODE = 1012
 
 export interface SocketServer {
-  checkHeartbeats: () => void
+  /** Pings in batches, because thousands of pings and pongs at once would stall every request. */
+  checkHeartbeats: () => Promise<void>
   close(): Promise<void>
 }
 
@@ -44,8 +48,11 @@ export function attachSocketServer(
   })
 
   return {
-    checkHeartbeats() {
-      for (const session of sessions) session.checkHeartbeat()
+    async checkHeartbeats() {
+      for (const [index, session] of [...sessions].entries()) {
+        session.checkHeartbeat()
+        if ((index + 1) % HEARTBEAT_BATCH_SIZE === 0) await sleep(HEARTBEAT_PAUSE_MS)
+      }
     },
     async close() {
       for (const socket of server.clients) socket.close(SERVICE_RESTART_CLOSE_CODE)

@@ -3,7 +3,7 @@ import { SESSION_ENDED_CLOSE_CODE } from '../../../../core/contract/common'
 import { describeOnEachStore, describeOnPostgres } from '../../../../test/server/suite'
 import { connectTestSocket } from '../../../../test/server/test-hunter'
 import { waitUntil } from '../../../../test/server/wait-until'
-import { MAX_FRAME_BYTES } from '../socket-server'
+import { HEARTBEAT_BATCH_SIZE, MAX_FRAME_BYTES } from '../socket-server'
 import { MAX_FRAMES_PER_HEARTBEAT, MAX_SOCKETS_PER_HUNTER } from '../socket-session'
 
 const MESSAGE_TOO_BIG_CLOSE_CODE = 1009
@@ -69,6 +69,15 @@ describeOnPostgres('a socket', (backend) => {
     backend.servers[0].sockets.checkHeartbeats()
     backend.servers[0].sockets.checkHeartbeats()
     expect(await socket.closed).toBe(ABNORMAL_CLOSE_CODE)
+  })
+
+  it('is pinged also when it is not in the first batch', async () => {
+    const sockets = await Promise.all(
+      Array.from({ length: HEARTBEAT_BATCH_SIZE + 1 }, () => connectTestSocket(backend.url)),
+    )
+    const pings = Promise.all(sockets.map(({ webSocket }) => once(webSocket, 'ping')))
+    await backend.servers[0].sockets.checkHeartbeats()
+    await expect(pings).resolves.toHaveLength(sockets.length)
   })
 
   it('stays open while it answers heartbeats', async () => {
