@@ -7,18 +7,19 @@ interface HunterAvatarProps {
   /** Null for a deleted account. */
   hunter: Pick<HunterSummary, 'mainWeapon' | 'equipped'> | null
   size?: number
+  haloOverhang?: number
   /** Lets a halo rotate. Lists leave it off. */
   isPlaying?: boolean
 }
 
-export function HunterAvatar({ hunter, size = 40, isPlaying }: HunterAvatarProps): ReactElement {
+export function HunterAvatar({ hunter, size = 40, ...haloProps }: HunterAvatarProps): ReactElement {
   return (
     <Avatar
       weaponType={hunter?.mainWeapon ?? null}
       themeId={hunter?.equipped.theme ?? null}
       haloId={hunter?.equipped.halo ?? null}
       size={size}
-      isPlaying={isPlaying}
+      {...haloProps}
     />
   )
 }

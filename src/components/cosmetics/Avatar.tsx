@@ -15,6 +15,8 @@ import { useLoopProgress } from './use-loop-progress'
 
 /** Halo images are 144 units wide around a disc of 100. */
 const HALO_SIZE_RATIO = 1.44
+/** Less than the narrowest gap between an avatar and its neighbor in a list. */
+const DEFAULT_HALO_OVERHANG = 4
 const HALO_INNER_DISC_RATIO = 0.86
 const PLAIN_RIM_RATIO = 0.03
 const GLYPH_RATIO = 0.6
@@ -23,8 +25,10 @@ interface AvatarProps {
   weaponType: WeaponType | null
   themeId: string | null
   haloId: string | null
-  /** The disc's diameter. A halo overhangs it without taking layout space. */
+  /** The width and height in layout. The disc shrinks to make room for a halo. */
   size: number
+  /** How far a halo reaches past each edge, in dp. */
+  haloOverhang?: number
   isPlaying?: boolean
 }
 
@@ -67,13 +71,15 @@ export const Avatar = memo(function Avatar({
   themeId,
   haloId,
   size,
+  haloOverhang = DEFAULT_HALO_OVERHANG,
   isPlaying = false,
 }: AvatarProps): ReactElement {
   const { brandWash, brandText } = getPalette(resolveThemeId(themeId), useTheme().mode)
   const hasHalo = isCosmeticId('halo', haloId)
-  const discSize = hasHalo ? size * HALO_INNER_DISC_RATIO : size
-  const haloSize = size * HALO_SIZE_RATIO
-  const glyphProps = { size: size * GLYPH_RATIO, color: brandText }
+  const haloSize = size + 2 * haloOverhang
+  const ringSize = hasHalo ? haloSize / HALO_SIZE_RATIO : size
+  const discSize = hasHalo ? ringSize * HALO_INNER_DISC_RATIO : size
+  const glyphProps = { size: ringSize * GLYPH_RATIO, color: brandText }
 
   return (
     <View
@@ -84,7 +90,12 @@ export const Avatar = memo(function Avatar({
       {hasHalo && (
         <LinearGradient
           colors={HALO_STYLES[haloId].ring}
-          style={[StyleSheet.absoluteFill, { borderRadius: size / 2 }]}
+          style={{
+            position: 'absolute',
+            width: ringSize,
+            height: ringSize,
+            borderRadius: ringSize / 2,
+          }}
         />
       )}
       <View

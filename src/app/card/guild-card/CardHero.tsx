@@ -9,6 +9,8 @@ import { getPalette, resolveThemeId, ThemeScope } from '../../../theme'
 import { HunterAvatar } from '../HunterAvatar'
 
 export const CARD_HERO_HEIGHT = 184
+const SCENE_ASPECT_RATIO = 12 / 5
+const SCENE_WIDTH = CARD_HERO_HEIGHT * SCENE_ASPECT_RATIO
 
 interface CardHeroProps {
   card: HunterCard
@@ -28,12 +30,15 @@ export function CardHero({ card, isPlaying }: CardHeroProps): ReactElement {
       className="items-start justify-center gap-1 bg-page px-4 pb-3 pt-6"
       style={{ minHeight: CARD_HERO_HEIGHT }}
     >
-      <View aria-hidden className="pointer-events-none absolute inset-0">
-        <ThemeScene />
+      <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
+        {/* Cropped by layout instead of by the image, so that a capture crops it the same way. */}
+        <View className="absolute right-0 h-full min-w-full" style={{ width: SCENE_WIDTH }}>
+          <ThemeScene />
+        </View>
         <ParticleEffect effectId={equipped.effect} isPlaying={isPlaying} />
       </View>
       <View className="mb-4 ml-3">
-        <HunterAvatar hunter={card} size={72} isPlaying={isPlaying} />
+        <HunterAvatar hunter={card} size={72} haloOverhang={16} isPlaying={isPlaying} />
       </View>
       <View
         className={`max-w-full flex-row rounded-input ${isCosmeticId('banner', equipped.banner) ? '' : 'px-3 py-1'}`}

@@ -50,6 +50,7 @@ function CosmeticSample({ slot, itemId, hunter }: CosmeticThumbnailProps): React
           themeId={hunter.equipped.theme}
           haloId={itemId}
           size={60}
+          haloOverhang={13}
         />
       )
     case 'banner':
