@@ -9,7 +9,7 @@ import { useIsOffline } from '../../features/connection'
 export function OfflineBanner(): ReactElement | null {
   if (!useIsOffline()) return null
   return (
-    <View aria-live="polite">
+    <View aria-live="polite" className="pb-1">
       <Notice tone="highlight" icon={WifiOff} message="Offline — reconnecting" />
     </View>
   )

@@ -34,7 +34,9 @@ export function Page({
         </View>
       )}
       <PageHeader {...headerProps} />
-      {toolbar ? <View className="gap-1 px-4 pb-1">{toolbar}</View> : null}
+      {toolbar ? (
+        <View className={`gap-1 px-4 pb-1 ${headerProps.subtitle ? 'pt-1.5' : ''}`}>{toolbar}</View>
+      ) : null}
       <View className="flex-1">{children}</View>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset - FOOTER_KEYBOARD_GAP }}>
