@@ -8,8 +8,13 @@ import { findSkill } from '../../../core/catalog'
 import { listTargetSkillIds } from '../../../core/optimizer'
 import { IconButton } from '../../components/atoms'
 import { ListPage } from '../../components/templates'
+import { getMainWeapon } from '../../features/account/session-store'
 import { useDraftStore } from '../../features/builds/draft-store'
-import { addTarget, seedTargets } from '../../features/optimizer/query-store'
+import {
+  addTarget,
+  applyDefaultWeaponType,
+  seedTargets,
+} from '../../features/optimizer/query-store'
 import {
   cancelSearches,
   resetSearches,
@@ -45,6 +50,8 @@ export function OptimizerScreen({ navigation, route }: ScreenProps<'Optimizer'>)
   const hasLongTargetList = listTargetSkillIds(request).length >= LONG_TARGET_LIST_LENGTH
 
   useLayoutEffect(() => {
+    const mainWeapon = getMainWeapon()
+    if (mainWeapon) applyDefaultWeaponType(mainWeapon)
     const skill = findSkill(route.params?.skillId ?? '')
     if (skill) addTarget(skill)
     if (route.params?.seedFromDraft) seedTargets(editorLoadout)

@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { useState, type ReactElement } from 'react'
 
 import { findWeapon, WEAPON_TYPE_LABELS, WEAPON_TYPES } from '../../../core/catalog'
@@ -43,6 +44,7 @@ export function WeaponChip({ choice, editorWeaponId, onChange }: WeaponChipProps
           choice === 'kept' &&
           weapon && <WeaponGlyph type={weapon.type} rarity={weapon.rarity} size={16} />
         }
+        trailingIcon={ChevronDown}
         onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet

@@ -64,3 +64,7 @@ export function watchUserId(listener: (userId: string | null) => void): Unsubscr
     if (account?.id !== previous.account?.id) listener(account?.id ?? null)
   })
 }
+
+export function getMainWeapon(): Account['mainWeapon'] {
+  return useSessionStore.getState().account?.mainWeapon ?? null
+}

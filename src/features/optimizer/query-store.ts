@@ -1,7 +1,7 @@
 import { create } from 'zustand'
 
 import { computeTotals, type Loadout } from '../../../core/builds'
-import { findSkill, type Skill } from '../../../core/catalog'
+import { findSkill, type Skill, type WeaponType } from '../../../core/catalog'
 import {
   getTargetLevel,
   isBonus,
@@ -39,6 +39,11 @@ export function updateQuery(changes: Partial<SavedQuery>): void {
       message: 'Your targets could not be stored, so they last only until the app closes.',
     }),
   )
+}
+
+/** A query without targets is a new one, so it starts from `weaponType`. */
+export function applyDefaultWeaponType(weaponType: WeaponType): void {
+  if (listTargetSkillIds(useQueryStore.getState()).length === 0) updateQuery({ weaponType })
 }
 
 /** Level 0 removes the target. */

@@ -27,6 +27,7 @@ import { WeaponTypeChip } from '../parts/WeaponTypeChip'
 import { BuildMenu } from './BuildMenu'
 import { DraftList } from './DraftList'
 import { EmptyBuildList } from './EmptyBuildList'
+import { PlannerShortcuts } from './PlannerShortcuts'
 import { useOpenEditor } from './use-open-editor'
 
 const SORT_OPTIONS: SheetOption<BuildSortOrder>[] = [
@@ -77,6 +78,7 @@ export function BuildsScreen(): ReactElement {
   const header = (
     <View className="gap-3 pb-1">
       {!isSearching && <HomeTiles />}
+      {!isSearching && builds.length > 0 && <PlannerShortcuts />}
       {unreadableCount > 0 && (
         <Notice
           tone="highlight"

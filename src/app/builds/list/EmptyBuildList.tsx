@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 
 import { EmptyView, ErrorView, LoadingView } from '../../../components/molecules'
 import { useBuildsStore } from '../../../features/builds/builds-store'
+import { PlannerShortcuts } from './PlannerShortcuts'
 import { useOpenEditor } from './use-open-editor'
 
 export function EmptyBuildList(): ReactElement {
@@ -14,8 +15,8 @@ export function EmptyBuildList(): ReactElement {
   if (status === 'error') {
     return (
       <ErrorView
-        title="Your builds could not be loaded"
-        message="This phone's storage did not answer. Nothing was removed."
+        title="Couldn’t load your builds"
+        message="This phone’s storage didn’t answer. Nothing was removed."
         onRetry={() => void loadBuilds(ownerId)}
       />
     )
@@ -25,12 +26,16 @@ export function EmptyBuildList(): ReactElement {
       <EmptyView icon={SearchX} title="No matching builds" hint="Try another word or weapon." />
     )
   }
+  // The shortcuts follow Create, which they would otherwise push under the bar of a small phone.
   return (
-    <EmptyView
-      icon={Hammer}
-      title="No builds yet"
-      hint="Choose your gear, or pick skills and let the optimizer find a set."
-      action={{ label: 'Create', onPress: () => openEditor() }}
-    />
+    <>
+      <EmptyView
+        icon={Hammer}
+        title="No builds yet"
+        hint="Choose your gear, or pick skills and let the optimizer find a set."
+        action={{ label: 'Create', onPress: () => openEditor() }}
+      />
+      <PlannerShortcuts />
+    </>
   )
 }

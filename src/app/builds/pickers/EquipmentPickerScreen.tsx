@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 
 import { resolveLoadout } from '../../../../core/builds'
 import { IconButton } from '../../../components/atoms'
+import { getMainWeapon } from '../../../features/account/session-store'
 import { getDraftLoadout } from '../../../features/builds/draft-store'
 import { PIECE_LABELS } from '../../../features/builds/format'
 import {
@@ -24,7 +25,7 @@ export function EquipmentPickerScreen({
   // A snapshot, so that the list does not reorder while the screen closes after a choice.
   const [loadout] = useState(getDraftLoadout)
   const { weapon, pieces } = resolveLoadout(loadout)
-  const [weaponType, setWeaponType] = useState(weapon?.type ?? null)
+  const [weaponType, setWeaponType] = useState(weapon?.type ?? getMainWeapon())
   const appraisedTalismans = useInventoryStore((state) => state.appraisedTalismans)
   const unownedCraftedIds = useInventoryStore((state) => state.unownedCraftedIds)
   const equippedName = pieces.find(({ kind }) => kind === pieceKind)?.name
