@@ -50,7 +50,7 @@ test('a failed save says so and keeps the draft', async ({ page }) => {
     }
   })
   await getButton(page, 'Save').click()
-  await expect(getVisibleText(page, 'The build could not be saved')).toBeVisible()
+  await expect(getVisibleText(page, 'The build couldn’t be saved')).toBeVisible()
   await expect(getPieceButton(page, 'Chest')).toContainText('Gore Mail β')
 })
 
@@ -117,7 +117,7 @@ test('a duplicate outlives its deleted original', async ({ page }) => {
 test('search finds one build among 1,000 and an unreadable record', async ({ page }) => {
   const builds = [...Array(999).fill(ENDGAME_BUILD), BOW_BUILD]
   await openWithBuilds(page, builds, [[`${GUEST_BUILD_KEY_PREFIX}corrupt`, '{']])
-  await expect(getVisibleText(page, '1 saved build could not be read')).toBeVisible()
+  await expect(getVisibleText(page, '1 saved build couldn’t be read')).toBeVisible()
   await getButton(page, 'Search builds').click()
   await page.getByRole('textbox').fill('angelbein')
   await expect(page.getByRole('heading', { name: '1 of 1000' })).toBeVisible()

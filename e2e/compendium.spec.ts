@@ -70,7 +70,7 @@ test.describe('compendium', () => {
   test('a decoration that fits no socket says so', async ({ page }) => {
     await openEntry(page, 'Sane Jewel [1]')
     await getButton(page, 'Add to build').click()
-    await expect(getVisibleText(page, 'no free socket')).toBeVisible()
+    await expect(getVisibleText(page, 'no free slot')).toBeVisible()
   })
 
   test('a bookmark survives a restart', async ({ page }) => {

@@ -34,7 +34,7 @@ export const DATA_CREDITS: readonly DataCredit[] = [
     name: 'EXXXI/WildsSim',
     license: 'MIT',
     url: 'https://github.com/EXXXI/WildsSim',
-    contribution: 'Sockets of transcended armor',
+    contribution: 'Slots of transcended armor',
   },
   {
     name: 'chanleyou/mhwilds-calculator',

@@ -20,7 +20,7 @@ async function runStartStep(step: () => void | Promise<void>): Promise<void> {
     console.error('A start-up step failed', error)
     showToast({
       tone: 'error',
-      message: 'Part of Whetstone could not load. Close and reopen the app.',
+      message: 'Part of Whetstone couldn’t load. Close and reopen the app.',
     })
   }
 }

@@ -38,7 +38,7 @@ export function RegionPicker({ value, error, onChange }: RegionPickerProps): Rea
         })}
       </View>
       <Text role={error ? 'alert' : undefined} variant="caption" tone={error ? 'danger' : 'muted'}>
-        {error ?? 'Where you usually look for parties. You can change it later.'}
+        {error ?? 'Where you usually look for parties. Change it any time.'}
       </Text>
     </View>
   )

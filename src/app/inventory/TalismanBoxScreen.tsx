@@ -66,13 +66,13 @@ export function TalismanBoxScreen({ navigation }: ScreenProps<'TalismanBox'>): R
         ) : (
           <View className="flex-row gap-2">
             <Button
-              label="Untick all"
+              label="Select none"
               variant="outline"
               onPress={() => setCraftedOwned(craftedIds, false)}
               className="flex-1"
             />
             <Button
-              label="Tick all"
+              label="Select all"
               variant="outline"
               onPress={() => setCraftedOwned(craftedIds, true)}
               className="flex-1"

@@ -42,7 +42,7 @@ export function StillFits({ onAdd }: { onAdd: (addition: SkillLevel) => void }):
           <Text tone="muted">
             {status === 'complete'
               ? 'These targets leave room for nothing else.'
-              : 'The other skills could not be checked.'}
+              : 'The other skills couldn’t be checked.'}
           </Text>
         )}
         {!isEmpty && (

@@ -54,7 +54,7 @@ function ImportBuildForm({
     } catch {
       showToast({
         tone: 'error',
-        message: 'The build could not be saved. Free some storage on this phone.',
+        message: 'The build couldn’t be saved. Free up some space and try again.',
       })
       setIsSaving(false)
     }

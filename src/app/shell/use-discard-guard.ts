@@ -16,7 +16,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
       isSavedRef.current ||
       requestConfirmation({
         title: 'Discard changes?',
-        message: 'What you entered here has not been saved.',
+        message: 'What you entered here hasn’t been saved.',
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',
         isDestructive: true,

@@ -33,7 +33,7 @@ export function saveOpenDraft(): Promise<boolean> {
   return reportOutcome(
     useDraftStore.getState().saveDraft(),
     'Build saved',
-    'The build could not be saved. Your draft is still here: free up some space and try again.',
+    'The build couldn’t be saved. Your draft is still here: free up some space and try again.',
   )
 }
 
@@ -41,7 +41,7 @@ export async function duplicateBuild(build: Build): Promise<void> {
   await reportOutcome(
     useBuildsStore.getState().addBuild({ ...build, name: getCopyName(build.name) }),
     'Build duplicated',
-    'The copy could not be saved. Free up some space and try again.',
+    'The copy couldn’t be saved. Free up some space and try again.',
   )
 }
 
@@ -54,9 +54,7 @@ export async function confirmAndDeleteBuild(build: Build): Promise<void> {
   })
   if (!isConfirmed) return
   const deletion = useBuildsStore.getState().deleteBuild(build.id)
-  if (
-    await reportOutcome(deletion, 'Build deleted', 'The build could not be deleted. Try again.')
-  ) {
+  if (await reportOutcome(deletion, 'Build deleted', 'The build couldn’t be deleted. Try again.')) {
     useDraftStore.getState().discardDraft(build.id)
   }
 }
@@ -64,7 +62,7 @@ export async function confirmAndDeleteBuild(build: Build): Promise<void> {
 export async function confirmAndDiscardDraft(buildId: string): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: 'Discard this draft?',
-    message: 'Everything you have not saved in it will be lost.',
+    message: 'Everything you haven’t saved in it will be lost.',
     confirmLabel: 'Discard',
     isDestructive: true,
   })

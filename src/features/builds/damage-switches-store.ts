@@ -19,7 +19,7 @@ export const useDamageSwitchesStore = create<DamageSwitchesState>((set, get) => 
     storedDamageSwitches
       .write(switches)
       .catch(() =>
-        showToast({ tone: 'error', message: 'Your damage conditions could not be saved.' }),
+        showToast({ tone: 'error', message: 'Your damage conditions couldn’t be saved.' }),
       )
   }
 

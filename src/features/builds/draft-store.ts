@@ -58,7 +58,7 @@ export const useDraftStore = create<DraftState>((set, get) => {
     storedDrafts.write(unsavedDrafts).catch(() =>
       showToast({
         tone: 'error',
-        message: 'Your draft could not be stored, so it lasts only until the app closes.',
+        message: 'Your draft couldn’t be stored, so it lasts only until the app closes.',
       }),
     )
   }

@@ -5,6 +5,6 @@ export const CHAT_ERROR_MESSAGES: Record<keyof typeof chatErrors, string> = {
   not_room_member: 'This room is only for its members.',
   recipient_blocked: 'You blocked this hunter. Unblock them to send a message.',
   recipient_deleted: 'This hunter deleted their account.',
-  invalid_image: 'That image could not be posted.',
+  invalid_image: 'That image couldn’t be posted.',
   too_many_conversations: 'You have started a lot of new conversations.',
 }

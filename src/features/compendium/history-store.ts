@@ -19,7 +19,7 @@ export const useHistoryStore = create<HistoryState>((set, get) => {
     storedCompendiumHistory.write({ bookmarkIds, recentIds }).catch(() =>
       showToast({
         tone: 'error',
-        message: 'Your bookmarks and recent pages could not be saved.',
+        message: 'Your bookmarks and recent pages couldn’t be saved.',
       }),
     )
   }

@@ -8,7 +8,7 @@ export async function copyText(text: string, subject: string): Promise<void> {
   showToast(
     isCopied
       ? { tone: 'success', message: `${subject} copied` }
-      : { tone: 'error', message: `${subject} could not be copied. Try again.` },
+      : { tone: 'error', message: `${subject} couldn’t be copied. Try again.` },
   )
 }
 

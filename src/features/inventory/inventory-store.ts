@@ -28,7 +28,7 @@ function saveInventory(): void {
   writeInventory(useInventoryStore.getState()).catch(() =>
     showToast({
       tone: 'error',
-      message: 'Your gear list could not be saved. Free some storage on this phone.',
+      message: 'Your gear list couldn’t be saved. Free up some space and try again.',
       action: { label: 'Retry', onPress: saveInventory },
     }),
   )

@@ -36,7 +36,7 @@ export function updateQuery(changes: Partial<SavedQuery>): void {
   storedQuery.write(useQueryStore.getState()).catch(() =>
     showToast({
       tone: 'error',
-      message: 'Your targets could not be stored, so they last only until the app closes.',
+      message: 'Your targets couldn’t be stored, so they last only until the app closes.',
     }),
   )
 }

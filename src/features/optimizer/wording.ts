@@ -73,7 +73,7 @@ export function describeInterruption(status: TaskStatus, setCount: number): stri
     case 'canceled':
       return `Search canceled. ${outcome}`
     case 'failed':
-      return 'The search could not finish. Change a target or try again.'
+      return 'The search couldn’t finish. Change a target or try again.'
     default:
       return null
   }

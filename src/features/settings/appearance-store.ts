@@ -21,7 +21,5 @@ export function setColorMode(colorMode: ColorModePreference): void {
   useAppearanceStore.setState({ colorMode })
   storedColorMode
     .write(colorMode)
-    .catch(() =>
-      showToast({ tone: 'error', message: 'Your choice could not be saved. Try again.' }),
-    )
+    .catch(() => showToast({ tone: 'error', message: 'Your choice couldn’t be saved. Try again.' }))
 }

@@ -108,7 +108,7 @@ export function BuildEditorScreen({ navigation }: ScreenProps<'BuildEditor'>): R
       {unknownItemCount > 0 && (
         <Notice
           tone="highlight"
-          message={`This version of Whetstone does not know ${formatCount(unknownItemCount, 'item')} in this build. Update the app to fill the blanks.`}
+          message={`This version of Whetstone doesn’t know ${formatCount(unknownItemCount, 'item')} in this build. Update the app to fill the blanks.`}
         />
       )}
       <EquipmentCard />

@@ -82,7 +82,7 @@ export function BuildsScreen(): ReactElement {
       {unreadableCount > 0 && (
         <Notice
           tone="highlight"
-          message={`${formatCount(unreadableCount, 'saved build')} could not be read. Nothing was removed from this phone.`}
+          message={`${formatCount(unreadableCount, 'saved build')} couldn’t be read. Nothing was removed from this phone.`}
         />
       )}
       {!isSearching && <DraftList />}

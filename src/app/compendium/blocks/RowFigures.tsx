@@ -82,7 +82,7 @@ export function RowFigures({ row }: { row: RowModel }): ReactElement | null {
               kind={sockets.type}
               size={size}
               width={20}
-              label={`Size ${size} socket`}
+              label={`Size ${size} slot`}
             />
           ))}
         </View>

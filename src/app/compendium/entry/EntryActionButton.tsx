@@ -19,7 +19,7 @@ export function EntryActionButton({ action }: { action: PageAction }): ReactElem
     else
       showToast({
         tone: 'info',
-        message: 'Your open build has no free socket that fits this decoration.',
+        message: 'Your open build has no free slot that fits this decoration.',
       })
   }
 

@@ -97,14 +97,14 @@ export const FILTERS = {
     matches: (entry, value) => listEntrySkillIds(entry).includes(value),
   },
   socket: {
-    label: 'Socket',
+    label: 'Slot',
     listOptions: () => listDescending(MAX_SOCKET_SIZE, (size) => `Fits size ${size}`),
     matches: ({ record }, value) =>
       'sockets' in record && record.sockets.some((size) => size >= Number(value)),
   },
   socketType: {
     label: 'Goes in',
-    listOptions: () => listLabeled({ weapon: 'Weapon sockets', armor: 'Armor sockets' }),
+    listOptions: () => listLabeled({ weapon: 'Weapon slots', armor: 'Armor slots' }),
     matches: ({ kind, record }, value) => kind === 'decoration' && record.socketType === value,
   },
   size: {

@@ -28,8 +28,8 @@ export function buildDecorationPage(decoration: Decoration): PageModel {
       badge: `Rarity ${decoration.rarity}`,
     },
     tiles: [
-      { label: 'Socket type', value: socketLabel },
-      { label: 'Socket size', value: decoration.size < 3 ? `${decoration.size} or larger` : '3' },
+      { label: 'Slot type', value: socketLabel },
+      { label: 'Slot size', value: decoration.size < 3 ? `${decoration.size} or larger` : '3' },
     ],
     tabs: [
       createTab('Details', () => [

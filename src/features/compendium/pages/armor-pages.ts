@@ -80,7 +80,7 @@ function buildTotals(pieces: Armor[]): Block[] {
       pieces.flatMap(({ skills }) => skills),
     ),
     ...buildSection('Bonuses', buildBonusRows(pieces)),
-    ...buildSection('Sockets', socketRows),
+    ...buildSection('Slots', socketRows),
     { type: 'heading', title: 'Resistances' },
     { type: 'ratings', rows: [rateResistances(pieces)] },
   ]

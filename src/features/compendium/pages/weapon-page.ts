@@ -52,7 +52,7 @@ function buildStats(weapon: Weapon): Block[] {
   const { sockets, defense, artian } = weapon
   const rows: RowModel[] = [
     {
-      title: 'Sockets',
+      title: 'Slots',
       sockets: { type: 'weapon', sizes: sockets },
       value: sockets.length > 0 ? undefined : 'None',
     },
