@@ -123,7 +123,7 @@ test('failed requests', async ({ backend, openPhone }) => {
   await page.route(/\/(shop\/purchases|cards\/\w+)$/, (route) => route.abort())
   await openFromCard(page, 'Shop')
   await openTab(page, 'Banners')
-  await expect(getButton(page, 'Try again')).toBeVisible()
+  await expect(getButton(page, 'Retry')).toBeVisible()
   await captureScreen(page, 'card-shop-error')
   await page.goto(`/hunter/${hunter.hunterId}?server=${backend.url}`)
   await expect(getButton(page, 'Try again')).toBeVisible()

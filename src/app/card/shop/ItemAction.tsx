@@ -22,9 +22,9 @@ export function ItemAction({ account, item }: AccountProps & { item: CosmeticIte
   const buying = useBuyCosmetic()
   const equipping = useEquipCosmetic()
   const isOffline = useIsOffline()
+  const isEquipped = account.equipped[item.slot] === item.id
 
-  if (isCosmeticOwned(item, account, purchases.data ?? [])) {
-    const isEquipped = account.equipped[item.slot] === item.id
+  if (isEquipped || isCosmeticOwned(item, account, purchases.data ?? [])) {
     return (
       <>
         {buying.isSuccess && !isEquipped && (

@@ -60,7 +60,7 @@ export function OwnedItemPicker({
   }
 
   return (
-    <PurchasesLoader>
+    <PurchasesLoader account={account}>
       {(purchasedIds) => (
         <TileGrid>
           {renderTile(null, SLOT_LABELS[slot].empty)}

@@ -1,23 +1,31 @@
 import type { ReactNode } from 'react'
 
-import { ErrorView, LoadingView } from '../../../components/molecules'
+import { LoadingView, Notice } from '../../../components/molecules'
 import { usePurchasedIds } from '../../../features/card/use-cosmetics'
-import { describeError } from '../../../features/connection'
+import { useIsOffline } from '../../../features/connection'
+import type { AccountProps } from '../AccountGate'
 
-/** Renders `children` once the hunter's purchases are known, so no owned item shows a price. */
-export function PurchasesLoader({
-  children,
-}: {
+interface PurchasesLoaderProps extends AccountProps {
   children: (purchasedIds: string[]) => ReactNode
-}): ReactNode {
+}
+
+/**
+ * Waits for the hunter's purchases, so no owned item shows a price. When they cannot be read, it
+ * says so and renders the bundled items with only the equipped ones as owned.
+ */
+export function PurchasesLoader({ account, children }: PurchasesLoaderProps): ReactNode {
   const { data, error, refetch } = usePurchasedIds()
+  const isOffline = useIsOffline()
   if (data) return children(data)
-  if (!error) return <LoadingView message="Checking what you own…" />
+  if (!error && !isOffline) return <LoadingView message="Checking what you own…" />
   return (
-    <ErrorView
-      title="Couldn’t load your items"
-      message={describeError(error)}
-      onRetry={() => void refetch()}
-    />
+    <>
+      <Notice
+        tone="info"
+        message="Couldn’t check which items you bought."
+        action={isOffline ? undefined : { label: 'Retry', onPress: () => void refetch() }}
+      />
+      {children(Object.values(account.equipped).filter((itemId) => itemId !== null))}
+    </>
   )
 }

@@ -34,7 +34,7 @@ export function ShopScreen({ route, navigation }: ScreenProps<'Shop'>): ReactEle
             </>
           }
         >
-          <PurchasesLoader>
+          <PurchasesLoader account={account}>
             {(purchasedIds) => (
               <ItemGrid account={account} items={soldItems} purchasedIds={purchasedIds} />
             )}
