@@ -22,7 +22,7 @@ export const queryClient = new QueryClient({
 })
 
 export function showErrorToast(error: unknown): void {
-  showToast({ tone: 'error', message: describeError(error) })
+  showToast({ tone: 'refusal', message: describeError(error) })
 }
 
 /** Reads a route through the query cache, under the key `[name, input]`. */

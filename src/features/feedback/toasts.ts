@@ -1,7 +1,8 @@
 import { create } from 'zustand'
 
 export interface ToastRequest {
-  tone: 'success' | 'info' | 'error'
+  /** An `error` stays until dismissed. A `refusal` lost nothing, so it expires like the others. */
+  tone: 'success' | 'info' | 'refusal' | 'error'
   message: string
   action?: { label: string; onPress: () => void }
 }

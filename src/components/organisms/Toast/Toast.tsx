@@ -20,6 +20,7 @@ const ACTION_EXTRA_DURATION_MS = 3000
 const TOAST_STYLES = {
   success: { washTone: 'increase', icon: CircleCheck, durationMs: 2000 },
   info: { washTone: 'info', icon: Info, durationMs: 3000 },
+  refusal: { washTone: 'danger', icon: TriangleAlert, durationMs: 7000 },
   error: { washTone: 'danger', icon: TriangleAlert, durationMs: null },
 } as const
 
@@ -58,7 +59,7 @@ export function Toast({ tone, message, action, onDismiss }: ToastProps): ReactEl
     <GestureDetector gesture={swipe}>
       <Animated.View entering={FadeIn.duration(200)} style={swipeStyle}>
         <View
-          role={tone === 'error' ? 'alert' : 'status'}
+          role={washTone === 'danger' ? 'alert' : 'status'}
           className={`flex-row items-center gap-2 rounded-card border border-border pl-3 ${WASH_CLASSES[washTone]}`}
         >
           <Icon source={icon} size={18} tone={washTone} />
