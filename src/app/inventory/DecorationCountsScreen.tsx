@@ -3,11 +3,11 @@ import { View } from 'react-native'
 
 import { getSkill, listDecorations, type Decoration, type SocketType } from '../../../core/catalog'
 import { filterByQuery } from '../../../core/catalog/search'
-import { DecorationGlyph } from '../../components/art'
-import { Button } from '../../components/atoms'
-import { PillTabs, Row, RowGroup, SearchField, Stepper } from '../../components/molecules'
+import { SocketMark } from '../../components/art'
+import { Button, Card, Text } from '../../components/atoms'
+import { PillTabs, SearchField, Stepper } from '../../components/molecules'
 import { ListPage } from '../../components/templates'
-import { formatCount, formatSkillLevels } from '../../features/builds/format'
+import { formatCount, formatSkillLevels, shortenDecorationName } from '../../features/builds/format'
 import { showToast } from '../../features/feedback/toasts'
 import {
   setDecorationCount,
@@ -33,25 +33,31 @@ function DecorationCountRow({ decoration }: { decoration: Decoration }): ReactEl
   const count = useInventoryStore((inventory) => inventory.decorationCounts[decoration.id])
   const unlimitedStep = getSufficientCount(decoration) + 1
   return (
-    <RowGroup>
-      <Row
-        title={decoration.name}
-        subtitle={formatSkillLevels(decoration.skills)}
-        leading={<DecorationGlyph color={decoration.color} />}
-        trailing={
-          <Stepper
-            label={decoration.name}
-            value={count ?? unlimitedStep}
-            displayValue={count === undefined ? '∞' : undefined}
-            min={0}
-            max={unlimitedStep}
-            onChange={(step) =>
-              setDecorationCount([decoration.id], step >= unlimitedStep ? null : step)
-            }
-          />
+    <Card padding="none" className="flex-row items-center gap-2 p-2.5">
+      <SocketMark
+        size={decoration.size}
+        kind={decoration.socketType}
+        color={decoration.color}
+        width={26}
+        label={`Size ${decoration.size} ${decoration.socketType} decoration`}
+      />
+      <View className="flex-1">
+        <Text variant="label">{shortenDecorationName(decoration.name).replace('/', ' / ')}</Text>
+        <Text variant="caption" tone="muted">
+          {formatSkillLevels(decoration.skills)}
+        </Text>
+      </View>
+      <Stepper
+        label={decoration.name}
+        value={count ?? unlimitedStep}
+        displayValue={count === undefined ? '∞' : undefined}
+        min={0}
+        max={unlimitedStep}
+        onChange={(step) =>
+          setDecorationCount([decoration.id], step >= unlimitedStep ? null : step)
         }
       />
-    </RowGroup>
+    </Card>
   )
 }
 

@@ -3,14 +3,14 @@ import { View } from 'react-native'
 
 import { resolveLoadout, type Loadout } from '../../../core/builds'
 import { Text } from '../../components/atoms'
-import { ARTIAN_STAT_LABELS, describePiece, PIECE_LABELS } from '../../features/builds/format'
+import {
+  ARTIAN_STAT_LABELS,
+  describePiece,
+  PIECE_LABELS,
+  shortenDecorationName,
+} from '../../features/builds/format'
 import { PieceGlyph } from '../builds/parts/PieceGlyph'
 import { SocketMarks } from '../builds/parts/SocketMarks'
-
-/** "Critical Jewel III [3]" becomes "Critical III"; the socket mark shows the size. */
-function shortenDecorationName(name: string): string {
-  return name.replace(/ (Jewel|Jwl)\b| \[\d\]$/g, '')
-}
 
 export function BuildPosterGear({ loadout }: { loadout: Loadout }): ReactElement {
   const { pieces, weapon } = resolveLoadout(loadout)

@@ -45,13 +45,19 @@ export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`
 }
 
+/** A no-break space keeps each level on the line of its skill. */
 export function formatSkillLevels(skills: readonly SkillLevel[]): string {
   return skills
     .flatMap(({ skillId, level }) => {
       const skill = findSkill(skillId)
-      return skill ? `${skill.name} ${level}` : []
+      return skill ? `${skill.name}\u00a0${level}` : []
     })
     .join(' · ')
+}
+
+/** "Critical Jewel III [3]" becomes "Critical III", for use beside a mark that shows the size. */
+export function shortenDecorationName(name: string): string {
+  return name.replace(/ (Jewel|Jwl)\b| \[\d\]$/g, '')
 }
 
 export function describeWeapon(weapon: Weapon, rolledElement?: WeaponElement | null): string {
