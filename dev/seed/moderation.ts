@@ -12,6 +12,7 @@ export async function seedModeration({
   const [message] = await seedConversation(context, WORLD_ROOM_ID, [
     [spammer, 'CHEAP ZENNY and modded talismans, message me now'],
   ])
+  await seedConversation(context, WORLD_ROOM_ID, [[logins.heron, 'Anyone up for Arkveld?']])
   for (const reporter of [logins.osprey, logins.heron]) {
     await reporter.call('createReport', { messageId: message?.id, reason: 'spam' })
   }

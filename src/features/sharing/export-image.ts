@@ -25,7 +25,7 @@ export async function exportImage(
   } catch {
     showToast({
       tone: 'error',
-      message: `Could not ${action} the image. Check that your phone has free storage.`,
+      message: `Couldn’t ${action} the image. Check that your phone has free storage.`,
     })
   }
 }

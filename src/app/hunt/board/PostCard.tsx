@@ -25,6 +25,7 @@ export const PostCard = memo(function PostCard({
   const weaponNames = post.members.flatMap(({ mainWeapon }) =>
     mainWeapon ? WEAPON_TYPE_LABELS[mainWeapon] : [],
   )
+  const author = post.members.find(({ id }) => id === post.authorId)
   const openParty = (): void => navigation.navigate('PartyRoom', { partyId: post.partyId })
 
   return (
@@ -42,7 +43,14 @@ export const PostCard = memo(function PostCard({
           </View>
           <Badge label={seats} tone={isFull ? 'muted' : 'highlight'} />
         </View>
-        {post.note ? <Text>{post.note}</Text> : null}
+        {author ? (
+          <Text>
+            <Text weight="semibold">{author.displayName}</Text>
+            {post.note ? `: ${post.note}` : ' is hosting'}
+          </Text>
+        ) : (
+          post.note !== '' && <Text>{post.note}</Text>
+        )}
       </Touchable>
       <View className="flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap items-center gap-2">
