@@ -38,7 +38,7 @@ function CreditSection({
           <Row
             key={name}
             title={name}
-            subtitle={license ? `${contribution} · ${license}` : contribution}
+            subtitle={`${contribution} · ${license}`}
             trailing={<Icon source={ExternalLink} size={16} tone="muted" />}
             onPress={() => openLink(url)}
           />
