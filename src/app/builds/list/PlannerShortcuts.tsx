@@ -1,29 +1,27 @@
 import { useNavigation } from '@react-navigation/native'
 import Target from 'lucide-react-native/icons/target'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { TalismanGlyph } from '../../../components/art'
-import { Card, Icon, Text } from '../../../components/atoms'
+import { Card, Icon, Text, type IconSource } from '../../../components/atoms'
 import type { RootNavigation } from '../../../navigation/routes'
-
-const GLYPH_SIZE = 24
 
 interface ShortcutTileProps {
   title: string
   caption: string
-  glyph: ReactNode
+  icon: IconSource
   onPress: () => void
 }
 
-function ShortcutTile({ title, caption, glyph, onPress }: ShortcutTileProps): ReactElement {
+function ShortcutTile({ title, caption, icon, onPress }: ShortcutTileProps): ReactElement {
   return (
     <Card
       padding="none"
       onPress={onPress}
       className="flex-1 flex-row items-center gap-2 px-2 py-2.5 min-[360px]:px-3"
     >
-      {glyph}
+      <Icon source={icon} size={24} strokeWidth={1.75} tone="brand" />
       <View className="flex-1">
         <Text variant="label">{title}</Text>
         <Text variant="caption" tone="muted">
@@ -41,13 +39,13 @@ export function PlannerShortcuts(): ReactElement {
       <ShortcutTile
         title="Optimizer"
         caption="Sets by skill"
-        glyph={<Icon source={Target} size={GLYPH_SIZE} strokeWidth={1.75} tone="brand" />}
+        icon={Target}
         onPress={() => navigation.navigate('Optimizer')}
       />
       <ShortcutTile
         title="Talismans"
         caption="What you own"
-        glyph={<TalismanGlyph size={GLYPH_SIZE} />}
+        icon={TalismanGlyph}
         onPress={() => navigation.navigate('TalismanBox')}
       />
     </View>

@@ -58,6 +58,9 @@ export function EquipmentPickerScreen({
           <WeaponTypeChip label="Type" value={weaponType} onChange={setWeaponType} />
         )
       }
+      onClearLeadingChip={
+        pieceKind === 'weapon' && weaponType ? () => setWeaponType(null) : undefined
+      }
     />
   )
 }

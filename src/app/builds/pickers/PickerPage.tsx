@@ -26,6 +26,8 @@ interface PickerPageProps extends Pick<PageProps, 'title' | 'subtitle' | 'action
   loadout: Loadout
   options: readonly PickerOption[]
   leadingChip?: ReactNode
+  /** Present while `leadingChip` narrows `options`. */
+  onClearLeadingChip?: () => void
 }
 
 export function PickerPage({
@@ -33,6 +35,7 @@ export function PickerPage({
   loadout,
   options,
   leadingChip,
+  onClearLeadingChip,
   ...headerProps
 }: PickerPageProps): ReactElement {
   const navigation = useNavigation()
@@ -71,6 +74,15 @@ export function PickerPage({
     setFilters((current) => ({ ...current, ...changes }))
   }
 
+  function clearFilters(): void {
+    updateFilters({ skillId: null, socketSize: null, rank: null })
+    onClearLeadingChip?.()
+  }
+
+  const hasFilters = Boolean(
+    onClearLeadingChip ?? filters.skillId ?? filters.socketSize ?? filters.rank,
+  )
+
   return (
     <ListPage
       {...headerProps}
@@ -99,7 +111,8 @@ export function PickerPage({
         <EmptyView
           icon={SearchX}
           title="Nothing matches"
-          hint="Try another word, or clear a filter."
+          hint="Try fewer words, or the name of a skill."
+          action={hasFilters ? { label: 'Clear filters', onPress: clearFilters } : undefined}
         />
       }
     />
