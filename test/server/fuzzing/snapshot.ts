@@ -28,6 +28,13 @@ export async function takeSnapshot(database) {
       const text = tables.map(selectChangedRows).join(' union all ')
       return (await client.query({ name: 'compare', text })).rows.map((row) => row.text)
     },
+    /** Rate limits are left out, since they count a repeated request too. */
+    async countRows() {
+      const counts = tables
+        .filter((table) => table !== 'rate_limits')
+        .map((table) => `(select count(*) from ${table}) as ${table}`)
+      return (await client.query({ name: 'count', text: `select ${counts.join()}` })).rows[0]
+    },
     async restore() {
       await writeEveryTable('delete', (table) => `delete from ${table}`)
       await writeEveryTable(

@@ -78,4 +78,20 @@ describeOnPostgres('every route and client event', (backend) => {
     )
     expect(outcome.serverErrors).toEqual([])
   })
+
+  it('answers the repeat of a successful request without a refusal or another row', async () => {
+    const { token } = community.owner
+    const refusalsByName = {}
+    for (const { name, schema, send } of OPERATIONS) {
+      for (const input of generateValidInputs(schema, knownValues)) {
+        if ((await send(backend, token, input))?.error) continue
+        const expectedCounts = await snapshot.countRows()
+        refusalsByName[name] = (await send(backend, token, input))?.error?.code
+        expect([name, await snapshot.countRows()]).toEqual([name, expectedCounts])
+        await snapshot.restore()
+        break
+      }
+    }
+    expect(refusalsByName).toEqual({ signOut: 'unauthorized', deleteAccount: 'unauthorized' })
+  })
 })
