@@ -1,4 +1,4 @@
-const { name, slug, scheme, version, userInterfaceStyle } = require('../app.json').expo
+const { name, slug, scheme, version, userInterfaceStyle, experiments } = require('../app.json').expo
 
 module.exports = {
   name,
@@ -6,5 +6,6 @@ module.exports = {
   scheme,
   version,
   userInterfaceStyle,
+  experiments,
   platforms: ['ios', 'android', 'web'],
 }

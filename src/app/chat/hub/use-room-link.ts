@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native'
 import { parseRoomId } from '../../../../core/chat/room-id'
 import type { RoomSummary } from '../../../../core/contract/chat'
 import { useSessionStore } from '../../../features/account/session-store'
+import { useServerTime } from '../../../features/card/use-server-time'
 import { useChatDraftStore } from '../../../features/chat/drafts'
 import { formatPreview, formatTimeOrDay, getRoomTitle } from '../../../features/chat/format'
-import { getServerTime } from '../../../features/connection'
 import type { RootNavigation } from '../../../navigation/routes'
 
 interface RoomLink {
@@ -19,6 +19,7 @@ interface RoomLink {
 export function useRoomLink(room: RoomSummary): RoomLink {
   const navigation = useNavigation<RootNavigation>()
   const userId = useSessionStore((state) => state.account?.id)
+  const now = useServerTime()
   const draft = useChatDraftStore((drafts) => drafts[room.id]?.trim())
   const { id: roomId, lastMessage, unreadCount } = room
   const title = getRoomTitle(roomId, room)
@@ -33,7 +34,7 @@ export function useRoomLink(room: RoomSummary): RoomLink {
   return {
     title,
     preview,
-    timeLabel: lastMessage && formatTimeOrDay(lastMessage.sentAt, getServerTime()),
+    timeLabel: lastMessage && formatTimeOrDay(lastMessage.sentAt, now),
     pressProps: {
       accessibilityLabel: [title, unreadCount > 0 && `${unreadCount} unread`, preview]
         .filter(Boolean)

@@ -7,13 +7,14 @@ import { Badge, Button, Card, Text } from '../../../components/atoms'
 import { EmptyView, ErrorView, LoadingView } from '../../../components/molecules'
 import { PageList } from '../../../components/templates'
 import { formatTimeOrDay, getDisplayName } from '../../../features/chat/format'
-import { describeError, getServerTime } from '../../../features/connection'
+import { useServerTime } from '../../../features/card/use-server-time'
+import { describeError } from '../../../features/connection'
 import { undoModerationAction } from '../../../features/moderation/actions'
 import { describeAction, isOperatorAction } from '../../../features/moderation/labels'
 import { useModerationLog } from '../../../features/moderation/use-moderation-log'
 
 function LogEntryCard({ entry }: { entry: ModerationLogEntry }): ReactElement {
-  const now = getServerTime()
+  const now = useServerTime()
   const isByOperator = isOperatorAction(entry)
   return (
     <Card padding="tile" className="flex-row items-center gap-3">

@@ -7,7 +7,7 @@ import type { Message } from '../../../../core/contract/chat'
 import type { Decision, ModerationCase } from '../../../../core/contract/moderation'
 import { Badge, Button, Card, Chip, Text } from '../../../components/atoms'
 import { formatTimeOrDay, getDisplayName, getRoomTitle } from '../../../features/chat/format'
-import { getServerTime } from '../../../features/connection'
+import { useServerTime } from '../../../features/card/use-server-time'
 import { decideCase } from '../../../features/moderation/actions'
 import { summarizeReasons } from '../../../features/moderation/labels'
 import { HunterAvatar } from '../../card/HunterAvatar'
@@ -44,7 +44,7 @@ export function CaseCard({ moderationCase, onMute, onOpenImage }: CaseCardProps)
     moderationCase
   const message = context.find(({ id }) => id === messageId)
   const uploadId = message?.uploadId
-  const now = getServerTime()
+  const now = useServerTime()
   const decide = useMutation({
     mutationFn: (decision: Decision) => decideCase(moderationCase, decision),
   })
