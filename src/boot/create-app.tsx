@@ -14,6 +14,7 @@ import { queryClient } from '../features/connection'
 import { AppNavigation } from '../navigation/AppNavigation'
 import { registerServices, type Services } from '../services'
 import { startApp } from './start-app'
+import { scheduleWarmUp } from './warm-up'
 
 /** Starts the app on the given services and returns its root component. */
 export function createApp(services: Services): ComponentType {
@@ -28,6 +29,8 @@ export function createApp(services: Services): ComponentType {
       if (isStarted) hideSplashScreen()
       else void started.then(() => setIsStarted(true))
     }, [isStarted])
+
+    useEffect(() => (isStarted ? scheduleWarmUp() : undefined), [isStarted])
 
     if (!isStarted) return null
     return (

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { format } from 'date-fns/format'
 import { isSameYear } from 'date-fns/isSameYear'
 
+import { memoize } from '../../../core/catalog/collections'
 import { parseRoomId } from '../../../core/chat/room-id'
 import type { Message, MessageStatus, RoomIdentity } from '../../../core/contract/chat'
 import { REGION_NAMES, type HunterSummary } from '../../../core/contract/hunter'
@@ -15,10 +16,12 @@ export const STATUS_PLACEHOLDERS: Record<Exclude<MessageStatus, 'visible'>, stri
 const EXCERPT_LENGTH = 80
 
 // The phone's locale decides between the 12- and 24-hour clock.
-const clockFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' })
+const getClockFormat = memoize(
+  () => new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' }),
+)
 
 export function formatClockTime(time: number): string {
-  return clockFormat.format(time)
+  return getClockFormat().format(time)
 }
 
 export function formatDay(time: number, now: number): string {

@@ -3,13 +3,15 @@ import { View } from 'react-native'
 
 import type { BonusTotal, SkillTotal } from '../../../../core/builds'
 import { SkillGlyph } from '../../../components/art'
-import { Badge, Card, Pips, Text } from '../../../components/atoms'
+import { Badge, Card, Pips, Text, useDeferredTail } from '../../../components/atoms'
 import { Row, RowGroup, Section } from '../../../components/molecules'
 
 /** More pips than this past the cap would crowd out the skill's name. */
 const MAX_WASTED_PIPS = 2
+const ON_SCREEN_SKILL_COUNT = 5
 
 export function SkillCard({ skills }: { skills: readonly SkillTotal[] }): ReactElement {
+  const renderedSkills = useDeferredTail(skills, ON_SCREEN_SKILL_COUNT)
   return (
     <Card padding="tile" className="gap-2" testID="skill-totals">
       {skills.length === 0 && (
@@ -17,7 +19,7 @@ export function SkillCard({ skills }: { skills: readonly SkillTotal[] }): ReactE
           Skills add up here as you equip gear. Or tap Optimize and start from the skills you want.
         </Text>
       )}
-      {skills.map(({ skill, level, wastedLevels }) => (
+      {renderedSkills.map(({ skill, level, wastedLevels }) => (
         <View key={skill.id} accessible className="flex-row items-center gap-2">
           <SkillGlyph category={skill.category} size={18} />
           <View className="flex-1">

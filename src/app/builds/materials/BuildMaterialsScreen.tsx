@@ -4,13 +4,15 @@ import { View } from 'react-native'
 
 import { computeCraftingCost } from '../../../../core/builds'
 import { MaterialGlyph } from '../../../components/art'
-import { Text } from '../../../components/atoms'
+import { Text, useDeferredTail } from '../../../components/atoms'
 import { Row, RowGroup, Section, StatTile, ToggleRow } from '../../../components/molecules'
 import { ScrollPage } from '../../../components/templates'
 import { useDraftLoadout } from '../../../features/builds/draft-store'
 import { formatInteger } from '../../../features/compendium/format'
 import type { ScreenProps } from '../../../navigation/routes'
 import { MissingEquipmentPage } from '../parts/MissingEquipmentPage'
+
+const ON_SCREEN_MATERIAL_COUNT = 10
 
 function Amount({ count }: { count: number }): ReactElement {
   return (
@@ -26,6 +28,7 @@ export function BuildMaterialsScreen({ navigation }: ScreenProps<'BuildMaterials
     useDraftLoadout(),
     includesEarlierSteps,
   )
+  const renderedMaterials = useDeferredTail(materials, ON_SCREEN_MATERIAL_COUNT)
   if (materials.length === 0 && uncraftable.length === 0) {
     return (
       <MissingEquipmentPage
@@ -55,7 +58,7 @@ export function BuildMaterialsScreen({ navigation }: ScreenProps<'BuildMaterials
       {materials.length > 0 && (
         <Section title="To gather" detail="Rarest first">
           <RowGroup>
-            {materials.map(({ material, amount, pieceNames }) => (
+            {renderedMaterials.map(({ material, amount, pieceNames }) => (
               <Row
                 key={material.id}
                 leading={<MaterialGlyph icon={material.icon} color={material.color} size={30} />}

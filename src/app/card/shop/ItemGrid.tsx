@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
 import { isCosmeticOwned, type CosmeticItem } from '../../../../core/progression'
+import { useDeferredTail } from '../../../components/atoms'
 import { describeOwnership } from '../../../features/card/format'
 import type { RootNavigation } from '../../../navigation/routes'
 import type { AccountProps } from '../AccountGate'
 import { CosmeticTile, TileGrid } from './CosmeticTile'
 import { MilestoneStatus, OwnedStatus, PriceStatus } from './ItemStatus'
+
+const ON_SCREEN_TILE_COUNT = 8
 
 interface ItemGridProps extends AccountProps {
   items: readonly CosmeticItem[]
@@ -17,6 +20,7 @@ interface ItemGridProps extends AccountProps {
 /** Items with their price or progress. Each opens its preview. */
 export function ItemGrid({ account, items, purchasedIds = [] }: ItemGridProps): ReactElement {
   const navigation = useNavigation<RootNavigation>()
+  const renderedItems = useDeferredTail(items, ON_SCREEN_TILE_COUNT)
   const isEquipped = (item: CosmeticItem): boolean => account.equipped[item.slot] === item.id
 
   function renderStatus(item: CosmeticItem): ReactElement {
@@ -28,7 +32,7 @@ export function ItemGrid({ account, items, purchasedIds = [] }: ItemGridProps): 
 
   return (
     <TileGrid>
-      {items.map((item) => (
+      {renderedItems.map((item) => (
         <CosmeticTile
           key={item.id}
           slot={item.slot}

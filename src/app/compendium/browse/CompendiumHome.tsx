@@ -14,7 +14,7 @@ import {
   WEAPON_TYPES,
 } from '../../../../core/catalog'
 import { LocaleScene, MonsterEmblem, WeaponGlyph } from '../../../components/art'
-import { Card, Chip, Deferred, Text, Touchable } from '../../../components/atoms'
+import { Card, Chip, Deferred, Text, Touchable, useDeferredTail } from '../../../components/atoms'
 import { ArtCard, ChipRow, Row, RowGroup, Section } from '../../../components/molecules'
 import { createLocaleLink } from '../../../features/compendium/blocks'
 import { useHistoryStore } from '../../../features/compendium/history-store'
@@ -22,6 +22,9 @@ import type { RootNavigation } from '../../../navigation/routes'
 import { useTheme } from '../../../theme'
 import { EntryPicture } from '../blocks/EntryPicture'
 import { useOpenLink } from '../use-open-link'
+
+const ON_SCREEN_WEAPON_TYPE_COUNT = 6
+const ON_SCREEN_MONSTER_COUNT = 24
 
 const RecentChip = memo(function RecentChip({ id }: { id: string }): ReactElement | null {
   const openLink = useOpenLink()
@@ -78,13 +81,15 @@ export const HomeHeader = memo(function HomeHeader({
 /** What the tab shows below the bookmarks while nothing is typed. */
 export const HomeFooter = memo(function HomeFooter(): ReactElement {
   const openLink = useOpenLink()
+  const weaponTypes = useDeferredTail(WEAPON_TYPES, ON_SCREEN_WEAPON_TYPE_COUNT)
+  const monsters = useDeferredTail(listMonsters(), ON_SCREEN_MONSTER_COUNT)
   const { colors } = useTheme()
   const navigation = useNavigation<RootNavigation>()
   return (
     <View className="gap-4 pt-3">
       <Section title="Weapon types">
         <ChipRow>
-          {WEAPON_TYPES.map((weaponType) => (
+          {weaponTypes.map((weaponType) => (
             <Card
               key={weaponType}
               padding="none"
@@ -105,7 +110,7 @@ export const HomeFooter = memo(function HomeFooter(): ReactElement {
       </Section>
       <Section title="Large monsters" detail="Weak spots, rewards and gear">
         <Card testID="monster-grid" padding="none" className="flex-row flex-wrap px-0.5 py-2">
-          {listMonsters().map(({ id, name }) => (
+          {monsters.map(({ id, name }) => (
             <Touchable
               key={id}
               aria-label={name}

@@ -4,3 +4,11 @@ import { useDeferredValue, type ReactNode } from 'react'
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(true, false) ? children : null
 }
+
+/** The first `initialCount` items in the first frame, and all of them after it. */
+export function useDeferredTail<Item>(
+  items: readonly Item[],
+  initialCount: number,
+): readonly Item[] {
+  return useDeferredValue(true, items.length <= initialCount) ? items : items.slice(0, initialCount)
+}

@@ -7,6 +7,8 @@ import { FreezeWhileHidden } from './FreezeWhileHidden'
 /** Anchoring the visible row would hide new first results after a search or sort. */
 const NO_SCROLL_ANCHORING = { disabled: true }
 
+const DRAW_DISTANCE_DP = 250
+
 export interface VirtualListProps<Item> extends FlashListProps<Item> {
   /** The list returns to its top when this changes. */
   scrollResetKey?: string
@@ -26,6 +28,7 @@ export function VirtualList<Item>({
     <FreezeWhileHidden>
       <FlashList
         ref={listRef}
+        drawDistance={DRAW_DISTANCE_DP}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => Keyboard.dismiss()}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -1,0 +1,29 @@
+import BottomSheet from '@gorhom/bottom-sheet'
+import { useForm } from 'react-hook-form'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+
+import { prepareSearch } from '../../core/catalog/search'
+import { getGearIndex } from '../../core/optimizer'
+import { formatClockTime } from '../features/chat/format'
+
+/** Leaves the first screen time to finish loading. */
+const START_DELAY_MS = 500
+const STEP_INTERVAL_MS = 100
+
+/** First uses that take a frame or more. With inline requires, naming an import loads it. */
+const STEPS = [
+  () => KeyboardAwareScrollView,
+  () => BottomSheet,
+  () => useForm,
+  () => formatClockTime(0),
+  () => getGearIndex(),
+  ...(['skill', 'armor', 'weapon', 'decoration'] as const).map((kind) => () => prepareSearch(kind)),
+]
+
+/** Does the work that would otherwise delay a first tap. Returns a function that cancels the rest. */
+export function scheduleWarmUp(): () => void {
+  const timers = STEPS.map((runStep, index) =>
+    setTimeout(runStep, START_DELAY_MS + index * STEP_INTERVAL_MS),
+  )
+  return () => timers.forEach((timer) => clearTimeout(timer))
+}
