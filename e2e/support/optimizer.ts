@@ -32,7 +32,8 @@ export function slowDownSearch(page, { pauseMs, tickMs }) {
   return page.evaluateHandle(
     (clock) => {
       const getRealNow = performance.now.bind(performance)
-      performance.now = () => getRealNow() + (clock.offsetMs += clock.tickMs)
+      // React keeps the original object: on this clock it would yield before doing any work.
+      window.performance = { now: () => getRealNow() + (clock.offsetMs += clock.tickMs) }
       window.requestIdleCallback = (callback) => window.setTimeout(callback, clock.pauseMs)
       return clock
     },
