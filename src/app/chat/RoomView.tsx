@@ -25,7 +25,7 @@ export function RoomView({ roomId }: { roomId: string }): ReactElement | null {
   if (!account) return null
 
   const isRefused = isRoomRefused(error)
-  const { room, messages, hasOlder } = data && !isRefused ? data : EMPTY_TIMELINE
+  const { room, ...timeline } = data && !isRefused ? data : EMPTY_TIMELINE
   return (
     <View className="flex-1 overflow-hidden border-t border-raised">
       <KeyboardAvoidingView
@@ -38,8 +38,7 @@ export function RoomView({ roomId }: { roomId: string }): ReactElement | null {
           <Conversation
             key={room?.id}
             room={room ?? createUnloadedRoom(roomId)}
-            messages={messages}
-            hasOlder={hasOlder}
+            {...timeline}
             account={account}
           />
         ) : (

@@ -12,6 +12,8 @@ export interface Timeline extends MessagePage {
   room: RoomDetails | null
   /** Nothing up to this sequence is missing. Undefined when the next join must start afresh. */
   cursor: number | undefined
+  /** How often the oldest messages have been dropped. */
+  trimCount: number
 }
 
 export const EMPTY_TIMELINE: Timeline = {
@@ -19,6 +21,7 @@ export const EMPTY_TIMELINE: Timeline = {
   messages: [],
   hasOlder: false,
   cursor: undefined,
+  trimCount: 0,
 }
 
 export const MAX_TIMELINE_LENGTH = 400
@@ -90,6 +93,7 @@ export function applySnapshot(timeline: Timeline, snapshot: RoomSnapshot): Timel
       sequence > cursor || version > (versionsById.get(id) ?? Infinity),
   )
   return {
+    ...timeline,
     room,
     cursor,
     hasOlder: snapshot.hasOlder,
@@ -124,6 +128,7 @@ export function trimTimeline(timeline: Timeline): Timeline {
   return {
     ...timeline,
     hasOlder: true,
+    trimCount: timeline.trimCount + 1,
     messages: timeline.messages.slice(-TRIMMED_TIMELINE_LENGTH),
   }
 }

@@ -2,11 +2,13 @@ import MessageCircle from 'lucide-react-native/icons/message-circle'
 import { useMemo, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
-import type { Message, MessagePage, RoomDetails } from '../../../../core/contract/chat'
+import { isPublicRoom } from '../../../../core/chat/room-id'
+import type { Message, RoomDetails } from '../../../../core/contract/chat'
 import type { Account } from '../../../../core/contract/hunter'
 import { EmptyView } from '../../../components/molecules'
 import { useServerTime } from '../../../features/card/use-server-time'
 import { useOutboxStore } from '../../../features/chat/outbox'
+import type { Timeline } from '../../../features/chat/timeline'
 import { buildTimelineRows } from '../../../features/chat/timeline-rows'
 import { getServerTime } from '../../../features/connection'
 import { ImageSheet } from './ImageSheet'
@@ -15,7 +17,7 @@ import { MessageList } from './MessageList'
 
 const DAY_CHECK_INTERVAL_MS = 60_000
 
-interface ConversationProps extends MessagePage {
+interface ConversationProps extends Timeline {
   room: RoomDetails
   account: Account
 }
@@ -24,6 +26,7 @@ export function Conversation({
   room,
   messages,
   hasOlder,
+  trimCount,
   account,
 }: ConversationProps): ReactElement {
   const outbox = useOutboxStore((state) => state.entries)
@@ -53,9 +56,12 @@ export function Conversation({
     <>
       {rows.length > 0 ? (
         <MessageList
+          // The old list's anchor and pending measurements refer to rows that a trim has dropped.
+          key={trimCount}
           room={room}
           rows={rows}
           hasOlder={hasOlder}
+          startsAtUnread={trimCount === 0 && !isPublicRoom(roomId)}
           onOpenActions={setSelectedMessage}
           onOpenImage={setUploadId}
         />

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { isPublicRoom, parseRoomId } from '../../../../core/chat/room-id'
+import { parseRoomId } from '../../../../core/chat/room-id'
 import type { RoomDetails } from '../../../../core/contract/chat'
 import { Button } from '../../../components/atoms'
 import { MAX_TIMELINE_LENGTH, trimTimeline } from '../../../features/chat/timeline'
@@ -16,28 +16,36 @@ import { MessageRow, type MessageHandlers } from './MessageRow'
 import { useFollowNewest } from './use-follow-newest'
 import { useSeenMessage } from './use-seen-message'
 
-const SCROLL_ANCHORING = { startRenderingFromBottom: true }
+const ANCHORED = { startRenderingFromBottom: true }
+/** Anchoring's own scroll corrections would fight with following the end. */
+const UNANCHORED = { ...ANCHORED, disabled: true }
 const VIEWABILITY = { viewAreaCoveragePercentThreshold: 20, minimumViewTime: 0 }
 
 interface MessageListProps extends MessageHandlers {
   room: RoomDetails
   rows: TimelineRow[]
   hasOlder: boolean
+  startsAtUnread: boolean
 }
 
 function getRowType({ message, isOwn, isGroupStart }: TimelineRow): string {
   return message.buildCode ? 'build' : `${message.kind}-${isOwn}-${isGroupStart}`
 }
 
-/** A private room opens where the hunter stopped reading, and a public one at its newest message. */
-function findInitialIndex(roomId: string, rows: readonly TimelineRow[]): number | undefined {
+function findUnreadIndex(rows: readonly TimelineRow[]): number | undefined {
   const index = rows.findIndex((row) => row.isFirstUnread)
-  return index === -1 || isPublicRoom(roomId) ? undefined : index
+  return index === -1 ? undefined : index
 }
 
-export function MessageList({ room, rows, hasOlder, ...handlers }: MessageListProps): ReactElement {
+export function MessageList({
+  room,
+  rows,
+  hasOlder,
+  startsAtUnread,
+  ...handlers
+}: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<TimelineRow>>(null)
-  const [initialIndex] = useState(() => findInitialIndex(room.id, rows))
+  const [initialIndex] = useState(() => (startsAtUnread ? findUnreadIndex(rows) : undefined))
   const { isFollowing, jumpToNewest, listProps } = useFollowNewest(
     listRef,
     initialIndex === undefined,
@@ -86,7 +94,7 @@ export function MessageList({ room, rows, hasOlder, ...handlers }: MessageListPr
           </View>
         }
         ListFooterComponent={<View className="h-3" />}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={isFollowing ? UNANCHORED : ANCHORED}
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
         {...listProps}

@@ -2,14 +2,13 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list'
 import { useCallback, useRef, useState, type RefObject } from 'react'
 
 const END_TOLERANCE_DP = 32
+/** For 100 ms after loading, FlashList queues repeats of its first scroll, which can be upward. */
+const INITIAL_SCROLL_MS = 150
 
-interface FollowNewest {
+interface FollowNewest<Item> {
   isFollowing: boolean
   jumpToNewest: () => void
-  listProps: Pick<
-    FlashListProps<unknown>,
-    'onScroll' | 'onContentSizeChange' | 'onLayout' | 'onEndReached' | 'onEndReachedThreshold'
-  >
+  listProps: Partial<FlashListProps<Item>>
 }
 
 /**
@@ -19,9 +18,10 @@ interface FollowNewest {
 export function useFollowNewest<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   startsAtEnd: boolean,
-): FollowNewest {
+): FollowNewest<Item> {
   const [isFollowing, setIsFollowing] = useState(startsAtEnd)
   const lastScroll = useRef({ offset: 0, contentHeight: 0 })
+  const isSettled = useRef(false)
 
   const scrollToEnd = useCallback(
     () => listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
@@ -36,10 +36,19 @@ export function useFollowNewest<Item>(
     if (isFollowing) scrollToEnd()
   }
 
+  function markSettled(): void {
+    isSettled.current = true
+  }
+
   return {
     isFollowing,
     jumpToNewest,
     listProps: {
+      onLoad() {
+        // The second timer runs after the queued repeats, however late the first one fires.
+        setTimeout(() => setTimeout(markSettled, INITIAL_SCROLL_MS), INITIAL_SCROLL_MS)
+      },
+      onScrollBeginDrag: markSettled,
       onContentSizeChange: keepAtEnd,
       onLayout: keepAtEnd,
       // A list too short to scroll sends no scroll event.
@@ -53,6 +62,7 @@ export function useFollowNewest<Item>(
         const isScrollingUp =
           contentOffset.y < previous.offset && contentSize.height >= previous.contentHeight
         if (distanceFromEnd <= END_TOLERANCE_DP) setIsFollowing(true)
+        else if (!isSettled.current) keepAtEnd()
         else if (isScrollingUp) setIsFollowing(false)
       },
     },
