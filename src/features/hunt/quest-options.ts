@@ -6,14 +6,20 @@ export function isQuestLocked(quest: Quest, hunterRank: number | null): boolean 
   return hunterRank !== null && quest.minHunterRank > hunterRank
 }
 
-/** Group quests that match `query`: the hardest first, and those above `hunterRank` last. */
+function isOrdinaryHunt(quest: Quest): boolean {
+  return quest.targets.length === 1 && getPartyCapacity(quest.id) === MAX_PARTY_SIZE
+}
+
+/** Group quests that match `query`: ordinary hunts first, and those above `hunterRank` last. */
 export function listQuestOptions(query: string, hunterRank: number | null): Quest[] {
   const hardestFirst = listQuests()
     .filter(isGroupQuest)
     .sort((left, right) => right.stars - left.stars || right.minHunterRank - left.minHunterRank)
   const matches = filterByQuery(hardestFirst, query, 'quest')
+  const unlocked = matches.filter((quest) => !isQuestLocked(quest, hunterRank))
   return [
-    ...matches.filter((quest) => !isQuestLocked(quest, hunterRank)),
+    ...unlocked.filter(isOrdinaryHunt),
+    ...unlocked.filter((quest) => !isOrdinaryHunt(quest)),
     ...matches.filter((quest) => isQuestLocked(quest, hunterRank)),
   ]
 }

@@ -30,3 +30,12 @@ describe('suggestQuest', () => {
     ])
   })
 })
+
+test('a monster search lists its own hunts before multi-monster quests', () => {
+  const names = listQuestOptions('arkveld', 100).map(({ name }) => name)
+
+  expect(names.filter((name) => ['Proof of a Hero', 'The Chains of Life'].includes(name))).toEqual([
+    'The Chains of Life',
+    'Proof of a Hero',
+  ])
+})
