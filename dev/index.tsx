@@ -7,7 +7,11 @@ import { createApp } from '../src/boot/create-app'
 import { createDeviceServices } from '../src/native/adapters/device-services'
 import { DevFrame } from './panel/DevFrame'
 import { createBrowserServices } from './phone/browser-services'
-import { applyPhoneConditions, listenForConditionEvents } from './phone/conditions'
+import {
+  applyPhoneConditions,
+  listenForConditionEvents,
+  persistAirplaneMode,
+} from './phone/conditions'
 import { localBillingService } from './phone/local-billing-service'
 import { listenForPushTriggers, localPushService, pollForPushes } from './phone/local-push-service'
 import { NotificationBanners } from './phone/NotificationBanners'
@@ -27,6 +31,7 @@ const App = createApp(
 if (Platform.OS === 'web') {
   // React Native has idle callbacks, but Safari does not.
   window.requestIdleCallback ??= (callback) => window.setTimeout(callback)
+  persistAirplaneMode()
   listenForConditionEvents()
   listenForPushTriggers()
 }

@@ -4,6 +4,8 @@ import { ApiError } from '../../core/contract/errors'
 import type { Unsubscribe } from '../../src/native/ports'
 import type { Services } from '../../src/services'
 
+const AIRPLANE_MODE_KEY = 'airplane-mode'
+
 export interface PhoneConditions {
   isOffline: boolean
   isBackground: boolean
@@ -55,6 +57,14 @@ export function applyPhoneConditions(services: Services): Services {
           : api.request(name, input, token),
     },
   }
+}
+
+/** Keeps airplane mode across a reload of the tab, so that an offline start can be tried. */
+export function persistAirplaneMode(): void {
+  usePhoneConditions.setState({ isOffline: sessionStorage.getItem(AIRPLANE_MODE_KEY) === 'true' })
+  usePhoneConditions.subscribe(({ isOffline }) =>
+    sessionStorage.setItem(AIRPLANE_MODE_KEY, String(isOffline)),
+  )
 }
 
 /** Lets a browser test set conditions by dispatching a `phone-conditions` event on the window. */
