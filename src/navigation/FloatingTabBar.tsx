@@ -75,7 +75,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
                 {name}
               </Text>
               {Badge && (
-                <View className="absolute left-1/2 top-0.5 -ml-1 w-9 items-center">
+                <View className="absolute left-1/2 top-0 min-w-7 items-center">
                   <Badge />
                 </View>
               )}
