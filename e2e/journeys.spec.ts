@@ -51,6 +51,20 @@ test('the shop lists its items offline, before any purchases were read', async (
   await expect(page.getByRole('button', { name: /^Scarlet Forest.*Equipped/ })).toBeVisible()
 })
 
+test('a page opened offline says so, and loads by itself on reconnecting', async ({
+  backend,
+  openPhone,
+}) => {
+  const page = await openPhone(await backend.createHunter())
+  await setOffline(page, true)
+  await openFromCard(page, 'Guild')
+  await expect(getVisibleText(page, 'No connection')).toBeVisible()
+
+  await setOffline(page, false)
+
+  await expect(getVisibleText(page, 'No guild yet')).toBeVisible()
+})
+
 test('the toast of a refused request expires', async ({ backend, openPhone }) => {
   const [fifth, ...members] = await backend.createHunters(5)
   await createParty(members)

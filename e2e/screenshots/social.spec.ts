@@ -161,7 +161,7 @@ test('notification settings and blocked hunters', async ({ backend, openPhone })
 
   await setOffline(page, true)
   await getButton(page, 'Blocked hunters').click()
-  await expect(getButton(page, 'Try again')).toBeVisible()
+  await expect(page.getByText('No connection')).toBeVisible()
   await captureScreen(page, 'social-blocked-offline')
   await setOffline(page, false)
   await expect(getVisibleText(page, 'You haven’t blocked anyone')).toBeVisible()

@@ -5,12 +5,13 @@ import type { ReactElement } from 'react'
 import { summarizeBuild, type NamedLoadout } from '../../../core/builds'
 import { encodeBuildCode } from '../../../core/builds/code'
 import { hasErrorCode } from '../../../core/contract/errors'
-import { EmptyView, ErrorView, LoadingView, Notice, Section } from '../../components/molecules'
+import { EmptyView, Notice, Section } from '../../components/molecules'
 import { ScrollPage } from '../../components/templates'
-import { describeError, useApiQuery } from '../../features/connection'
+import { useApiQuery } from '../../features/connection'
 import type { RootNavigation, ScreenProps } from '../../navigation/routes'
 import { OfflineBanner } from '../account/OfflineBanner'
 import { BuildSummaryCard } from '../builds/BuildSummaryCard'
+import { QueryPlaceholder } from '../shell/QueryPlaceholder'
 import { HunterActions } from '../social/HunterActions'
 import { AccountGate, type AccountProps } from './AccountGate'
 import { GuildCard } from './guild-card/GuildCard'
@@ -48,17 +49,7 @@ function PublicCardPage({ account, hunterId }: AccountProps & { hunterId: string
         />
       )
     }
-    if (!card) {
-      return error ? (
-        <ErrorView
-          title="Couldn’t load this card"
-          message={describeError(error)}
-          onRetry={() => void refetch()}
-        />
-      ) : (
-        <LoadingView message="Fetching the card…" />
-      )
-    }
+    if (!card) return <QueryPlaceholder subject="this card" query={{ error, refetch }} />
     return (
       <>
         <GuildCard card={card} isPlaying={isPlaying} />

@@ -12,7 +12,7 @@ import { OfflineBanner } from '../account/OfflineBanner'
 import { AccountGate } from '../card/AccountGate'
 import { ActionButton } from './parts/ActionButton'
 import { HunterRow } from './parts/HunterRow'
-import { QueryPlaceholder } from './parts/QueryPlaceholder'
+import { QueryPlaceholder } from '../shell/QueryPlaceholder'
 
 const TITLE = 'Blocked hunters'
 

@@ -12,7 +12,7 @@ import { OfflineBanner } from '../account/OfflineBanner'
 import { AccountGate, type AccountProps } from '../card/AccountGate'
 import { FriendCard } from './friends/FriendCard'
 import { OwnIdCard } from './friends/OwnIdCard'
-import { QueryPlaceholder } from './parts/QueryPlaceholder'
+import { QueryPlaceholder } from '../shell/QueryPlaceholder'
 import { SEARCH_PLACEHOLDER, SearchStatus } from './parts/SearchStatus'
 import { useContactActions } from './use-contact-actions'
 

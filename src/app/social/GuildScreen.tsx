@@ -9,7 +9,7 @@ import { OfflineBanner } from '../account/OfflineBanner'
 import { AccountGate, type AccountProps } from '../card/AccountGate'
 import { GuildOffers } from './guild/GuildOffers'
 import { GuildRoster } from './guild/GuildRoster'
-import { QueryPlaceholder } from './parts/QueryPlaceholder'
+import { QueryPlaceholder } from '../shell/QueryPlaceholder'
 
 const TITLE = 'Guild'
 

@@ -15,7 +15,7 @@ import { useSocialGraph } from '../../features/social/use-social-graph'
 import { ReportSheet } from '../chat/ReportSheet'
 import { FriendshipButton } from './friends/FriendshipButton'
 import { ActionTile } from './parts/ActionTile'
-import { QueryPlaceholder } from './parts/QueryPlaceholder'
+import { QueryPlaceholder } from '../shell/QueryPlaceholder'
 import { useContactActions } from './use-contact-actions'
 
 /** Everything that a visitor can do from another hunter's guild card. */

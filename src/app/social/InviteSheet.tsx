@@ -14,7 +14,7 @@ import { findSentInvite } from '../../features/social/relations'
 import { useHunterSearch } from '../../features/social/use-hunter-search'
 import { ActionButton } from './parts/ActionButton'
 import { HunterRow } from './parts/HunterRow'
-import { QueryPlaceholder } from './parts/QueryPlaceholder'
+import { QueryPlaceholder } from '../shell/QueryPlaceholder'
 import { SEARCH_PLACEHOLDER, SearchStatus } from './parts/SearchStatus'
 
 interface InviteSheetProps extends SheetVisibility {

@@ -109,7 +109,7 @@ function BuildPicker({ selectedId, onSelect, isVisible, onClose }: BuildPickerPr
             action={{ label: 'Go to Builds', onPress: openBuildsTab }}
           />
         ) : (
-          <EmptyView icon={Search} title="No builds match" hint="Try a name, weapon or skill." />
+          <EmptyView icon={Search} title="No matching builds" hint="Try a name, weapon or skill." />
         )
       }
     />

@@ -17,7 +17,7 @@ export function PurchasesLoader({ account, children }: PurchasesLoaderProps): Re
   const { data, error, refetch } = usePurchasedIds()
   const isOffline = useIsOffline()
   if (data) return children(data)
-  if (!error && !isOffline) return <LoadingView message="Checking what you own…" />
+  if (!error && !isOffline) return <LoadingView message="Checking what you own" />
   return (
     <>
       <Notice

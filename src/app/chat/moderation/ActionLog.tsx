@@ -4,14 +4,14 @@ import { View } from 'react-native'
 
 import type { ModerationLogEntry } from '../../../../core/contract/moderation'
 import { Badge, Button, Card, Text } from '../../../components/atoms'
-import { EmptyView, ErrorView, LoadingView } from '../../../components/molecules'
+import { EmptyView } from '../../../components/molecules'
 import { PageList } from '../../../components/templates'
 import { formatTimeOrDay, getDisplayName } from '../../../features/chat/format'
 import { useServerTime } from '../../../features/card/use-server-time'
-import { describeError } from '../../../features/connection'
 import { undoModerationAction } from '../../../features/moderation/actions'
 import { describeAction, isOperatorAction } from '../../../features/moderation/labels'
 import { useModerationLog } from '../../../features/moderation/use-moderation-log'
+import { QueryPlaceholder } from '../../shell/QueryPlaceholder'
 
 function LogEntryCard({ entry }: { entry: ModerationLogEntry }): ReactElement {
   const now = useServerTime()
@@ -49,15 +49,7 @@ function LogEntryCard({ entry }: { entry: ModerationLogEntry }): ReactElement {
 
 export function ActionLog(): ReactElement {
   const { data, error, refetch, fetchNextPage } = useModerationLog()
-  if (error && !data)
-    return (
-      <ErrorView
-        title="Couldn’t load the log"
-        message={describeError(error)}
-        onRetry={() => void refetch()}
-      />
-    )
-  if (!data) return <LoadingView message="Loading the log" />
+  if (!data) return <QueryPlaceholder subject="the log" query={{ error, refetch }} />
   return (
     <PageList
       data={data}

@@ -3,10 +3,11 @@ import { useState, type ReactElement } from 'react'
 
 import type { ModerationCase } from '../../../../core/contract/moderation'
 import { Text } from '../../../components/atoms'
-import { EmptyView, ErrorView, LoadingView } from '../../../components/molecules'
+import { EmptyView } from '../../../components/molecules'
 import { PageList } from '../../../components/templates'
-import { describeError, useApiQuery } from '../../../features/connection'
+import { useApiQuery } from '../../../features/connection'
 import { decideCase } from '../../../features/moderation/actions'
+import { QueryPlaceholder } from '../../shell/QueryPlaceholder'
 import { ImageSheet } from '../room/ImageSheet'
 import { CaseCard } from './CaseCard'
 import { MuteSheet } from './MuteSheet'
@@ -25,15 +26,7 @@ export function CaseList(): ReactElement {
   const [caseToMute, setCaseToMute] = useState<ModerationCase | null>(null)
   const [uploadId, setUploadId] = useState<string | null>(null)
 
-  if (error && !data)
-    return (
-      <ErrorView
-        title="Couldn’t load reports"
-        message={describeError(error)}
-        onRetry={() => void refetch()}
-      />
-    )
-  if (!data) return <LoadingView message="Loading reports" />
+  if (!data) return <QueryPlaceholder subject="reports" query={{ error, refetch }} />
   if (data.caseCount === 0)
     return <EmptyView icon={ShieldCheck} title="All clear" hint="New reports will show up here." />
   return (

@@ -29,7 +29,7 @@ export function BoardPlaceholder({
       <EmptyView
         icon={WifiOff}
         title="The board needs a connection"
-        hint="Until it’s back, you can roll a hunt of your own."
+        hint="Until it’s back, roll a hunt of your own."
         action={{
           label: 'Roll a hunt',
           variant: 'outline',
@@ -41,12 +41,12 @@ export function BoardPlaceholder({
   if (board.error)
     return (
       <ErrorView
-        title="The board didn’t load"
+        title="Couldn’t load the board"
         message={describeError(board.error)}
         onRetry={board.reload}
       />
     )
-  if (!board.posts) return <LoadingView message="Reading the board" />
+  if (!board.posts) return <LoadingView message="Loading the board" />
 
   const postAction = {
     label: 'Create a post',

@@ -6,15 +6,16 @@ import { hasErrorCode } from '../../../../core/contract/errors'
 import { REGION_NAMES } from '../../../../core/contract/hunter'
 import { getPartyCapacity, type PartyPreview } from '../../../../core/hunts'
 import { Card, Text } from '../../../components/atoms'
-import { EmptyView, ErrorView, LoadingView, Section } from '../../../components/molecules'
+import { EmptyView, Section } from '../../../components/molecules'
 import { ScrollPage } from '../../../components/templates'
 import { joinParts } from '../../../features/compendium/format'
-import { describeError, useApiQuery } from '../../../features/connection'
+import { useApiQuery } from '../../../features/connection'
 import { formatRankRange } from '../../../features/hunt/format'
 import { useHuntStore } from '../../../features/hunt/hunt-store'
 import { useReceivedInvites } from '../../../features/social/queries'
 import type { RootNavigation } from '../../../navigation/routes'
 import { OfflineBanner } from '../../account/OfflineBanner'
+import { QueryPlaceholder } from '../../shell/QueryPlaceholder'
 import { PartyInviteFooter } from '../../social/party/PartyInviteFooter'
 import { JoinButton } from '../board/JoinButton'
 import { InPartyNotice } from '../parts/InPartyNotice'
@@ -57,11 +58,8 @@ function PreviewPlaceholder({
   onRetry: () => void
 }): ReactElement {
   const navigation = useNavigation<RootNavigation>()
-  if (!error) return <LoadingView message="Finding the party" />
   if (!hasErrorCode(error, 'party_closed')) {
-    return (
-      <ErrorView title="The party didn’t load" message={describeError(error)} onRetry={onRetry} />
-    )
+    return <QueryPlaceholder subject="the party" query={{ error, refetch: onRetry }} />
   }
   return (
     <EmptyView

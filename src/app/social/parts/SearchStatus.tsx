@@ -4,7 +4,7 @@ import { View } from 'react-native'
 
 import { EmptyView, Notice } from '../../../components/molecules'
 import type { HunterSearch } from '../../../features/social/use-hunter-search'
-import { QueryPlaceholder } from './QueryPlaceholder'
+import { QueryPlaceholder } from '../../shell/QueryPlaceholder'
 
 export const SEARCH_PLACEHOLDER = 'Hunter ID or Discord name'
 
