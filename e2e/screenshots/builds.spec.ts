@@ -11,6 +11,7 @@ import {
   saveNewBuild,
 } from '../support/builds'
 import { captureScreen } from '../support/capture-screen'
+import { chooseBuildAction } from '../support/sharing'
 
 const BUILDS = [
   ENDGAME_BUILD,
@@ -43,6 +44,11 @@ test('first build', async ({ page }) => {
   await captureScreen(page, 'builds-editor-empty')
   await getPieceButton(page, 'Weapon').click()
   await captureScreen(page, 'builds-picker-weapon')
+  await getButton(page, 'Type').click()
+  await captureScreen(page, 'builds-picker-weapon-type')
+  await page.getByRole('radio', { name: 'Long Sword' }).click()
+  await page.getByRole('textbox').fill('zzzz')
+  await captureScreen(page, 'builds-picker-empty')
   await goBack(page)
   await saveNewBuild(page, ' ')
   await captureScreen(page, 'builds-name-error')
@@ -55,9 +61,23 @@ test('list', async ({ page }) => {
   await getButton(page, 'Options for Dash bow').click()
   await captureScreen(page, 'builds-list-menu')
   await getButton(page, 'Compare').click()
+  await captureScreen(page, 'builds-compare-picker')
   await getBuildCard(page, ENDGAME_BUILD.name).click()
   await captureScreen(page, 'builds-compare')
   await captureScrolled(page, 'Equipment', 'builds-compare-equipment')
+})
+
+test('a single build', async ({ page }) => {
+  await openWithBuilds(page, BUILDS.slice(2))
+  await chooseBuildAction(page, BUILDS[2].name, 'Compare')
+  await captureScreen(page, 'builds-compare-empty')
+  await goBack(page)
+  await chooseBuildAction(page, BUILDS[2].name, 'Delete')
+  await captureScreen(page, 'builds-delete')
+  await getButton(page, 'Cancel').click()
+  await getButton(page, 'Search builds').click()
+  await page.getByRole('textbox').fill('zzzz')
+  await captureScreen(page, 'builds-list-no-match')
 })
 
 test('unknown and unreadable data', async ({ page }) => {

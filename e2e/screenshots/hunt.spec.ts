@@ -68,7 +68,7 @@ test('board', async ({ backend, openPhone }) => {
   await getButton(page, 'Rank').click()
   await captureScreen(page, 'hunt-board-rank-filter')
   await page.getByRole('radio', { name: 'HR 1–8' }).click()
-  await expect(getVisibleText(page, 'The board didn’t load')).toBeVisible()
+  await expect(getVisibleText(page, 'Couldn’t load the board')).toBeVisible()
   await captureScreen(page, 'hunt-board-error')
   await setOffline(page, true)
   await captureScreen(page, 'hunt-board-offline')
