@@ -91,7 +91,7 @@ export function BuildsScreen(): ReactElement {
           title={
             listedBuilds.length < builds.length
               ? `${listedBuilds.length} of ${builds.length}`
-              : 'Your loadouts'
+              : 'Your builds'
           }
           action={
             <View className="flex-row gap-1.5">

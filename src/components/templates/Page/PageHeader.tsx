@@ -42,7 +42,7 @@ export function PageHeader({ title, subtitle, actions }: PageHeaderProps): React
           </Text>
         ) : null}
       </View>
-      <View className="-mr-2.5 flex-row items-center">{actions}</View>
+      {actions ? <View className="-mr-2.5 flex-row items-center">{actions}</View> : null}
     </View>
   )
 }
