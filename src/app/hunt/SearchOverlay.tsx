@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { MonsterEmblem } from '../../components/art'
-import { Button, Card, IconButton, Text } from '../../components/atoms'
+import { Button, Card, IconButton, Text, useAnnouncement } from '../../components/atoms'
 import { playSuccessHaptic } from '../../features/card/haptics'
 import { getQuestView } from '../../features/hunt/format'
 import { acknowledgeTicket, useHuntPhase } from '../../features/hunt/hunt-store'
@@ -35,6 +35,7 @@ interface OutcomeBannerProps {
 function OutcomeBanner({ heading, questId, onOpen }: OutcomeBannerProps): ReactElement | null {
   const insets = useSafeAreaInsets()
   const { title, monsterId } = getQuestView(questId)
+  useAnnouncement(heading)
   if (ROUTES_WITHOUT_BANNER.includes(useCurrentRouteName())) return null
   return (
     <View className="absolute inset-x-3" style={{ top: insets.top + 4 }}>

@@ -33,7 +33,7 @@ export function PartyOverview({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      className="max-h-[68%] grow-0"
+      className={`grow-0 ${isKeyboardVisible ? 'max-h-[30%]' : 'max-h-[68%]'}`}
       contentContainerClassName="gap-2 px-4 pb-2"
     >
       {isVoting && <VoteCard party={party} userId={userId} vote={vote} />}
