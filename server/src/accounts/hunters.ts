@@ -104,7 +104,8 @@ export async function exportAccountData(
   context: ServerContext,
   hunter: Account,
 ): Promise<Record<string, unknown>> {
-  const data: Record<string, unknown> = {}
-  for (const module of context.modules) Object.assign(data, await module.exportData?.(hunter))
-  return data
+  const sections = await Promise.all(
+    context.modules.map(async (module) => module.exportData?.(hunter)),
+  )
+  return Object.fromEntries(sections.flatMap((section) => Object.entries(section ?? {})))
 }
