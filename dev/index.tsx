@@ -30,7 +30,7 @@ const App = createApp(
 
 if (Platform.OS === 'web') {
   // React Native has idle callbacks, but Safari does not.
-  window.requestIdleCallback ??= (callback) => window.setTimeout(callback)
+  globalThis.requestIdleCallback ??= (callback) => window.setTimeout(callback)
   persistAirplaneMode()
   listenForConditionEvents()
   listenForPushTriggers()
