@@ -1,6 +1,7 @@
+import { ENDGAME_BUILD_CODE } from '../test/fixtures/endgame-build'
 import { createParty } from '../test/server/parties'
 import { expect, test } from './support/backend'
-import { getButton, getVisibleText } from './support/browser'
+import { getButton, getVisibleText, readClipboard } from './support/browser'
 import { createEquipped, goBack, openFromCard, pressRow } from './support/card'
 import { getHeading } from './support/compendium'
 import { getSetCard } from './support/optimizer'
@@ -63,6 +64,14 @@ test('a page opened offline says so, and loads by itself on reconnecting', async
   await setOffline(page, false)
 
   await expect(getVisibleText(page, 'No guild yet')).toBeVisible()
+})
+
+test('a shared build can be passed on by its code', async ({ page }) => {
+  await page.goto(`/build/${ENDGAME_BUILD_CODE}`)
+
+  await getButton(page, 'Copy build code').click()
+
+  await expect.poll(() => readClipboard(page)).toBe(ENDGAME_BUILD_CODE)
 })
 
 test('the toast of a refused request expires', async ({ backend, openPhone }) => {

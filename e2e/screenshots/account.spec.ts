@@ -1,6 +1,7 @@
 import { expect, test } from '../support/backend'
 import { getButton, openTab } from '../support/browser'
 import { captureScreen } from '../support/capture-screen'
+import { setOffline } from '../support/phone'
 
 const LONG_EMAIL = 'a.hunter.with.a.remarkably.long.address.indeed@mail.example.test'
 
@@ -29,6 +30,16 @@ test('sign-up', async ({ openPhone, mailbox }) => {
   await page.getByRole('radio', { name: 'South America' }).click()
   await page.getByRole('checkbox').click()
   await captureScreen(page, 'account-new')
+})
+
+test('sign-in while offline', async ({ openPhone }) => {
+  const page = await openPhone()
+  await getButton(page, 'Sign in').click()
+  await page.getByLabel('Email address').fill(LONG_EMAIL)
+  await setOffline(page, true)
+  await getButton(page, 'Email me a code').click()
+  await expect(page.getByRole('alert')).toBeVisible()
+  await captureScreen(page, 'account-email-offline')
 })
 
 test('social tabs for a guest', async ({ page }) => {

@@ -1,15 +1,16 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
+import Copy from 'lucide-react-native/icons/copy'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useMemo, useState, type ReactElement } from 'react'
 
 import { resolveLoadout, type NamedLoadout } from '../../../core/builds'
-import { decodeBuildCode } from '../../../core/builds/code'
+import { decodeBuildCode, encodeBuildCode } from '../../../core/builds/code'
 import { Button } from '../../components/atoms'
 import { Notice, TextField } from '../../components/molecules'
 import { ScrollPage } from '../../components/templates'
 import { useBuildsStore } from '../../features/builds/builds-store'
 import { formatCount } from '../../features/builds/format'
-import { pasteText } from '../../features/feedback/clipboard'
+import { copyText, pasteText } from '../../features/feedback/clipboard'
 import { showToast } from '../../features/feedback/toasts'
 import type { ScreenProps } from '../../navigation/routes'
 import { BuildPoster } from './BuildPoster'
@@ -90,6 +91,14 @@ function ImportBuildForm({
           icon={ClipboardPaste}
           variant="outline"
           onPress={() => void pasteText(setText)}
+        />
+      )}
+      {isLinkedBuild && (
+        <Button
+          label="Copy build code"
+          icon={Copy}
+          variant="outline"
+          onPress={() => void copyText(encodeBuildCode(build), 'Build code')}
         />
       )}
     </ScrollPage>

@@ -29,7 +29,7 @@ export function PillTabs<Value extends string>({
               className="justify-center"
             >
               <View
-                className={`rounded-full px-2 py-1.5 min-[375px]:px-3 ${isSelected ? 'bg-brand-wash' : 'bg-transparent'}`}
+                className={`items-center rounded-full px-2 py-1.5 min-[375px]:px-3 ${isSelected ? 'bg-brand-wash' : 'bg-transparent'}`}
               >
                 <Text variant="label" tone={isSelected ? 'brand' : 'muted'}>
                   {tab.label}
