@@ -274,6 +274,7 @@ test('a banned hunter can still export and delete their account', async ({
   const hunter = await backend.createHunter()
   const moderator = await backend.createHunter({ role: 'mod' })
   await saveBuild(hunter, 'Last build')
+  await insertMessages(backend, hunter, 'world', ['Buy zenny'])
   const page = await openPhone(hunter)
   await expect(getVisibleText(page, 'Last build')).toBeVisible()
   await openTab(page, 'Chat')
@@ -285,6 +286,7 @@ test('a banned hunter can still export and delete their account', async ({
   await pressRow(page, 'Delete account')
   expect(JSON.parse(await downloadFrom(page, 'Export my data'))).toMatchObject({
     builds: [{ name: 'Last build' }],
+    messages: [{ body: 'Buy zenny' }],
   })
   await getButton(page, 'Delete my account').click()
   await getButton(page, 'Delete forever').click()

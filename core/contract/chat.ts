@@ -1,7 +1,7 @@
 import { object, string } from 'yup'
 import { MAX_BUILD_CODE_LENGTH } from '../builds/code'
 import { parseRoomId } from '../chat/room-id'
-import { defineClientEvent, defineRoute } from './define'
+import { ALLOWS_BANNED, defineClientEvent, defineRoute } from './define'
 import type { HunterSummary } from './hunter'
 import { integerSchema, textSchema, uuidSchema } from './schemas'
 
@@ -88,6 +88,11 @@ export interface ReadReceipt {
   sequence: number
 }
 
+export type ExportedMessage = Pick<
+  Message,
+  'id' | 'roomId' | 'status' | 'body' | 'buildCode' | 'sentAt'
+>
+
 export interface UploadedImage {
   pngBase64: string
   width: number
@@ -128,6 +133,13 @@ export const chatRoutes = {
     '/rooms/:roomId/messages',
     object({ roomId: roomIdSchema, beforeSequence: sequenceSchema.optional() }),
   ).returns<MessagePage>(),
+  /** The caller's own messages, newest first. `beforeId` is the last one of the previous page. */
+  exportMessages: defineRoute(
+    'GET',
+    '/me/export/messages',
+    object({ beforeId: uuidSchema.optional() }),
+    ALLOWS_BANNED,
+  ).returns<{ messages: ExportedMessage[]; hasOlder: boolean }>(),
   uploadImage: defineRoute(
     'PUT',
     '/uploads/:id',

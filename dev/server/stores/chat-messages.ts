@@ -5,6 +5,10 @@ import type { MemoryDatabase } from '../memory-database'
 import { blocksTable } from './accounts'
 import { getParticipantKey, messagesTable, participantsTable, roomsTable } from './chat-tables'
 
+function compareNewestFirst(left: MessageRow, right: MessageRow): number {
+  return right.sentAt - left.sentAt || right.id.localeCompare(left.id)
+}
+
 export function createMessageStore(database: MemoryDatabase): MessageStore {
   const messages = database.open(messagesTable)
   const rooms = database.open(roomsTable)
@@ -42,12 +46,13 @@ export function createMessageStore(database: MemoryDatabase): MessageStore {
       listInRoom(roomId, viewerId)
         .filter((row) => row.sequence <= sequence && (row.revisedSequence ?? -1) >= sequence)
         .slice(0, limit),
-    listBySender: async (senderId, filter) =>
+    listBySender: async (senderId, { roomIds, before, limit }) =>
       messages
         .list((row) => row.senderId === senderId && row.kind === 'text')
-        .filter((row) => filter?.roomIds.includes(row.roomId) ?? true)
-        .sort((a, b) => b.sentAt - a.sentAt)
-        .slice(0, filter?.limit),
+        .filter((row) => roomIds?.includes(row.roomId) ?? true)
+        .filter((row) => !before || compareNewestFirst(before, row) < 0)
+        .sort(compareNewestFirst)
+        .slice(0, limit),
     listOverviews: async (roomIds, viewerId) =>
       roomIds.flatMap((roomId) => {
         const rows = listInRoom(roomId, viewerId)

@@ -1,7 +1,11 @@
 import { findPeerId } from '../../../core/chat/room-id'
+import type { RouteInput, RouteOutput } from '../../../core/contract'
 import { MAX_LISTED_CONVERSATIONS } from '../../../core/contract/chat'
+import { ApiError } from '../../../core/contract/errors'
 import type { Context } from '../kernel/context'
 import { refreshRooms } from './rooms'
+
+export const EXPORT_PAGE_SIZE = 500
 
 export async function anonymizeMessages(
   tx: Context,
@@ -22,16 +26,21 @@ export async function anonymizeMessages(
 export async function exportMessages(
   { stores }: Context,
   userId: string,
-): Promise<Record<string, unknown>> {
-  const rows = await stores.messages.listBySender(userId)
-  // `isWithheld` stays out: it would tell the hunter who has blocked them.
+  { beforeId }: RouteInput<'exportMessages'>,
+): Promise<RouteOutput<'exportMessages'>> {
+  const before = beforeId ? await stores.messages.findById(beforeId) : undefined
+  if (beforeId && before?.senderId !== userId) throw new ApiError('not_found')
+  const rows = await stores.messages.listBySender(userId, { before, limit: EXPORT_PAGE_SIZE })
   return {
-    messages: rows.map(({ roomId, status, body, buildCode, sentAt }) => ({
+    // `isWithheld` stays out: it would tell the hunter who has blocked them.
+    messages: rows.map(({ id, roomId, status, body, buildCode, sentAt }) => ({
+      id,
       roomId,
       status,
       body,
       buildCode,
       sentAt,
     })),
+    hasOlder: rows.length === EXPORT_PAGE_SIZE,
   }
 }

@@ -22,6 +22,7 @@ export function createChatModule(
     routes: {
       listRooms: ({ hunter, input }) => listRooms(context, hunter.id, input.conversationLimit),
       listMessages: ({ hunter, input }) => listMessages(context, hunter.id, input),
+      exportMessages: ({ hunter, input }) => exportMessages(context, hunter.id, input),
       uploadImage: ({ hunter, input }) => uploadImage(context, hunter.id, input),
       getImage: ({ hunter, input }) => getImage(context, hunter, input.id),
     },
@@ -42,6 +43,5 @@ export function createChatModule(
     },
     deleteAccount: (tx, hunter, { eraseMessages }) =>
       anonymizeMessages(tx, hunter.id, eraseMessages),
-    exportData: (hunter) => exportMessages(context, hunter.id),
   }
 }

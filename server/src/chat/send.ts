@@ -85,7 +85,8 @@ async function appendDirectText(
   input: OutgoingMessage,
 ): Promise<Message> {
   const { hunters, blocks, roomParticipants } = tx.stores
-  if (!(await hunters.findById(peerId))) throw new ApiError('recipient_deleted')
+  const peer = await hunters.findById(peerId)
+  if (!peer) throw new ApiError('recipient_deleted')
   if (await blocks.has(sender.id, peerId)) throw new ApiError('recipient_blocked')
   await limitNewConversations(tx, input.roomId, sender.id, peerId)
 
@@ -94,7 +95,7 @@ async function appendDirectText(
   await roomParticipants.upsert(message.roomId, isWithheld ? [sender.id] : [sender.id, peerId], {
     conversationActiveAt: message.sentAt,
   })
-  if (!isWithheld) {
+  if (!isWithheld && peer.bannedAt === null) {
     tx.notify(peerId, {
       id: message.id,
       kind: 'directMessage',
@@ -109,7 +110,6 @@ async function appendDirectText(
 async function storeMessage(tx: Context, userId: string, input: OutgoingMessage): Promise<Message> {
   const { roomId, body } = input
   const sender = await lockHunter(tx, userId)
-  if (sender.bannedAt !== null) throw new ApiError('banned')
   await requireRoomAccess(tx, roomId, userId)
   await assertNotMuted(tx, sender, roomId)
   if (isPublicRoom(roomId)) assertTextAllowed(body, 'body')

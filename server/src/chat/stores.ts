@@ -64,10 +64,10 @@ export interface MessageStore {
     sequence: number,
     limit: number,
   ): Promise<MessageRow[]>
-  /** The hunter's texts, newest first. */
+  /** The hunter's texts, newest first, then by descending id. */
   listBySender(
     senderId: string,
-    filter?: { roomIds: readonly string[]; limit: number },
+    filter: { roomIds?: readonly string[]; before?: MessageRow; limit: number },
   ): Promise<MessageRow[]>
   /** One for each of the rooms that holds a message which the viewer may see. */
   listOverviews(roomIds: readonly string[], viewerId: string): Promise<RoomOverview[]>

@@ -15,6 +15,8 @@ export const MAX_UPLOADS_PER_MINUTE = 10
 export const UNUSED_UPLOAD_LIFETIME_MS = 24 * 60 * 60_000
 
 const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex')
+/** Higher levels take much longer, and shrink a build card by only a few percent. */
+const PNG_COMPRESSION_LEVEL = 3
 const UPLOAD_LIMITS = [
   { limit: MAX_UPLOADS_PER_MINUTE, windowMs: 60_000 },
   { limit: 60, windowMs: 24 * 60 * 60_000 },
@@ -26,7 +28,7 @@ async function reencodePng(bytes: Buffer): Promise<Pick<UploadRow, 'png' | 'widt
   if (!bytes.subarray(0, PNG_SIGNATURE.length).equals(PNG_SIGNATURE))
     throw new ApiError('invalid_image')
   const { data, info } = await sharp(bytes, { limitInputPixels: MAX_UPLOAD_PIXELS })
-    .png({ adaptiveFiltering: true })
+    .png({ compressionLevel: PNG_COMPRESSION_LEVEL })
     .toBuffer({ resolveWithObject: true })
     .catch(() => Promise.reject(new ApiError('invalid_image')))
   if (data.length > MAX_UPLOAD_BYTES) throw new ApiError('payload_too_large')

@@ -1,4 +1,5 @@
 import type { Build } from '../../../core/builds'
+import type { ExportedMessage } from '../../../core/contract/chat'
 import { hasErrorCode } from '../../../core/contract/errors'
 import { getServices } from '../../services'
 import { forgetAccountAfter } from '../account/sign-out'
@@ -17,12 +18,22 @@ async function fetchAllBuilds(): Promise<Build[]> {
   }
 }
 
+async function fetchAllMessages(): Promise<ExportedMessage[]> {
+  const messages: ExportedMessage[] = []
+  for (;;) {
+    const page = await callApi('exportMessages', { beforeId: messages.at(-1)?.id })
+    messages.push(...page.messages)
+    if (!page.hasOlder) return messages
+  }
+}
+
 export async function exportAccountData(): Promise<void> {
   const contents = {
     formatVersion: EXPORT_FORMAT_VERSION,
     exportedAt: getServerTime(),
     ...(await callApi('exportAccount', {})),
     builds: await fetchAllBuilds(),
+    messages: await fetchAllMessages(),
   }
   await getServices().fileExporter.shareJson({
     fileName: 'whetstone-data.json',

@@ -1,6 +1,7 @@
 import { createBodies, insertMessages } from '../../../../test/server/chat'
 import { describeOnEachStore } from '../../../../test/server/suite'
-import { deleteAccount, exportAccountData } from '../../accounts/hunters'
+import { deleteAccount } from '../../accounts/hunters'
+import { EXPORT_PAGE_SIZE } from '../account-data'
 import { MAX_CATCH_UP_COUNT, PAGE_SIZE } from '../history'
 import { setMessageStatus } from '../rooms'
 
@@ -79,10 +80,19 @@ describeOnEachStore('room history', (backend) => {
     },
   )
 
+  it('exports each message once when those of one instant span two pages', async () => {
+    await insert(EXPORT_PAGE_SIZE + 1)
+    const firstPage = await sender.call('exportMessages')
+    const lastPage = await sender.call('exportMessages', { beforeId: firstPage.messages.at(-1).id })
+    const bodies = [...firstPage.messages, ...lastPage.messages].map(({ body }) => body)
+    expect([firstPage.hasOlder, lastPage.hasOlder]).toEqual([true, false])
+    expect(bodies.sort()).toEqual(createBodies(EXPORT_PAGE_SIZE + 1).sort())
+  })
+
   it('exports only the hunter’s own messages', async () => {
     await insert(1)
     await insertMessages(backend, reader, 'world', ['Not theirs'])
-    expect((await exportAccountData(backend.context, sender)).messages).toMatchObject([
+    expect((await sender.call('exportMessages')).messages).toMatchObject([
       { roomId: 'world', body: 'Message 1' },
     ])
   })

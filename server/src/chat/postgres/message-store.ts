@@ -57,10 +57,12 @@ export function createMessageStore(database: Database): MessageStore {
         .orderBy('revisedSequence')
         .limit(limit)
         .execute(),
-    listBySender(senderId, filter) {
+    listBySender(senderId, { roomIds, before, limit }) {
       let query = selectMessages().where('senderId', '=', senderId).where('kind', '=', 'text')
-      if (filter) query = query.where('roomId', '=', anyOf(filter.roomIds)).limit(filter.limit)
-      return query.orderBy('sentAt', 'desc').execute()
+      if (roomIds) query = query.where('roomId', '=', anyOf(roomIds))
+      if (before)
+        query = query.where(sql<boolean>`(sent_at, id) < (${before.sentAt}, ${before.id})`)
+      return query.orderBy('sentAt', 'desc').orderBy('id', 'desc').limit(limit).execute()
     },
     async listOverviews(roomIds, viewerId) {
       const { rows } = await sql<MessageRow & Omit<RoomOverview, 'lastMessage'>>`
@@ -95,19 +97,15 @@ export function createMessageStore(database: Database): MessageStore {
         .returningAll()
         .executeTakeFirst(),
     async anonymize(senderId, erasedKinds) {
-      const updateMessages = database.updateTable('messages').where('senderId', '=', senderId)
-      await updateMessages
-        .set({ status: 'erased', body: '', buildCode: null })
-        .where((eb) => eb('kind', '=', anyOf(erasedKinds)).or('isWithheld', '=', true))
-        .execute()
-      await updateMessages
-        .set({
-          senderId: null,
-          uploadId: null,
-          version: sql`version + 1`,
-          revisedSequence: sql`(select last_sequence from rooms where rooms.id = room_id)`,
-        })
-        .execute()
+      const isErased = sql`is_withheld or kind = ${anyOf(erasedKinds)}`
+      await sql`
+        update messages set sender_id = null, upload_id = null, version = version + 1,
+          revised_sequence = rooms.last_sequence,
+          status = case when ${isErased} then 'erased' else status end,
+          body = case when ${isErased} then '' else body end,
+          build_code = case when ${isErased} then null else build_code end
+        from rooms where rooms.id = room_id and sender_id = ${senderId}
+      `.execute(database)
     },
   }
 }

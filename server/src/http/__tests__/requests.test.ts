@@ -70,6 +70,7 @@ describeOnPostgres('HTTP requests', (backend) => {
     expect(servedNames.sort()).toEqual([
       'deleteAccount',
       'exportAccount',
+      'exportMessages',
       'getAccount',
       'pullBuilds',
       'signOut',
