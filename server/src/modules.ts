@@ -9,13 +9,14 @@ import { createModerationModule } from './moderation/module'
 import { createRealtimeModule } from './realtime/module'
 import { createSocialModule } from './social/module'
 
+/** `deleteAccount` hooks run in this order, which locks a party before its invites, as joins do. */
 export function createModules(context: ServerContext): AnyModule[] {
   return [
     createRealtimeModule(context),
     createAccountsModule(context),
     createBuildsModule(context),
-    createSocialModule(context),
     createHuntModule(context),
+    createSocialModule(context),
     createChatModule(context),
     createModerationModule(context),
     createCardModule(context),

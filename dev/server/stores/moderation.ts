@@ -60,6 +60,10 @@ function createReportStore(database: MemoryDatabase): ReportStore {
       void reports.updateWhere((row) => isOpen(row) && row.subjectId === subjectId, { actionId }),
     reopen: async (actionId) =>
       void reports.updateWhere((row) => row.actionId === actionId, { actionId: null }),
+    detachSender: async (userId) =>
+      void reports.updateWhere((row) => row.targetId === userId && row.messageId !== null, {
+        targetId: null,
+      }),
   }
 }
 

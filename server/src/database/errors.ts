@@ -5,8 +5,9 @@ const FOREIGN_KEY_VIOLATION = '23503'
 const SERIALIZATION_FAILURE = '40001'
 const DEADLOCK_DETECTED = '40P01'
 
-// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown), then Node's socket errors.
-const OUTAGE_CODE = /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN|ENOENT)/
+// SQLSTATE classes 08 (connection), 40 (a deadlock on every attempt), 53 (resources) and 57
+// (shutdown), then Node's socket errors.
+const OUTAGE_CODE = /^(08|40|53|57|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN|ENOENT)/
 // pg raises these without a code.
 const OUTAGE_MESSAGE = /Connection terminated|not queryable|timeout exceeded when trying to connect/
 

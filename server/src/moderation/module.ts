@@ -18,6 +18,10 @@ export function createModerationModule(
       undoModerationAction: ({ hunter, input }) => undoAction(context, hunter, input.id),
       listModerationLog: ({ input }) => listModerationLog(context, input.beforeSerial),
     },
+    async deleteAccount(tx, hunter, { eraseMessages }) {
+      // Text that stays on show, or hidden, still needs its review.
+      if (!eraseMessages) await tx.stores.reports.detachSender(hunter.id)
+    },
     async exportData(hunter) {
       const reports = await context.stores.reports.listByReporter(hunter.id)
       return {

@@ -54,6 +54,14 @@ function createReportStore(database: Database): ReportStore {
         .where('actionId', '=', actionId)
         .execute()
     },
+    async detachSender(userId) {
+      await database
+        .updateTable('reports')
+        .set({ targetId: null })
+        .where('targetId', '=', userId)
+        .where('messageId', 'is not', null)
+        .execute()
+    },
   }
 }
 

@@ -16,6 +16,8 @@ export interface ReportStore {
   countOpenSubjects(): Promise<number>
   close(subjectId: string, actionId: string): Promise<void>
   reopen(actionId: string): Promise<void>
+  /** Clears `targetId` in the reports about the hunter's messages, so that they outlive the hunter. */
+  detachSender(userId: string): Promise<void>
 }
 
 export interface ActionStore {

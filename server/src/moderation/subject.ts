@@ -25,7 +25,8 @@ export async function lockSubject(
 ): Promise<Subject> {
   const [target] = targetId ? await stores.hunters.lock([targetId]) : []
   const unlockedMessage = messageId ? await stores.messages.findById(messageId) : undefined
-  if (!unlockedMessage) return { target, message: undefined }
+  // The sender's lock covers their messages. A room's stops all its writers, so it is taken last.
+  if (target || !unlockedMessage) return { target, message: unlockedMessage }
   await stores.rooms.lock(unlockedMessage.roomId)
   return { target, message: await stores.messages.findById(unlockedMessage.id) }
 }
@@ -51,6 +52,10 @@ export async function applyState(
   const { messageStatus, roomMutedUntil, ...hunterChanges } = state
   const previousState: ModeratedState = {}
 
+  if (target && state.bannedAt) {
+    await withdrawHunter(tx, target.id)
+    await suspendSocialActivity(tx, target.id)
+  }
   if (message && messageStatus && message.status !== 'erased') {
     previousState.messageStatus = message.status
     await setMessageStatus(tx, message, messageStatus)
@@ -63,10 +68,6 @@ export async function applyState(
     Object.assign(previousState, Object.fromEntries(hunterKeys.map((key) => [key, target[key]])))
     await updateHunter(tx, target.id, hunterChanges)
   }
-  if (target && state.bannedAt) {
-    await withdrawHunter(tx, target.id)
-    await suspendSocialActivity(tx, target.id)
-    tx.events.disconnectHunter(target.id)
-  }
+  if (target && state.bannedAt) tx.events.disconnectHunter(target.id)
   return previousState
 }

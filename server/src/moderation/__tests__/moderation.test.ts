@@ -88,6 +88,18 @@ describeOnEachStore('moderation', (backend) => {
     expect(await getStatus()).toBe('removed')
   })
 
+  it.each([
+    [false, [{ target: null, reasons: ['spam'] }]],
+    [true, []],
+  ])(
+    'keeps a reported message in the queue unless its deleted sender erased it (%p)',
+    async (eraseMessages, expectedCases) => {
+      await report(reporters[0])
+      await deleteAccount(backend.context, author.id, { eraseMessages })
+      expect((await getQueue()).cases).toMatchObject(expectedCases)
+    },
+  )
+
   it('lets only one of two concurrent decisions close a case', async () => {
     await reportThrice()
     const results = await Promise.allSettled([decide('restore'), decide('remove')])
@@ -114,6 +126,15 @@ describeOnEachStore('moderation', (backend) => {
     await expect(author.call('listFriends', {})).rejects.toMatchObject({ code: 'banned' })
     await undo(id)
     await expect(author.call('listFriends', {})).resolves.toEqual([])
+  })
+
+  it('pushes no direct message to a banned hunter’s phone', async () => {
+    await author.call('setPushToken', { pushToken: 'token' })
+    await report(reporters[0])
+    await decide('ban')
+    await sendText(await moderator.connect(), getDirectRoomId(moderator.id, author.id), 'Hello')
+    await backend.settle()
+    expect(backend.pushes).toEqual([])
   })
 
   it('refuses to sanction another moderator', async () => {
