@@ -1,4 +1,4 @@
-import { createGroupLookup } from './collections'
+import { createGroupLookup } from './lookups'
 import {
   findTalisman,
   findWeapon,

@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate every data file at start-up; require defers each to its first use. */
-import { createGroupLookup, createTable } from './collections'
+import { createGroupLookup, createTable } from './lookups'
 import type {
   Armor,
   ArmorSet,

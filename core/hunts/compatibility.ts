@@ -1,4 +1,4 @@
-import { groupBy } from '../catalog/collections'
+import { groupBy } from '../common/collections'
 import { getBandIndex } from './rank-bands'
 import type { PlayProfile } from './types'
 

@@ -1,10 +1,11 @@
+import { HOUR_MS } from '../common/time'
 import { MAX_HUNTER_RANK } from '../contract/hunter'
 import { canPlayTogether } from './compatibility'
 import { getPartyCapacity, getQuestMinRank } from './quests'
 import { isRankInRange } from './rank-bands'
 import type { LfgPost, PlayProfile, PostFilter, RankRange } from './types'
 
-export const POST_LIFETIME_MS = 60 * 60_000
+export const POST_LIFETIME_MS = HOUR_MS
 
 export type JoinRefusal = 'party_full' | 'crossplay_mismatch' | 'rank_too_low' | 'rank_out_of_range'
 

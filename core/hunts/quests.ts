@@ -1,7 +1,7 @@
 import { findQuest, listQuests } from '../catalog'
 import type { Quest } from '../catalog'
-import { memoize } from '../catalog/collections'
-import { DAY_MS } from '../progression/utc-day'
+import { memoize } from '../common/memoize'
+import { DAY_MS } from '../common/time'
 import { getBandIndex, getCompatibleRanks } from './rank-bands'
 
 export const MAX_PARTY_SIZE = 4

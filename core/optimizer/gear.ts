@@ -7,7 +7,8 @@ import type {
   Weapon,
   WeaponType,
 } from '../catalog'
-import { createGroupLookup, createTable } from '../catalog/collections'
+import { createGroupLookup, createTable } from '../catalog/lookups'
+import { memoizeByKey } from '../common/memoize'
 import { countSockets, DEFENSE_WEIGHT, FREE_SIZE_WEIGHT } from './sockets'
 import type { SocketCounts } from './sockets'
 import type { OwnedTalisman, SearchCatalog } from './types'
@@ -84,18 +85,6 @@ function sortBestFirst(gear: Gear[]): Gear[] {
     return { item, score: size * FREE_SIZE_WEIGHT + item.baseScore }
   })
   return scored.sort((left, right) => right.score - left.score).map(({ item }) => item)
-}
-
-export function memoizeByKey<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>()
-  return (key) => {
-    let value = values.get(key)
-    if (value === undefined) {
-      value = compute(key)
-      values.set(key, value)
-    }
-    return value
-  }
 }
 
 export function listSkillIds({ skills }: Pick<Gear, 'skills'>): string[] {

@@ -1,5 +1,5 @@
 import { listArmor, listDecorations, listSkills, listWeapons } from '../catalog'
-import { memoize } from '../catalog/collections'
+import { memoize } from '../common/memoize'
 import { createGearIndex } from './gear'
 import type { GearIndex } from './gear'
 

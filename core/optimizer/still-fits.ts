@@ -1,5 +1,5 @@
 import type { Skill, SkillLevel } from '../catalog'
-import { groupBy } from '../catalog/collections'
+import { groupBy } from '../common/collections'
 import { prepareArmorSide } from './armor-search'
 import type { ArmorSide } from './armor-search'
 import { getSignature } from './candidates'

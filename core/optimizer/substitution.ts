@@ -3,10 +3,10 @@
 // Replacing each dominated piece of a set with its dominator, one at a time, leads to a set of
 // undominated pieces without ever lowering the score. So every set above the cutoff is reached by
 // walking those replacements backward from a ranked set, through sets that are all above the cutoff.
+import { memoizeByKey } from '../common/memoize'
 import type { Candidate } from './candidates'
 import { rankByGain } from './gain'
 import type { Choice } from './gain'
-import { memoizeByKey } from './gear'
 import type { Kit } from './kits'
 import type { Ranking } from './ranking'
 import type { RequirementMap } from './requirements'

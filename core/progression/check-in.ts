@@ -1,5 +1,6 @@
+import { DAY_MS } from '../common/time'
 import type { Reward } from './rewards'
-import { DAY_MS, getUtcDate } from './utc-day'
+import { getUtcDate } from './utc-day'
 
 export const CHECK_IN_XP = 50
 const CURRENCY_PER_STREAK_DAY = 10

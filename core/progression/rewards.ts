@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../common/time'
 import { getLevel } from './levels'
 
 export interface Reward {
@@ -21,6 +22,6 @@ export function getHuntRewardOutcome(
   durationMs: number,
   paidHuntCountToday: number,
 ): HuntRewardOutcome {
-  if (durationMs < MIN_PAID_HUNT_MINUTES * 60_000) return 'tooShort'
+  if (durationMs < MIN_PAID_HUNT_MINUTES * MINUTE_MS) return 'tooShort'
   return paidHuntCountToday < MAX_PAID_HUNTS_PER_DAY ? 'paid' : 'dailyCapReached'
 }

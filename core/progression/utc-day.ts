@@ -1,4 +1,4 @@
-export const DAY_MS = 24 * 60 * 60_000
+import { DAY_MS } from '../common/time'
 
 /** The UTC date of `timeMs` as YYYY-MM-DD. */
 export function getUtcDate(timeMs: number): string {

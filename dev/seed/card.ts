@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { Loadout } from '../../core/builds'
 import { EMPTY_LOADOUT, equipCatalogItem } from '../../core/builds'
+import { sumBy } from '../../core/common/collections'
 import { COSMETIC_ITEMS, getLevel } from '../../core/progression'
 import type { CosmeticId, CosmeticSlot } from '../../core/progression'
 import { updateHunter } from '../../server/src/accounts/hunters'
@@ -23,7 +24,7 @@ async function seedCosmetics(
   { itemIds, currency, ...progress }: CardSeed,
 ): Promise<void> {
   const items = COSMETIC_ITEMS.filter((item) => itemIds.some((itemId) => itemId === item.id))
-  const totalPrice = items.reduce((sum, item) => sum + (item.price ?? 0), 0)
+  const totalPrice = sumBy(items, (item) => item.price ?? 0)
   await updateHunter(context, hunter.id, {
     ...progress,
     level: getLevel(progress.xp),

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto'
+import { DAY_MS } from '../../core/common/time'
 import { HUNTER_ID_ALPHABET, HUNTER_ID_LENGTH } from '../../core/contract/hunter'
-import { DAY_MS, getUtcDate } from '../../core/progression/utc-day'
+import { getUtcDate } from '../../core/progression/utc-day'
 import { buildAccount, deleteAccount } from '../../server/src/accounts/hunters'
 import { createSession } from '../../server/src/accounts/sessions'
 import type { ServerContext } from '../../server/src/kernel/context'

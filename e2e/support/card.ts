@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
-import { COSMETIC_ITEMS, DAY_MS, getUtcDate } from '../../core/progression'
+import { DAY_MS } from '../../core/common/time'
+import { COSMETIC_ITEMS, getUtcDate } from '../../core/progression'
 import { createBuild, createLoadout } from '../../test/builds/loadouts'
 import { getButton, openTab } from './browser'
 

@@ -7,7 +7,7 @@ import type {
   WeaponElement,
   WeaponType,
 } from '../../core/catalog/types'
-import { createRecord } from '../../core/catalog/collections'
+import { createRecord } from '../../core/common/collections'
 import { toDisplayName } from './conversions'
 import { requireValue } from './source'
 import type { Source } from './source'

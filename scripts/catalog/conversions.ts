@@ -1,5 +1,6 @@
 import { LOCALE_IDS, MONSTER_VARIANTS } from '../../core/catalog/enums'
 import type { LocaleId, MonsterVariant, Rank, Recipe, SkillLevel } from '../../core/catalog/types'
+import { capitalize } from '../../core/common/strings'
 import { parseEnum } from './source'
 import type { Source } from './source'
 
@@ -24,8 +25,7 @@ export function toSlug(name: string): string {
 }
 
 export function toDisplayName(key: string): string {
-  const name = key === 'paralyze' ? 'paralysis' : key
-  return name.charAt(0).toUpperCase() + name.slice(1)
+  return capitalize(key === 'paralyze' ? 'paralysis' : key)
 }
 
 export function toStatusKey(key: string): string {

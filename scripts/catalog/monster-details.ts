@@ -1,4 +1,3 @@
-import { createRecord, groupBy } from '../../core/catalog/collections'
 import { ELEMENTS, MONSTER_EFFECTS, REWARD_SOURCES, STATUSES } from '../../core/catalog/enums'
 import type {
   Element,
@@ -8,6 +7,7 @@ import type {
   RewardSource,
   RewardTable,
 } from '../../core/catalog/types'
+import { createRecord, groupBy } from '../../core/common/collections'
 import { compareNames, toSlug, toStatusKey } from './conversions'
 import { requireValue } from './source'
 import type { Source } from './source'

@@ -7,6 +7,7 @@ import type {
   Quest,
   SmallMonster,
 } from '../../core/catalog/types'
+import { sumBy } from '../../core/common/collections'
 import { compareNames, toLocaleId, toSlug, toVariant } from './conversions'
 import { readLargeMonsters } from './monster-details'
 import type { SourceMonster } from './monster-details'
@@ -68,7 +69,7 @@ function convertWeakElements(source: Source, monster: SourceMonster): Element[] 
     monster.name,
   )
   const sumHitzones = (element: Element): number =>
-    monster.parts.reduce((sum, part) => sum + Math.round(part.multipliers[element] * 100), 0)
+    sumBy(monster.parts, (part) => Math.round(part.multipliers[element] * 100))
   return elements.sort((a, b) => sumHitzones(b) - sumHitzones(a))
 }
 

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
 import { prepareSearch } from '../../core/catalog/search'
 import { getGearIndex } from '../../core/optimizer'
-import { formatClockTime } from '../features/chat/format'
+import { formatClockTime } from '../features/formatting/dates'
 
 /** Leaves the first screen time to finish loading. */
 const START_DELAY_MS = 500

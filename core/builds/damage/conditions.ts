@@ -1,6 +1,7 @@
 import { getDamageRules, listDamageModifiers } from '../../catalog'
 import type { DamageModifier } from '../../catalog'
-import { createGroupLookup, memoize } from '../../catalog/collections'
+import { createGroupLookup } from '../../catalog/lookups'
+import { memoize } from '../../common/memoize'
 
 /** The hunter's choices by modifier id. An absent id takes its default. */
 export type DamageSwitches = Readonly<Record<string, boolean>>

@@ -1,5 +1,6 @@
 // Stage 3: a depth-first search over the weapon sockets, whose decorations can give two skills.
 import type { Decoration } from '../../catalog'
+import { sumBy } from '../../common/collections'
 import { addGain, computeGain } from './gains'
 import type { Candidate, GainTables, RawFactors } from './gains'
 
@@ -18,7 +19,7 @@ interface Option {
 }
 
 function sumLevels(option: Option): number {
-  return option.skills.reduce((sum, { level }) => sum + level, 0)
+  return sumBy(option.skills, ({ level }) => level)
 }
 
 function isDominatedBy(option: Option, other: Option): boolean {

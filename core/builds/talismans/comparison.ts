@@ -1,5 +1,5 @@
 import { SOCKET_TYPES, type SocketType } from '../../catalog'
-import { groupBy } from '../../catalog/collections'
+import { groupBy } from '../../common/collections'
 import type { Socket, Talisman } from '../types'
 
 /** Returns the sizes of the talisman's sockets of `type`, largest first. */

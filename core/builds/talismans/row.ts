@@ -1,5 +1,5 @@
 import { getSkill, listSkillTranslations, type Skill, type SkillLevel } from '../../catalog'
-import { memoize } from '../../catalog/collections'
+import { memoize } from '../../common/memoize'
 import {
   MAX_SOCKET_SIZE,
   MAX_SOCKETS_PER_PIECE,

@@ -1,4 +1,5 @@
-import { createRecord, memoize } from '../collections'
+import { createRecord } from '../../common/collections'
+import { memoize } from '../../common/memoize'
 import { CATALOG_KINDS } from '../enums'
 import type { CatalogKind } from '../types'
 import { DOCUMENT_BUILDERS } from './documents'

@@ -1,3 +1,5 @@
+import { removeAccents } from '../../common/strings'
+
 const REPLACEMENTS: Record<string, string> = {
   α: ' alpha ',
   β: ' beta ',
@@ -9,16 +11,13 @@ const REPLACEMENTS: Record<string, string> = {
   '`': '',
 }
 
-const COMBINING_MARKS = /[\u0300-\u036f]/g
-
 /** Splits `text` into lower-case ASCII words, with accents and apostrophes removed and Greek letters spelled out. */
 export function tokenize(text: string): string[] {
   const folded = text
     .toLowerCase()
     .replace(
       /['`+\u0080-\uffff]/g,
-      (character) =>
-        REPLACEMENTS[character] ?? character.normalize('NFKD').replace(COMBINING_MARKS, ''),
+      (character) => REPLACEMENTS[character] ?? removeAccents(character),
     )
   return folded.match(/[a-z0-9]+/g) ?? []
 }

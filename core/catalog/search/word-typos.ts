@@ -1,5 +1,6 @@
 import Fuse from 'fuse.js'
-import { createRecord, memoize } from '../collections'
+import { createRecord } from '../../common/collections'
+import { memoize } from '../../common/memoize'
 import { CATALOG_KINDS } from '../enums'
 import type { CatalogKind } from '../types'
 import { countBits, getLetterMask } from './letter-mask'

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
-import { getBandIndex, getDailyHunt, rollQuest } from '..'
 import { listQuests } from '../../catalog'
-import { DAY_MS } from '../../progression'
+import { DAY_MS } from '../../common/time'
+import { getBandIndex, getDailyHunt, rollQuest } from '..'
 
 describe('getBandIndex', () => {
   it('changes band at ranks 9, 21, 41 and 100', () => {

@@ -1,4 +1,4 @@
-import { groupBy } from '../../catalog/collections'
+import { groupBy } from '../../common/collections'
 import { findGroup } from './find-group'
 import { canFillSeat, SMALL_PARTY_DELAY_MS } from './rules'
 import type { Queue, WaitingTicket } from './rules'

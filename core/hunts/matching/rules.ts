@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../common/time'
 import type { Region } from '../../contract/hunter'
 import { canPlayTogether, isWithinOneBand } from '../compatibility'
 import type { BlockCheck } from '../compatibility'
@@ -7,7 +8,7 @@ import type { Player, RankRange, SearchCriteria } from '../types'
 
 /** How long the oldest ticket waits for a full party before a smaller one forms. */
 export const SMALL_PARTY_DELAY_MS = 5_000
-export const SEARCH_TIMEOUT_MS = 5 * 60_000
+export const SEARCH_TIMEOUT_MS = 5 * MINUTE_MS
 /** A hunter without a socket for longer than this is skipped, and keeps their queue position. */
 export const DISCONNECT_GRACE_MS = 30_000
 

@@ -1,4 +1,4 @@
-import { groupBy } from '../../catalog/collections'
+import { groupBy, sumBy } from '../../common/collections'
 import type { Ticket, WidenedCriteria, Widening } from '../types'
 import { areTicketsCompatible, canFillSeat } from './rules'
 import type { Queue, WaitingTicket } from './rules'
@@ -47,7 +47,7 @@ export function listWidenings(
   return [...groupBy(reachable, ({ criteria }) => [JSON.stringify(criteria)]).values()]
     .map((group) => ({
       criteria: group[0].criteria,
-      hunterCount: group.reduce((sum, { hunterCount }) => sum + hunterCount, 0),
+      hunterCount: sumBy(group, ({ hunterCount }) => hunterCount),
     }))
     .filter(({ criteria }) => countChanges(ticket, criteria) > 0)
     .sort(

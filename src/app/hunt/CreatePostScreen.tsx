@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 
+import { MINUTE_MS } from '../../../core/common/time'
 import { MAX_NOTE_LENGTH } from '../../../core/contract/hunt'
 import { REGION_NAMES } from '../../../core/contract/hunter'
 import { countCharacters } from '../../../core/contract/text'
@@ -102,7 +103,7 @@ function CreatePostPage({
         multiline
       />
       <Text variant="caption" tone="muted">
-        Listed under {REGION_NAMES[region]} for {POST_LIFETIME_MS / 60_000} minutes. You lead the
+        Listed under {REGION_NAMES[region]} for {POST_LIFETIME_MS / MINUTE_MS} minutes. You lead the
         party.
       </Text>
     </ScrollPage>

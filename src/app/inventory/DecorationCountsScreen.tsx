@@ -7,8 +7,9 @@ import { SocketMark } from '../../components/art'
 import { Button, Card, Text } from '../../components/atoms'
 import { PillTabs, SearchField, Stepper } from '../../components/molecules'
 import { ListPage } from '../../components/templates'
-import { formatCount, formatSkillLevels, shortenDecorationName } from '../../features/builds/format'
 import { showToast } from '../../features/feedback/toasts'
+import { formatSkillLevels, shortenDecorationName } from '../../features/formatting/equipment'
+import { formatCount } from '../../features/formatting/numbers'
 import {
   setDecorationCount,
   updateInventory,

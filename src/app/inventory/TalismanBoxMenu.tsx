@@ -8,10 +8,10 @@ import type { Talisman } from '../../../core/builds'
 import { formatTalismanList } from '../../../core/builds/talismans'
 import { IconButton } from '../../components/atoms'
 import { ActionSheet } from '../../components/organisms'
-import { formatCount } from '../../features/builds/format'
 import { copyText } from '../../features/feedback/clipboard'
 import { requestConfirmation } from '../../features/feedback/confirmation'
 import { showToast } from '../../features/feedback/toasts'
+import { formatCount } from '../../features/formatting/numbers'
 import { deleteTalismans, useInventoryStore } from '../../features/inventory/inventory-store'
 
 async function confirmDeletion(talismans: readonly Talisman[]): Promise<void> {

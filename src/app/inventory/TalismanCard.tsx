@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import type { Talisman } from '../../../core/builds'
 import { Badge, Card, Text } from '../../components/atoms'
-import { formatSkillLevels } from '../../features/builds/format'
+import { formatSkillLevels } from '../../features/formatting/equipment'
 import { PieceGlyph } from '../builds/parts/PieceGlyph'
 import { SocketMarks } from '../builds/parts/SocketMarks'
 

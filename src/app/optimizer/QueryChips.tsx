@@ -6,7 +6,7 @@ import { View } from 'react-native'
 
 import { getArmor } from '../../../core/catalog'
 import { Chip, Icon } from '../../components/atoms'
-import { formatCount } from '../../features/builds/format'
+import { formatCount } from '../../features/formatting/numbers'
 import { setArmorPinned, useInventoryStore } from '../../features/inventory/inventory-store'
 import type { SearchRequest } from '../../features/optimizer/search-request'
 import type { WeaponChoice } from '../../features/optimizer/use-search-request'

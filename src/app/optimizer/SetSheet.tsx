@@ -11,6 +11,7 @@ import { RowGroup } from '../../components/molecules'
 import { Sheet } from '../../components/organisms'
 import { describePiece } from '../../features/builds/format'
 import { showToast } from '../../features/feedback/toasts'
+import { joinParts } from '../../features/formatting/text'
 import {
   setArmorExcluded,
   setArmorPinned,
@@ -105,7 +106,7 @@ function SetDetails({
                     {describePiece(loadout, piece)}
                   </Text>
                   {decorationNames.length > 0 && (
-                    <Text variant="caption">{decorationNames.join(' · ')}</Text>
+                    <Text variant="caption">{joinParts(...decorationNames)}</Text>
                   )}
                 </View>
                 {armorPiece && <ArmorRuleButtons armor={armorPiece} onClose={onClose} />}

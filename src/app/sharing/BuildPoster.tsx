@@ -15,7 +15,9 @@ import { DATA_VERSION, ELEMENT_LABELS, WEAPON_TYPE_LABELS } from '../../../core/
 import { BrandMark, WeaponGlyph } from '../../components/art'
 import { Badge, Text } from '../../components/atoms'
 import { useDamageSwitches } from '../../features/builds/damage-switches-store'
-import { formatNumber, getDisplayedElement } from '../../features/builds/format'
+import { getDisplayedElement } from '../../features/formatting/equipment'
+import { formatNumber } from '../../features/formatting/numbers'
+import { joinParts } from '../../features/formatting/text'
 import { ThemeScope, useTheme } from '../../theme'
 import { BuildPosterGear } from './BuildPosterGear'
 
@@ -49,7 +51,7 @@ function PosterHeader({ build, defense }: { build: NamedLoadout; defense: number
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="caption" tone="muted">
-            {tags.filter(Boolean).join(' · ')}
+            {joinParts(...tags)}
           </Text>
           <Text variant="heading">{build.name}</Text>
         </View>

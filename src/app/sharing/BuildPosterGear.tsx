@@ -3,12 +3,9 @@ import { View } from 'react-native'
 
 import { resolveLoadout, type Loadout } from '../../../core/builds'
 import { Text } from '../../components/atoms'
-import {
-  ARTIAN_STAT_LABELS,
-  describePiece,
-  PIECE_LABELS,
-  shortenDecorationName,
-} from '../../features/builds/format'
+import { ARTIAN_STAT_LABELS, describePiece, PIECE_LABELS } from '../../features/builds/format'
+import { shortenDecorationName } from '../../features/formatting/equipment'
+import { joinParts } from '../../features/formatting/text'
 import { PieceGlyph } from '../builds/parts/PieceGlyph'
 import { SocketMarks } from '../builds/parts/SocketMarks'
 
@@ -45,12 +42,12 @@ export function BuildPosterGear({ loadout }: { loadout: Loadout }): ReactElement
               )}
               {piece.kind === 'weapon' && reinforcements.length > 0 && (
                 <Text variant="micro" tone="brand">
-                  {reinforcements.join(' · ')}
+                  {joinParts(...reinforcements)}
                 </Text>
               )}
               {decorationNames.length > 0 && (
                 <Text variant="micro" tone="muted">
-                  {decorationNames.join(' · ')}
+                  {joinParts(...decorationNames)}
                 </Text>
               )}
             </View>

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react'
 
 import { Badge, CountBadge, Icon, type IconSource } from '../../components/atoms'
 import { Row } from '../../components/molecules'
-import { formatCount } from '../../features/builds/format'
+import { formatCount } from '../../features/formatting/numbers'
 import { useReceivedInvites, useSocialQuery } from '../../features/social/queries'
 import type { RootNavigation } from '../../navigation/routes'
 

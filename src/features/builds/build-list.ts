@@ -8,7 +8,9 @@ import {
 import type { Build, DamageSwitches } from '../../../core/builds'
 import { findWeapon, getSkill, WEAPON_TYPE_LABELS } from '../../../core/catalog'
 import type { WeaponType } from '../../../core/catalog'
-import { sortByKey } from './sort-by-key'
+import { sortByKey } from '../../../core/common/collections'
+import { memoizeByIdentity } from '../../../core/common/memoize'
+import { removeAccents } from '../../../core/common/strings'
 
 export type BuildSortOrder = 'recent' | 'name' | 'effective-raw' | 'defense'
 
@@ -18,28 +20,12 @@ export interface BuildListOptions {
   sortOrder: BuildSortOrder
 }
 
-/** Builds are immutable, so a value derived from one lasts until an edit replaces it. */
-function memoizeByIdentity<Key extends object, Value>(
-  compute: (key: Key) => Value,
-): (key: Key) => Value {
-  const cache = new WeakMap<Key, Value>()
-  return (key) => {
-    const cached = cache.get(key)
-    if (cached !== undefined) return cached
-    const value = compute(key)
-    cache.set(key, value)
-    return value
-  }
-}
-
 /** Ignores case, accents, character width and the kind of apostrophe. */
 function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]|['’]/g, '')
-    .toLowerCase()
+  return removeAccents(text).replace(/['’]/g, '').toLowerCase()
 }
 
+// Builds are immutable, so a value derived from one lasts until an edit replaces it.
 const getNormalizedName = memoizeByIdentity((named: { name: string }) => normalizeText(named.name))
 
 const getSearchText = memoizeByIdentity((build: Build) => {

@@ -10,7 +10,8 @@ import type {
 } from '../../../core/builds'
 import { ELEMENT_LABELS, ELEMENTS, WEAPON_ELEMENTS } from '../../../core/catalog'
 import type { Skill } from '../../../core/catalog'
-import { formatCount, formatSigned, getDisplayedElement } from './format'
+import { getDisplayedElement } from '../formatting/equipment'
+import { formatCount, formatSigned } from '../formatting/numbers'
 
 export interface LoadoutFigures {
   loadout: Loadout

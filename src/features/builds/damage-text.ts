@@ -8,7 +8,8 @@ import type {
 } from '../../../core/builds'
 import { ELEMENT_LABELS, getSkill, listDecorations } from '../../../core/catalog'
 import type { DamageEffect, DamageModifier } from '../../../core/catalog'
-import { formatNumber, formatSigned, getDisplayedElement } from './format'
+import { getDisplayedElement } from '../formatting/equipment'
+import { formatNumber, formatSigned } from '../formatting/numbers'
 
 function describeMultiplier(multiplier: number | undefined, subject: string): string | null {
   return multiplier && multiplier !== 1 ? `×${formatNumber(multiplier, 2)} ${subject}` : null

@@ -1,9 +1,9 @@
 import { fillForDamage, resolveLoadout } from '../../../core/builds'
 import { showToast } from '../feedback/toasts'
+import { formatCount } from '../formatting/numbers'
 import { useInventoryStore } from '../inventory/inventory-store'
 import { useDamageSwitchesStore } from './damage-switches-store'
 import { useDraftStore } from './draft-store'
-import { formatCount } from './format'
 
 export function fillDraftForDamage(): void {
   const { draft, applyLoadout } = useDraftStore.getState()

@@ -3,13 +3,12 @@ import type { Loadout, PieceKind, ResolvedPiece } from '../../../core/builds'
 import {
   ARMOR_PART_LABELS,
   ELEMENT_LABELS,
-  findSkill,
   GOGMA_FOCUS_LABELS,
   WEAPON_TYPE_LABELS,
 } from '../../../core/catalog'
-import type { ReinforcementKind, SkillLevel, Weapon, WeaponElement } from '../../../core/catalog'
-
-const ELEMENT_DISPLAY_FACTOR = 10
+import type { ReinforcementKind, Weapon, WeaponElement } from '../../../core/catalog'
+import { formatSkillLevels, getDisplayedElement } from '../formatting/equipment'
+import { joinParts } from '../formatting/text'
 
 export const PIECE_LABELS: Record<PieceKind, string> = {
   weapon: 'Weapon',
@@ -26,40 +25,6 @@ export const ARTIAN_STAT_LABELS: Record<ReinforcementKind, string> = {
   ammo: 'Ammo',
 }
 
-/** Rounds to at most `fractionDigits`, and uses a true minus sign. */
-export function formatNumber(value: number, fractionDigits = 0): string {
-  return String(Number(value.toFixed(fractionDigits))).replace('-', '−')
-}
-
-export function formatSigned(value: number, fractionDigits = 0): string {
-  const text = formatNumber(value, fractionDigits)
-  return value > 0 && text !== '0' ? `+${text}` : text
-}
-
-/** Converts a true element or status value to the figure that the game shows. */
-export function getDisplayedElement(trueValue: number): number {
-  return Math.round(trueValue * ELEMENT_DISPLAY_FACTOR)
-}
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`
-}
-
-/** A no-break space keeps each level on the line of its skill. */
-export function formatSkillLevels(skills: readonly SkillLevel[]): string {
-  return skills
-    .flatMap(({ skillId, level }) => {
-      const skill = findSkill(skillId)
-      return skill ? `${skill.name}\u00a0${level}` : []
-    })
-    .join(' · ')
-}
-
-/** "Critical Jewel III [3]" becomes "Critical III", for use beside a mark that shows the size. */
-export function shortenDecorationName(name: string): string {
-  return name.replace(/ (Jewel|Jwl)\b| \[\d\]$/g, '')
-}
-
 export function describeWeapon(weapon: Weapon, rolledElement?: WeaponElement | null): string {
   const { artian, element } = weapon
   const details = [
@@ -68,7 +33,7 @@ export function describeWeapon(weapon: Weapon, rolledElement?: WeaponElement | n
     element && `${ELEMENT_LABELS[element.kind]} ${getDisplayedElement(element.value)}`,
     formatSkillLevels(weapon.skills),
   ]
-  return details.filter(Boolean).join(' · ') || 'No element'
+  return joinParts(...details) || 'No element'
 }
 
 /** The line under the name of a piece. */

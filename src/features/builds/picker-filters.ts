@@ -3,8 +3,8 @@ import type { DamageSwitches } from '../../../core/builds'
 import { listSkills } from '../../../core/catalog'
 import type { Rank } from '../../../core/catalog'
 import { filterByQuery } from '../../../core/catalog/search'
+import { sortByKey, sumBy } from '../../../core/common/collections'
 import type { PickerOption } from './picker-options'
-import { sortByKey } from './sort-by-key'
 
 export type PickerSortOrder = 'rarity' | 'effective-raw' | 'sockets'
 
@@ -41,7 +41,7 @@ function getSortKey(
     case 'effective-raw':
       return computeDamage(option.equip(), switches)?.effectiveRaw ?? 0
     case 'sockets':
-      return option.sockets.reduce((sum, { size }) => sum + size, 0)
+      return sumBy(option.sockets, ({ size }) => size)
   }
 }
 

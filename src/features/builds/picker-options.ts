@@ -28,7 +28,10 @@ import type {
   SocketType,
   WeaponType,
 } from '../../../core/catalog'
-import { describeWeapon, formatNumber, formatSkillLevels } from './format'
+import { formatSkillLevels } from '../formatting/equipment'
+import { formatNumber } from '../formatting/numbers'
+import { joinParts } from '../formatting/text'
+import { describeWeapon } from './format'
 
 /** One row of a picker: a catalog item or an appraised talisman. */
 export interface PickerOption {
@@ -90,9 +93,7 @@ export function listArmorOptions(loadout: Loadout, part: ArmorPart): PickerOptio
       glyph: { kind: part },
       warning: armor.isFullSetOnly ? 'Equips all five pieces' : undefined,
       describe: () =>
-        [fields.describe(), ...armor.bonusIds.map((id) => getSkill(id).name)]
-          .filter(Boolean)
-          .join(' · '),
+        joinParts(fields.describe(), ...armor.bonusIds.map((id) => getSkill(id).name)),
       equip: () => equipArmor(loadout, armor),
     }
   })

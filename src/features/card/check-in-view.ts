@@ -6,7 +6,8 @@ import {
   type CheckInHistory,
   type Reward,
 } from '../../../core/progression'
-import { formatCount } from '../builds/format'
+import { formatHoursAndMinutes } from '../formatting/durations'
+import { formatCount } from '../formatting/numbers'
 
 export interface RewardDay {
   day: number
@@ -23,13 +24,6 @@ export interface CheckInView {
   reward: Reward
   nextCheckInText: string
   week: RewardDay[]
-}
-
-function formatTimeLeft(durationMs: number): string {
-  const totalMinutes = Math.ceil(durationMs / 60_000)
-  const hours = Math.floor(totalMinutes / 60)
-  const minutes = totalMinutes % 60
-  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ')
 }
 
 export function getCheckInView(history: CheckInHistory, nowMs: number): CheckInView {
@@ -49,7 +43,7 @@ export function getCheckInView(history: CheckInHistory, nowMs: number): CheckInV
     streakLabel: status === 'lapsed' ? `${history.streak}-day streak` : 'Streak',
     streakText: status === 'lapsed' ? 'Lapsed' : formatCount(collectedDayCount, 'day'),
     reward: getCheckInReward(streak),
-    nextCheckInText: `Next in ${formatTimeLeft(getMsUntilNextUtcDay(nowMs))}`,
+    nextCheckInText: `Next in ${formatHoursAndMinutes(getMsUntilNextUtcDay(nowMs))}`,
     week: Array.from({ length: REWARD_WEEK_DAYS }, (_, index) => {
       const day = index + 1
       return { day, currency: getCheckInReward(day).currency, status: getDayStatus(day) }

@@ -1,7 +1,6 @@
 import type { CosmeticItem, CosmeticSlot, Milestone, Reward } from '../../../core/progression'
-import { formatCount } from '../builds/format'
-import { formatInteger } from '../compendium/format'
 import { describeError } from '../connection/describe-error'
+import { formatCount, formatInteger } from '../formatting/numbers'
 
 export const SLOT_LABELS: Record<
   CosmeticSlot,

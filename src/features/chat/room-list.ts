@@ -1,4 +1,5 @@
 import { isPublicRoom, parseRoomId, type RoomKind } from '../../../core/chat/room-id'
+import { sumBy } from '../../../core/common/collections'
 import type { Message, RoomSummary } from '../../../core/contract/chat'
 
 /** Null when the summary alone cannot tell the new unread count, so the server must be asked. */
@@ -20,9 +21,7 @@ export function applyReadToSummary(room: RoomSummary, sequence: number): RoomSum
 
 /** Public rooms never ask for attention, so the tab's badge leaves them out. */
 export function countUnreadMessages(rooms: readonly RoomSummary[]): number {
-  return rooms
-    .filter((room) => !isPublicRoom(room.id))
-    .reduce((total, room) => total + room.unreadCount, 0)
+  return sumBy(rooms, (room) => (isPublicRoom(room.id) ? 0 : room.unreadCount))
 }
 
 export function findRoomOfKind(

@@ -1,12 +1,13 @@
 import { endOfDay } from 'date-fns/endOfDay'
 
 import { parseRoomId } from '../../../core/chat/room-id'
+import { MINUTE_MS } from '../../../core/common/time'
 import type { Message } from '../../../core/contract/chat'
 import type { HunterSummary } from '../../../core/contract/hunter'
 import type { OutboxEntry } from '../../storage/chat-outbox'
-import { formatDay } from './format'
+import { formatDay } from '../formatting/dates'
 
-const GROUP_WINDOW_MS = 5 * 60_000
+const GROUP_WINDOW_MS = 5 * MINUTE_MS
 
 export interface TimelineRow {
   message: Message

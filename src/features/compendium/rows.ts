@@ -12,18 +12,16 @@ import {
   type ArmorSet,
   type CatalogEntry,
 } from '../../../core/catalog'
+import { sumBy } from '../../../core/common/collections'
+import { formatSkillLevels, getDisplayedElement } from '../formatting/equipment'
+import { formatSigned } from '../formatting/numbers'
+import { joinParts } from '../formatting/text'
 import { buildSection } from './blocks'
-import {
-  formatSigned,
-  formatSkillLevels,
-  formatSpecies,
-  joinParts,
-  getDisplayedElement,
-} from './format'
+import { formatSpecies } from './format'
 import type { Block, RowModel } from './model'
 
 export function sumSetDefense(set: ArmorSet): number {
-  return set.armorIds.reduce((sum, id) => sum + getArmor(id).defense.max, 0)
+  return sumBy(set.armorIds, (id) => getArmor(id).defense.max)
 }
 
 function describeSet({ rarity, armorIds }: ArmorSet): string {

@@ -1,4 +1,5 @@
 import { WEAPON_TYPE_LABELS } from '../../../core/catalog'
+import { MINUTE_MS } from '../../../core/common/time'
 import type { PostPage } from '../../../core/contract/hunt'
 import { PLATFORM_NAMES, type Account } from '../../../core/contract/hunter'
 import {
@@ -10,7 +11,7 @@ import {
   type LfgPost,
   type PostFilter,
 } from '../../../core/hunts'
-import { joinParts } from '../compendium/format'
+import { joinParts } from '../formatting/text'
 import { formatRankRange, getQuestView } from './format'
 
 /** Applies a live update. A closed post stays in the pages, so that a late update cannot revive it. */
@@ -68,7 +69,7 @@ function describeObstacle(
 }
 
 export function getPostView(post: LfgPost, viewer: Viewer, now: number): PostView {
-  const ageMinutes = Math.floor((now - post.createdAt) / 60_000)
+  const ageMinutes = Math.floor((now - post.createdAt) / MINUTE_MS)
   const age = ageMinutes < 1 ? 'now' : `${ageMinutes}\u00a0min`
   const isOwn = post.members.some(({ id }) => id === viewer.id)
   return {

@@ -14,7 +14,7 @@ import {
   REGIONS,
 } from '../../../core/contract/hunter'
 import type { PartyMember, RankRange } from '../../../core/hunts'
-import { joinParts } from '../compendium/format'
+import { joinParts } from '../formatting/text'
 
 export const REGION_OPTIONS = REGIONS.map((value) => ({ value, label: REGION_NAMES[value] }))
 
@@ -57,21 +57,10 @@ export function formatRankRange({ rankMin, rankMax }: RankRange): string {
   return rankMin > 1 ? `HR ${rankMin}+` : 'Any rank'
 }
 
-/** As m:ss. A negative duration, from clock skew, reads as zero. */
-export function formatTimer(durationMs: number): string {
-  const totalSeconds = Math.max(0, Math.floor(durationMs / 1000))
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`
-}
-
 export function formatMemberDetails({ mainWeapon, hunterRank, platform }: PartyMember): string {
   return joinParts(
     mainWeapon && WEAPON_TYPE_LABELS[mainWeapon],
     `HR ${hunterRank}`,
     PLATFORM_NAMES[platform],
   )
-}
-
-export function formatHoursOrMinutes(durationMs: number): string {
-  const minutes = Math.ceil(durationMs / 60_000)
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h`
 }

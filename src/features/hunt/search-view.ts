@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../core/common/time'
 import { REGION_NAMES, type Region } from '../../../core/contract/hunter'
 import {
   getMatchableRanks,
@@ -5,10 +6,10 @@ import {
   type WidenedCriteria,
   type Widening,
 } from '../../../core/hunts'
-import { joinParts } from '../compendium/format'
+import { joinParts } from '../formatting/text'
 import { formatRankRange } from './format'
 
-export const TIMEOUT_CAPTION = `No party found in ${SEARCH_TIMEOUT_MS / 60_000} minutes`
+export const TIMEOUT_CAPTION = `No party found in ${SEARCH_TIMEOUT_MS / MINUTE_MS} minutes`
 
 /** Whom a search can match, as in "EU · HR 21+". */
 export function formatSearchScope(search: {
@@ -25,7 +26,7 @@ export function formatUsualWait(waitMs: number): string {
   const roundedSeconds = Math.round(waitMs / 5_000) * 5
   if (roundedSeconds === 0) return 'Usual wait here: a few seconds'
   const duration =
-    roundedSeconds < 60 ? `${roundedSeconds} s` : `${Math.round(waitMs / 60_000)} min`
+    roundedSeconds < 60 ? `${roundedSeconds} s` : `${Math.round(waitMs / MINUTE_MS)} min`
   return `Usual wait here: about ${duration}`
 }
 

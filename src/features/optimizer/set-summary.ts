@@ -9,7 +9,7 @@ import {
   type Weapon,
 } from '../../../core/catalog'
 import type { FoundSet } from '../../../core/optimizer'
-import { formatSkillLevels } from '../builds/format'
+import { formatSkillLevels } from '../formatting/equipment'
 import { createLoadout, type SearchRequest } from './search-request'
 
 export interface SetSummary extends Pick<FoundSet, 'freeSlotSize' | 'defense'> {

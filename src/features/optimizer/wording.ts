@@ -6,6 +6,7 @@ import {
   type SkillLevel,
   type WeaponType,
 } from '../../../core/catalog'
+import { SECOND_MS } from '../../../core/common/time'
 import {
   listTargetSkillIds,
   MAX_RESULT_COUNT,
@@ -15,7 +16,7 @@ import {
 } from '../../../core/optimizer'
 import type { TaskStatus } from './task-store'
 
-const TIMEOUT_TEXT = `${SEARCH_TIMEOUT_MS / 1000} seconds`
+const TIMEOUT_TEXT = `${SEARCH_TIMEOUT_MS / SECOND_MS} seconds`
 
 /** A bonus is counted in pieces, not levels. */
 function formatLevel(skill: Skill, level: number): string {

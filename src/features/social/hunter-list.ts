@@ -1,8 +1,9 @@
 import { WEAPON_TYPE_LABELS } from '../../../core/catalog/labels'
+import { sortByKey } from '../../../core/common/collections'
+import { removeAccents } from '../../../core/common/strings'
 import type { HunterSummary } from '../../../core/contract/hunter'
 import type { HunterMatch, HunterWithPresence } from '../../../core/contract/social'
-import { sortByKey } from '../builds/sort-by-key'
-import { joinParts } from '../compendium/format'
+import { joinParts } from '../formatting/text'
 import {
   FRIEND_RELATION,
   getRelation,
@@ -22,11 +23,7 @@ export type FriendListItem =
 
 /** Ignores case, character width and Latin accents. */
 function foldName(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim()
+  return removeAccents(text).toLowerCase().trim()
 }
 
 export function describeHunter({ hunterRank, mainWeapon, hunterId }: HunterSummary): string {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { DAY_MS, getMsUntilNextUtcDay, getUtcDate } from '../../../../core/progression'
+import { DAY_MS } from '../../../../core/common/time'
+import { getMsUntilNextUtcDay, getUtcDate } from '../../../../core/progression'
 import { describeOnEachStore } from '../../../../test/server/suite'
 
 const callCheckIn = (hunter, requestId = randomUUID()) => hunter.call('checkIn', { requestId })

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../../../core/progression'
+import { DAY_MS } from '../../../../core/common/time'
 import { completeHunt, createParty } from '../../../../test/server/parties'
 import { describeOnEachStore } from '../../../../test/server/suite'
 import { recordCompletedHunt } from '../hunt-rewards'

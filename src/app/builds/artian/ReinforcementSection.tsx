@@ -10,10 +10,11 @@ import {
 import type { Reinforcement } from '../../../../core/builds'
 import { getArtianRules } from '../../../../core/catalog'
 import type { Weapon } from '../../../../core/catalog'
-import { groupBy } from '../../../../core/catalog/collections'
+import { groupBy } from '../../../../core/common/collections'
 import { Chip, Text } from '../../../components/atoms'
 import { RowGroup, Section } from '../../../components/molecules'
-import { ARTIAN_STAT_LABELS, getDisplayedElement } from '../../../features/builds/format'
+import { ARTIAN_STAT_LABELS } from '../../../features/builds/format'
+import { getDisplayedElement } from '../../../features/formatting/equipment'
 
 function describeReinforcement(weapon: Weapon, reinforcement: Reinforcement): string {
   const { kind, level } = reinforcement

@@ -9,12 +9,8 @@ import { RowGroup, Section } from '../../../components/molecules'
 import { compareLoadouts, computeFigures } from '../../../features/builds/comparison'
 import type { ComparedFigure } from '../../../features/builds/comparison'
 import { useDamageSwitches } from '../../../features/builds/damage-switches-store'
-import {
-  describePiece,
-  formatNumber,
-  formatSigned,
-  PIECE_LABELS,
-} from '../../../features/builds/format'
+import { describePiece, PIECE_LABELS } from '../../../features/builds/format'
+import { formatNumber, formatSigned } from '../../../features/formatting/numbers'
 import type { RootNavigation } from '../../../navigation/routes'
 import { PieceGlyph } from '../parts/PieceGlyph'
 import { SocketMarks } from '../parts/SocketMarks'

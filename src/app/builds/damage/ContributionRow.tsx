@@ -7,7 +7,7 @@ import { Text } from '../../../components/atoms'
 import { Row, ToggleRow } from '../../../components/molecules'
 import { useDamageSwitchesStore } from '../../../features/builds/damage-switches-store'
 import { describeEffect, describeUnmetRequirement } from '../../../features/builds/damage-text'
-import { formatSigned } from '../../../features/builds/format'
+import { formatSigned } from '../../../features/formatting/numbers'
 
 interface ConditionSwitchProps {
   switchId: string

@@ -8,7 +8,7 @@ import type { NumberSchema } from 'yup'
 import { computeHit } from '../../../../core/builds'
 import type { Damage, HitInput } from '../../../../core/builds'
 import { FormTextField, Section, StatTile } from '../../../components/molecules'
-import { formatNumber } from '../../../features/builds/format'
+import { formatNumber } from '../../../features/formatting/numbers'
 
 function createRangeSchema(max: number): NumberSchema<number> {
   const message = `Enter 0 to ${max}.`

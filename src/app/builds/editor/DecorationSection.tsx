@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { listSockets } from '../../../../core/builds'
-import { groupBy } from '../../../../core/catalog/collections'
+import { groupBy } from '../../../../core/common/collections'
 import { DecorationGlyph } from '../../../components/art'
 import { Button, Text } from '../../../components/atoms'
 import { RowGroup, Section } from '../../../components/molecules'

@@ -8,7 +8,7 @@ import { ElementMark } from '../../../components/art'
 import { Text } from '../../../components/atoms'
 import { RowGroup, Section, ToggleRow } from '../../../components/molecules'
 import { editDraft, useDraftLoadout } from '../../../features/builds/draft-store'
-import { formatSigned } from '../../../features/builds/format'
+import { formatSigned } from '../../../features/formatting/numbers'
 
 export function DefenseSection({ totals }: { totals: LoadoutTotals }): ReactElement {
   const { isTranscended } = useDraftLoadout()

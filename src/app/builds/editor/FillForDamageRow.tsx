@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 
 import { Icon, Text, Touchable } from '../../../components/atoms'
 import { fillDraftForDamage } from '../../../features/builds/fill-draft'
-import { formatCount } from '../../../features/builds/format'
+import { formatCount } from '../../../features/formatting/numbers'
 
 export function FillForDamageRow({ freeSocketCount }: { freeSocketCount: number }): ReactElement {
   return (

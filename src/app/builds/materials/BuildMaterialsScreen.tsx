@@ -3,12 +3,13 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { computeCraftingCost } from '../../../../core/builds'
+import { sumBy } from '../../../../core/common/collections'
 import { MaterialGlyph } from '../../../components/art'
 import { Text, useDeferredTail } from '../../../components/atoms'
 import { Row, RowGroup, Section, StatTile, ToggleRow } from '../../../components/molecules'
 import { ScrollPage } from '../../../components/templates'
 import { useDraftLoadout } from '../../../features/builds/draft-store'
-import { formatInteger } from '../../../features/compendium/format'
+import { formatInteger } from '../../../features/formatting/numbers'
 import type { ScreenProps } from '../../../navigation/routes'
 import { MissingEquipmentPage } from '../parts/MissingEquipmentPage'
 
@@ -44,7 +45,7 @@ export function BuildMaterialsScreen({ navigation }: ScreenProps<'BuildMaterials
         <StatTile label="Zenny" tone="accent" value={`${formatInteger(zenny)}z`} />
         <StatTile
           label="Items to gather"
-          value={String(materials.reduce((sum, { amount }) => sum + amount, 0))}
+          value={String(sumBy(materials, ({ amount }) => amount))}
         />
       </View>
       <RowGroup>

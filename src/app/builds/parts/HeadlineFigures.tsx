@@ -2,8 +2,8 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Badge, Text } from '../../../components/atoms'
-import { formatNumber, formatSigned } from '../../../features/builds/format'
 import { useDraftFigures, useLastEditGain } from '../../../features/builds/use-draft-figures'
+import { formatNumber, formatSigned } from '../../../features/formatting/numbers'
 
 const NO_VALUE = '–'
 

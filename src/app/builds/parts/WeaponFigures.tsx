@@ -6,7 +6,7 @@ import { ELEMENT_LABELS } from '../../../../core/catalog'
 import { ElementMark } from '../../../components/art'
 import { Text } from '../../../components/atoms'
 import { SharpnessBar } from '../../../components/molecules'
-import { getDisplayedElement } from '../../../features/builds/format'
+import { getDisplayedElement } from '../../../features/formatting/equipment'
 
 /** Element, sharpness and wasted affinity, with every skill applied. */
 export function WeaponFigures({ damage }: { damage: Damage }): ReactElement {

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { getLevelProgress } from '../../../../core/progression'
 import { ProgressBar, Text } from '../../../components/atoms'
-import { formatInteger } from '../../../features/compendium/format'
+import { formatInteger } from '../../../features/formatting/numbers'
 
 export function LevelBar({ xp }: { xp: number }): ReactElement {
   const { level, nextLevelXp, fraction } = getLevelProgress(xp)

@@ -5,7 +5,8 @@ import type { RoomSummary } from '../../../../core/contract/chat'
 import { useSessionStore } from '../../../features/account/session-store'
 import { useServerTime } from '../../../features/card/use-server-time'
 import { useChatDraftStore } from '../../../features/chat/drafts'
-import { formatPreview, formatTimeOrDay, getRoomTitle } from '../../../features/chat/format'
+import { formatPreview, getRoomTitle } from '../../../features/chat/format'
+import { formatTimeOrDay } from '../../../features/formatting/dates'
 import type { RootNavigation } from '../../../navigation/routes'
 
 interface RoomLink {

@@ -6,8 +6,11 @@ import { decodeBuildCode } from '../../../../core/builds/code'
 import type { Message } from '../../../../core/contract/chat'
 import type { Decision, ModerationCase } from '../../../../core/contract/moderation'
 import { Badge, Button, Card, Chip, Text } from '../../../components/atoms'
-import { formatTimeOrDay, getDisplayName, getRoomTitle } from '../../../features/chat/format'
 import { useServerTime } from '../../../features/card/use-server-time'
+import { getDisplayName, getRoomTitle } from '../../../features/chat/format'
+import { formatTimeOrDay } from '../../../features/formatting/dates'
+import { formatCount } from '../../../features/formatting/numbers'
+import { joinParts } from '../../../features/formatting/text'
 import { decideCase } from '../../../features/moderation/actions'
 import { summarizeReasons } from '../../../features/moderation/labels'
 import { HunterAvatar } from '../../card/HunterAvatar'
@@ -27,7 +30,7 @@ function ContextLine({
   isReported: boolean
 }): ReactElement {
   const buildName = message.buildCode && decodeBuildCode(message.buildCode)?.name
-  const text = [message.body, buildName && `Build “${buildName}”`].filter(Boolean).join(' · ')
+  const text = joinParts(message.body, buildName && `Build “${buildName}”`)
   const tone = isReported ? 'danger' : 'muted'
   return (
     <View className={`rounded-note px-2 py-1 ${isReported ? 'bg-danger-wash' : 'bg-transparent'}`}>
@@ -74,10 +77,7 @@ export function CaseCard({ moderationCase, onMute, onOpenImage }: CaseCardProps)
             {`${message ? getRoomTitle(message.roomId) : 'Guild card'} · ${formatTimeOrDay(firstReportedAt, now)}`}
           </Text>
         </View>
-        <Badge
-          tone="accent"
-          label={reasons.length === 1 ? '1 report' : `${reasons.length} reports`}
-        />
+        <Badge tone="accent" label={formatCount(reasons.length, 'report')} />
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         {summarizeReasons(reasons).map((label) => (

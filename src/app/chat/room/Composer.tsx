@@ -3,6 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { SECOND_MS } from '../../../../core/common/time'
 import { MAX_MESSAGE_LENGTH, messageBodySchema } from '../../../../core/contract/chat'
 import { countCharacters } from '../../../../core/contract/text'
 import { IconButton, Input, Text } from '../../../components/atoms'
@@ -18,7 +19,7 @@ const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 100
 const MAX_DRAFT_LENGTH = MAX_MESSAGE_LENGTH * 10
 
 function CooldownNotice({ endsAt }: { endsAt: number }): ReactElement {
-  const secondsLeft = Math.max(1, Math.ceil((endsAt - useServerTime(1_000)) / 1_000))
+  const secondsLeft = Math.max(1, Math.ceil((endsAt - useServerTime(1_000)) / SECOND_MS))
   return (
     <Notice
       tone="highlight"

@@ -12,7 +12,7 @@ import {
 } from '../../../../core/catalog'
 import { isGroupQuest } from '../../../../core/hunts'
 import { Row, RowGroup } from '../../../components/molecules'
-import { joinParts } from '../../../features/compendium/format'
+import { joinParts } from '../../../features/formatting/text'
 import type { RootNavigation } from '../../../navigation/routes'
 
 interface QuestLinksProps {

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 
 import { MonsterEmblem } from '../../../components/art'
 import { Row } from '../../../components/molecules'
-import { joinParts } from '../../../features/compendium/format'
+import { joinParts } from '../../../features/formatting/text'
 import { getQuestView } from '../../../features/hunt/format'
 
 interface QuestRowProps {

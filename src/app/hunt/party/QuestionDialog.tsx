@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { View } from 'react-native'
 
+import { SECOND_MS } from '../../../../core/common/time'
 import { questionFormSchema } from '../../../../core/contract/hunt'
 import { VOTE_DURATION_MS } from '../../../../core/hunts'
 import { Chip } from '../../../components/atoms'
@@ -66,7 +67,7 @@ export function QuestionDialog({
   return (
     <Dialog
       title="Ask the party"
-      message={`Everyone has ${VOTE_DURATION_MS / 1000} seconds to say yes or no.`}
+      message={`Everyone has ${VOTE_DURATION_MS / SECOND_MS} seconds to say yes or no.`}
       {...visibility}
     >
       <QuestionForm partyId={partyId} onClose={visibility.onClose} />

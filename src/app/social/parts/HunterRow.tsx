@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { Text, Touchable } from '../../../components/atoms'
-import { joinParts } from '../../../features/compendium/format'
+import { joinParts } from '../../../features/formatting/text'
 import type { ListedHunter } from '../../../features/social/hunter-list'
 import type { RootNavigation } from '../../../navigation/routes'
 import { HunterAvatar } from '../../card/HunterAvatar'

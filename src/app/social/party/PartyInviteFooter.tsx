@@ -7,7 +7,7 @@ import { Text } from '../../../components/atoms'
 import { Notice } from '../../../components/molecules'
 import { useRequireHunterProfile } from '../../../features/card/profile-prompt'
 import { useServerTime } from '../../../features/card/use-server-time'
-import { formatTimer } from '../../../features/hunt/format'
+import { formatTimer } from '../../../features/formatting/durations'
 import { AnswerButtons } from '../parts/AnswerButtons'
 
 interface PartyInviteFooterProps {

@@ -1,5 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query'
 
+import { HOUR_MS } from '../../../../core/common/time'
 import { ApiError } from '../../../../core/contract/errors'
 import {
   createMessage,
@@ -136,7 +137,7 @@ describe('the outbox', () => {
     enqueue('Sent')
     enqueue('Waiting')
     await advanceTime(0)
-    jest.setSystemTime(Date.now() + 3_600_000)
+    jest.setSystemTime(Date.now() + HOUR_MS)
     await advanceTime(2_000)
     expect(listSentBodies()).toEqual(['Sent'])
   })

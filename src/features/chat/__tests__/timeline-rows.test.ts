@@ -1,9 +1,8 @@
+import { DAY_MS, MINUTE_MS } from '../../../../core/common/time'
 import { createMessage, ROOM_ID, VIEWER } from '../../../../test/app/chat-fixtures'
 import { buildTimelineRows } from '../timeline-rows'
 
 const NOON = new Date(2027, 0, 8, 12).getTime()
-const MINUTE_MS = 60_000
-const DAY_MS = 24 * 60 * MINUTE_MS
 
 const createOwnMessage = (sequence) => createMessage(sequence, { sender: VIEWER })
 const createEntry = (clientId, roomId = ROOM_ID) => ({

@@ -1,3 +1,4 @@
+import { MAX_SOCKET_SIZE } from '../../../../core/builds/types'
 import {
   ARMOR_PART_LABELS,
   ELEMENT_LABELS,
@@ -30,7 +31,6 @@ interface Filter {
 
 const MAX_RARITY = 8
 const MAX_STARS = 10
-const MAX_SOCKET_SIZE = 3
 
 /** Other elemental ammo is named after its element. */
 const ELEMENT_BY_AMMO_NAME: Record<string, string> = { Flaming: 'fire', Freeze: 'ice' }

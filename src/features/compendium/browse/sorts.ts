@@ -1,4 +1,5 @@
 import type { CatalogEntry } from '../../../../core/catalog'
+import { sortByKey } from '../../../../core/common/collections'
 import { sumSetDefense } from '../rows'
 
 interface Sort {
@@ -56,8 +57,5 @@ export type SortKey = keyof typeof SORTS
 
 /** Ties keep their order, which is relevance during a search. */
 export function sortEntries(entries: readonly CatalogEntry[], sort: SortKey): CatalogEntry[] {
-  return entries
-    .map((entry, index) => ({ entry, index, key: SORTS[sort].getKey(entry) }))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key) || a.index - b.index)
-    .map(({ entry }) => entry)
+  return sortByKey(entries, SORTS[sort].getKey)
 }

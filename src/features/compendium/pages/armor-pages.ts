@@ -7,9 +7,9 @@ import {
   type Armor,
   type ArmorSet,
 } from '../../../../core/catalog'
-import { groupBy } from '../../../../core/catalog/collections'
+import { groupBy, sumBy } from '../../../../core/common/collections'
+import { formatCount } from '../../formatting/numbers'
 import { buildNote, buildSection, createTab } from '../blocks'
-import { formatCount } from '../format'
 import type { Block, PageModel, PageTab, RowModel, Tile } from '../model'
 import { buildRow, buildSiblingSection } from '../rows'
 import {
@@ -27,7 +27,7 @@ function canTranscend({ defense }: Armor): boolean {
 
 function buildDefenseTiles(pieces: Armor[]): Tile[] {
   const sumDefense = (stage: keyof Armor['defense']): number =>
-    pieces.reduce((sum, { defense }) => sum + defense[stage], 0)
+    sumBy(pieces, ({ defense }) => defense[stage])
   const tiles = [{ label: 'Defense', value: `${sumDefense('base')}–${sumDefense('max')}` }]
   if (pieces.some(canTranscend))
     tiles.push({ label: 'Transcended', value: `Up to ${sumDefense('transcended')}` })

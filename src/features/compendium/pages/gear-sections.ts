@@ -11,9 +11,9 @@ import {
   type Rank,
   type SkillLevel,
 } from '../../../../core/catalog'
-import { groupBy } from '../../../../core/catalog/collections'
+import { groupBy, sumBy } from '../../../../core/common/collections'
+import { formatInteger, formatSigned } from '../../formatting/numbers'
 import { buildNote, buildSection } from '../blocks'
-import { formatInteger, formatSigned } from '../format'
 import type { Block, Hero, PageAction, Rating } from '../model'
 import { buildRow } from '../rows'
 import { formatRewardSource, rankDrops } from './drops'
@@ -45,7 +45,7 @@ export function buildSkillSection(title: string, skills: readonly SkillLevel[]):
     groupBy(skills, ({ skillId }) => [skillId]),
     ([skillId, grants]) => ({
       skill: getSkill(skillId),
-      level: grants.reduce((sum, { level }) => sum + level, 0),
+      level: sumBy(grants, ({ level }) => level),
     }),
   )
   const rows = totals
@@ -76,7 +76,7 @@ export function buildMaterialSection(title: string, itemIds: readonly string[]):
   )
   const rows = Array.from(usesByMaterial, ([id, uses]) => ({
     id,
-    amount: uses.reduce((sum, { amount }) => sum + amount, 0),
+    amount: sumBy(uses, ({ amount }) => amount),
   }))
     .sort((a, b) => b.amount - a.amount)
     .map((total) => ({
@@ -84,7 +84,7 @@ export function buildMaterialSection(title: string, itemIds: readonly string[]):
       subtitle: describeBestDrop(total.id),
       value: `×${total.amount}`,
     }))
-  const zenny = recipes.reduce((sum, recipe) => sum + recipe.zenny, 0)
+  const zenny = sumBy(recipes, (recipe) => recipe.zenny)
   return buildSection(title, rows, `${formatInteger(zenny)} zenny`)
 }
 
@@ -99,7 +99,7 @@ function getResistanceEffect(value: number): Rating['effect'] {
 
 export function rateResistances(pieces: readonly Armor[]): Required<Rating>[] {
   return ELEMENTS.map((element) => {
-    const total = pieces.reduce((sum, { resistances }) => sum + resistances[element], 0)
+    const total = sumBy(pieces, ({ resistances }) => resistances[element])
     return {
       label: ELEMENT_LABELS[element],
       mark: element,

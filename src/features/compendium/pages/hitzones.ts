@@ -1,5 +1,5 @@
 import { DAMAGE_TYPES, ELEMENTS, getDamageRules, type Hitzone } from '../../../../core/catalog'
-import { groupBy } from '../../../../core/catalog/collections'
+import { groupBy } from '../../../../core/common/collections'
 import type { HitzoneRow } from '../model'
 
 const VERY_WEAK_RAW = 65

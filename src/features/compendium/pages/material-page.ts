@@ -5,8 +5,9 @@ import {
   RANK_LABELS,
   type Material,
 } from '../../../../core/catalog'
+import { formatCount } from '../../formatting/numbers'
+import { joinParts } from '../../formatting/text'
 import { buildNote, buildSection, createTab } from '../blocks'
-import { formatCount, joinParts } from '../format'
 import type { Block, PageModel } from '../model'
 import { buildEntryRow, buildRow } from '../rows'
 import { formatRewardSource, rankDrops } from './drops'

@@ -13,8 +13,8 @@ import {
   type MonsterDetails,
   type Threat,
 } from '../../../../core/catalog'
+import { joinParts } from '../../formatting/text'
 import { buildNote, buildRowBlocks, buildSection } from '../blocks'
-import { joinParts } from '../format'
 import type { Block, Rating, RowModel } from '../model'
 import { buildRow } from '../rows'
 import { buildHitzoneRow } from './hitzones'

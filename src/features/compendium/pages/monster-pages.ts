@@ -15,9 +15,10 @@ import {
   type RewardTable,
   type SmallMonster,
 } from '../../../../core/catalog'
-import { groupBy } from '../../../../core/catalog/collections'
+import { groupBy } from '../../../../core/common/collections'
+import { formatCount, formatInteger } from '../../formatting/numbers'
 import { buildNote, buildSection, createLocaleLink, createTab } from '../blocks'
-import { formatCount, formatInteger, formatSpecies } from '../format'
+import { formatSpecies } from '../format'
 import type { Block, PageModel, PageTab, RowModel, Tile } from '../model'
 import { buildRow } from '../rows'
 import { formatRewardSource } from './drops'

@@ -8,8 +8,8 @@ import {
   type Quest,
 } from '../../../../core/catalog'
 import { isGroupQuest } from '../../../../core/hunts/quests'
+import { joinParts } from '../../formatting/text'
 import { buildNote, buildSection, createTab } from '../blocks'
-import { joinParts } from '../format'
 import type { Block, PageModel, Tile } from '../model'
 import { buildRow } from '../rows'
 import { buildThreatSection } from './monster-combat'

@@ -5,8 +5,8 @@ import {
   type Skill,
   type WeaponType,
 } from '../../../../core/catalog'
+import { capitalize } from '../../../../core/common/strings'
 import { describeEffect } from '../../builds/damage-text'
-import { capitalize } from '../format'
 
 export function listSkillModifiers(skill: Skill): DamageModifier[] {
   return listDamageModifiers().filter(({ skillId }) => skillId === skill.id)

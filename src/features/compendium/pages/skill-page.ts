@@ -15,9 +15,9 @@ import {
   type Skill,
   type WeaponType,
 } from '../../../../core/catalog'
-import { groupBy } from '../../../../core/catalog/collections'
+import { groupBy } from '../../../../core/common/collections'
+import { formatCount } from '../../formatting/numbers'
 import { buildNote, buildSection, createTab } from '../blocks'
-import { formatCount } from '../format'
 import type { Block, PageModel, PageTab, RowModel } from '../model'
 import { buildRow } from '../rows'
 import { describeSkillLevels, listSkillModifiers } from './skill-levels'

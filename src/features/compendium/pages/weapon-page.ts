@@ -8,8 +8,10 @@ import {
   WEAPON_TYPE_LABELS,
   type Weapon,
 } from '../../../../core/catalog'
+import { getDisplayedElement } from '../../formatting/equipment'
+import { formatCount, formatSigned } from '../../formatting/numbers'
+import { joinParts } from '../../formatting/text'
 import { buildNote, buildSection, createTab } from '../blocks'
-import { formatCount, formatSigned, joinParts, getDisplayedElement } from '../format'
 import type { Block, PageModel, PageTab, RowModel, Tile } from '../model'
 import { buildSiblingRow, buildSiblingSection } from '../rows'
 import {

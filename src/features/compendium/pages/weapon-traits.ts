@@ -5,8 +5,11 @@ import {
   type Ammo,
   type Weapon,
 } from '../../../../core/catalog'
+import { capitalize } from '../../../../core/common/strings'
+import { getDisplayedElement } from '../../formatting/equipment'
+import { formatCount } from '../../formatting/numbers'
+import { joinParts } from '../../formatting/text'
 import { buildSection } from '../blocks'
-import { capitalize, formatCount, joinParts, getDisplayedElement } from '../format'
 import type { Block, RowModel } from '../model'
 
 /** What is particular to the weapon's type and fits on one line each. */

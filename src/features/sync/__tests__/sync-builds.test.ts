@@ -1,12 +1,13 @@
 import fc from 'fast-check'
 
 import { EMPTY_LOADOUT } from '../../../../core/builds'
+import { DAY_MS } from '../../../../core/common/time'
 import { ApiError } from '../../../../core/contract/errors'
 import { createSyncDevice } from '../../../../test/app/sync-device'
 import { createBuild } from '../../../../test/builds/loadouts'
 import { describeOnPostgres } from '../../../../test/server/suite'
 
-const YEAR_MS = 365 * 24 * 60 * 60_000
+const YEAR_MS = 365 * DAY_MS
 const clock = { time: Date.UTC(2027, 0), now: () => clock.time }
 
 const clockErrorArbitrary = fc.constantFrom(0, -5 * YEAR_MS, 5 * YEAR_MS, -60_000)
