@@ -12,8 +12,8 @@ import { Page } from '../../components/templates'
 import { getRoomTitle } from '../../features/chat/format'
 import { useRoomDetails } from '../../features/chat/timeline-query'
 import type { RootNavigation, ScreenProps } from '../../navigation/routes'
+import { AccountGate } from '../account/AccountGate'
 import { OfflineBanner } from '../account/OfflineBanner'
-import { SocialGate } from '../account/SocialGate'
 import { HunterAvatar } from '../card/HunterAvatar'
 import { HunterName } from '../card/HunterName'
 import { RoomView } from './RoomView'
@@ -83,8 +83,8 @@ function RoomPage({ roomId }: { roomId: string }): ReactElement {
 
 export function ChatRoomScreen({ route }: ScreenProps<'ChatRoom'>): ReactElement {
   return (
-    <SocialGate feature="chat" title="Chat">
-      <RoomPage roomId={route.params.roomId} />
-    </SocialGate>
+    <AccountGate feature="chat" title="Chat">
+      {() => <RoomPage roomId={route.params.roomId} />}
+    </AccountGate>
   )
 }

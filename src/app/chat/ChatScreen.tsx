@@ -10,10 +10,10 @@ import {
   reloadRoomList,
   useRoomList,
 } from '../../features/chat/room-list-query'
-import { useIsForeground } from '../../features/chat/use-is-foreground'
+import { useIsForeground } from '../../features/device/use-is-foreground'
 import type { RootNavigation } from '../../navigation/routes'
+import { AccountGate } from '../account/AccountGate'
 import { OfflineBanner } from '../account/OfflineBanner'
-import { SocialGate } from '../account/SocialGate'
 import { HubActions } from './hub/HubActions'
 import { HubHeader } from './hub/HubHeader'
 import { RoomRow } from './hub/RoomRow'
@@ -60,8 +60,8 @@ function ChatHub(): ReactElement {
 
 export function ChatScreen(): ReactElement {
   return (
-    <SocialGate feature="chat" title="Chat">
-      <ChatHub />
-    </SocialGate>
+    <AccountGate feature="chat" title="Chat">
+      {() => <ChatHub />}
+    </AccountGate>
   )
 }

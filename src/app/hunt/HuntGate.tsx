@@ -1,22 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
 import Dices from 'lucide-react-native/icons/dices'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 
-import type { Account } from '../../../core/contract/hunter'
 import { Row, RowGroup } from '../../components/molecules'
-import { useSessionStore } from '../../features/account/session-store'
 import type { RootNavigation } from '../../navigation/routes'
-import { SocialGate } from '../account/SocialGate'
+import { AccountGate, type AccountGateProps } from '../account/AccountGate'
 
-interface HuntGateProps {
-  title: string
-  guestActions?: ReactNode
-  children: (account: Account) => ReactNode
-}
+type HuntGateProps = Pick<AccountGateProps, 'title' | 'guestActions' | 'children'>
 
-export function HuntGate({ children, ...gateProps }: HuntGateProps): ReactElement {
+export function HuntGate(props: HuntGateProps): ReactElement {
   const navigation = useNavigation<RootNavigation>()
-  const account = useSessionStore((state) => state.account)
   const guestContent = (
     <RowGroup>
       <Row
@@ -27,9 +20,5 @@ export function HuntGate({ children, ...gateProps }: HuntGateProps): ReactElemen
       />
     </RowGroup>
   )
-  return (
-    <SocialGate feature="hunt" guestContent={guestContent} {...gateProps}>
-      {account && children(account)}
-    </SocialGate>
-  )
+  return <AccountGate feature="hunt" guestContent={guestContent} {...props} />
 }

@@ -1,19 +1,19 @@
 import Globe from 'lucide-react-native/icons/globe'
-import { useState, type ReactElement } from 'react'
+import { type ReactElement } from 'react'
 
 import { findMonster } from '../../../core/catalog'
 import { REGION_NAMES } from '../../../core/contract/hunter'
 import { Button, Card, Text } from '../../components/atoms'
 import { Row, RowGroup } from '../../components/molecules'
-import { OptionSheet } from '../../components/organisms'
+import { Select } from '../../components/organisms'
 import { ScrollPage } from '../../components/templates'
 import { useIsOffline } from '../../features/connection'
 import { REGION_OPTIONS } from '../../features/hunt/format'
 import { useHuntStore } from '../../features/hunt/hunt-store'
-import { useSearchForm } from '../../features/hunt/use-search-form'
+import { useSearchForm } from '../../features/hunt/search/use-search-form'
 import type { ScreenProps } from '../../navigation/routes'
+import type { AccountProps } from '../account/AccountGate'
 import { OfflineBanner } from '../account/OfflineBanner'
-import type { AccountProps } from '../card/AccountGate'
 import { PlayDetailsFields } from '../card/profile/PlayDetailsFields'
 import { HuntGate } from './HuntGate'
 import { InPartyNotice } from './parts/InPartyNotice'
@@ -28,7 +28,6 @@ function MatchmakerPage({
 }: AccountProps & ScreenProps<'Matchmaker'>): ReactElement {
   const target = route.params ?? {}
   const form = useSearchForm(account, target)
-  const [isPickingRegion, setIsPickingRegion] = useState(false)
   const partyId = useHuntStore((state) => state.party?.id)
   const isSearching = useHuntStore((state) => state.ticket?.state === 'searching')
   const isOffline = useIsOffline()
@@ -56,11 +55,19 @@ function MatchmakerPage({
         onSelectAny={() => form.setQuestId(null)}
       />
       <RowGroup>
-        <Row
-          icon={Globe}
+        <Select
           title="Region"
-          value={REGION_NAMES[form.region]}
-          onPress={() => setIsPickingRegion(true)}
+          options={REGION_OPTIONS}
+          value={form.region}
+          onChange={form.setRegion}
+          renderTrigger={(openSheet) => (
+            <Row
+              icon={Globe}
+              title="Region"
+              value={REGION_NAMES[form.region]}
+              onPress={openSheet}
+            />
+          )}
         />
       </RowGroup>
       <Card className="gap-4 pb-1">
@@ -70,14 +77,6 @@ function MatchmakerPage({
         You’ll meet hunters near your rank whose crossplay setting works with yours. These choices
         are kept for next time.
       </Text>
-      <OptionSheet
-        title="Region"
-        options={REGION_OPTIONS}
-        value={form.region}
-        onChange={form.setRegion}
-        isVisible={isPickingRegion}
-        onClose={() => setIsPickingRegion(false)}
-      />
     </ScrollPage>
   )
 }

@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { MonsterEmblem } from '../../components/art'
 import { Button, Card, IconButton, Text, useAnnouncement } from '../../components/atoms'
-import { playSuccessHaptic } from '../../features/card/haptics'
+import { useWakeLock } from '../../features/device/use-wake-lock'
+import { playSuccessHaptic } from '../../features/feedback/haptics'
 import { getQuestView } from '../../features/hunt/format'
 import { acknowledgeTicket, useHuntPhase } from '../../features/hunt/hunt-store'
-import { useStayAwake } from '../../features/hunt/use-stay-awake'
 import type { RootNavigation } from '../../navigation/routes'
 import { PopIn } from './parts/PopIn'
 
@@ -67,7 +67,7 @@ export function SearchOverlay(): ReactElement | null {
   const navigation = useNavigation<RootNavigation>()
   const phase = useHuntPhase()
 
-  useStayAwake(phase.name === 'searching')
+  useWakeLock(phase.name === 'searching')
   useEffect(() => {
     if (phase.name === 'matched') playSuccessHaptic()
   }, [phase.name])

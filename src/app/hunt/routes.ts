@@ -1,4 +1,4 @@
-import type { PostDraft } from '../../features/hunt/post-form'
+import type { PostDraft } from '../../features/hunt/board/post-form'
 
 export type HuntRoutes = {
   Matchmaker: { questId?: string; monsterId?: string } | undefined

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import { useState, type ReactElement } from 'react'
+import { type ReactElement } from 'react'
 
 import { findWeapon, WEAPON_TYPE_LABELS, WEAPON_TYPES } from '../../../core/catalog'
 import { WeaponGlyph } from '../../components/art'
 import { Chip } from '../../components/atoms'
-import { OptionSheet, type SheetOption } from '../../components/organisms'
+import { Select, type SheetOption } from '../../components/organisms'
 import type { WeaponChoice } from '../../features/optimizer/use-search-request'
 
 interface WeaponChipProps {
@@ -14,7 +14,6 @@ interface WeaponChipProps {
 }
 
 export function WeaponChip({ choice, editorWeaponId, onChange }: WeaponChipProps): ReactElement {
-  const [isSheetVisible, setIsSheetVisible] = useState(false)
   const weapon = findWeapon(editorWeaponId ?? '')
   const label = choice === 'kept' ? (weapon?.name ?? '') : WEAPON_TYPE_LABELS[choice]
 
@@ -36,25 +35,23 @@ export function WeaponChip({ choice, editorWeaponId, onChange }: WeaponChipProps
   }
 
   return (
-    <>
-      <Chip
-        label={label}
-        accessibilityLabel={`Weapon: ${label}`}
-        leading={
-          choice === 'kept' &&
-          weapon && <WeaponGlyph type={weapon.type} rarity={weapon.rarity} size={16} />
-        }
-        trailingIcon={ChevronDown}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <OptionSheet
-        title="Weapon"
-        options={options}
-        value={choice}
-        onChange={onChange}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
-    </>
+    <Select
+      title="Weapon"
+      options={options}
+      value={choice}
+      onChange={onChange}
+      renderTrigger={(openSheet) => (
+        <Chip
+          label={label}
+          accessibilityLabel={`Weapon: ${label}`}
+          leading={
+            choice === 'kept' &&
+            weapon && <WeaponGlyph type={weapon.type} rarity={weapon.rarity} size={16} />
+          }
+          trailingIcon={ChevronDown}
+          onPress={openSheet}
+        />
+      )}
+    />
   )
 }

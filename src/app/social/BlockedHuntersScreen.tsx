@@ -8,11 +8,11 @@ import { ListPage } from '../../components/templates'
 import { describeStranger } from '../../features/social/hunter-list'
 import { useSocialQuery } from '../../features/social/queries'
 import { unblockHunter } from '../../features/social/relation-actions'
+import { AccountGate } from '../account/AccountGate'
 import { OfflineBanner } from '../account/OfflineBanner'
-import { AccountGate } from '../card/AccountGate'
+import { QueryPlaceholder } from '../shell/QueryPlaceholder'
 import { ActionButton } from './parts/ActionButton'
 import { HunterRow } from './parts/HunterRow'
-import { QueryPlaceholder } from '../shell/QueryPlaceholder'
 
 const TITLE = 'Blocked hunters'
 

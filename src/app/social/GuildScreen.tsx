@@ -5,11 +5,11 @@ import { Button } from '../../components/atoms'
 import { ScrollPage } from '../../components/templates'
 import { useReceivedInvites, useSocialQuery } from '../../features/social/queries'
 import type { RootNavigation } from '../../navigation/routes'
+import { AccountGate, type AccountProps } from '../account/AccountGate'
 import { OfflineBanner } from '../account/OfflineBanner'
-import { AccountGate, type AccountProps } from '../card/AccountGate'
+import { QueryPlaceholder } from '../shell/QueryPlaceholder'
 import { GuildOffers } from './guild/GuildOffers'
 import { GuildRoster } from './guild/GuildRoster'
-import { QueryPlaceholder } from '../shell/QueryPlaceholder'
 
 const TITLE = 'Guild'
 

@@ -3,7 +3,7 @@ import { useCallback } from 'react'
 
 import { getDirectRoomId } from '../../../core/chat/room-id'
 import type { HunterSummary } from '../../../core/contract/hunter'
-import { useSessionStore } from '../../features/account/session-store'
+import { useUserId } from '../../features/account/session-store'
 import { useRequireHunterProfile } from '../../features/card/profile-prompt'
 import { useHuntStore } from '../../features/hunt/hunt-store'
 import { inviteToGuild, inviteToParty } from '../../features/social/invite-actions'
@@ -20,7 +20,7 @@ export interface ContactActions {
 /** Returns a function that binds the ways of reaching another hunter. Call it once for a screen. */
 export function useContactActions(): (hunter: HunterSummary) => ContactActions {
   const navigation = useNavigation<RootNavigation>()
-  const userId = useSessionStore((state) => state.account?.id)
+  const userId = useUserId()
   const isInParty = useHuntStore((state) => state.party !== null)
   const requireProfile = useRequireHunterProfile()
   const guild = useRecruitingGuild()

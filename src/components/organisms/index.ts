@@ -1,6 +1,7 @@
 export { Dialog } from './Dialog/Dialog'
 export { ModalHost } from './ModalPortal'
-export { SelectChip } from './SelectChip/SelectChip'
+export { Select } from './Select/Select'
+export { SelectChip } from './Select/SelectChip'
 export { ActionSheet, type SheetAction } from './Sheet/ActionSheet'
 export { ListSheet } from './Sheet/ListSheet'
 export { OptionSheet, type SheetOption } from './Sheet/OptionSheet'

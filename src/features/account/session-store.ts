@@ -57,9 +57,18 @@ export function applyAccount(account: Account): void {
     replaceAccount(account)
 }
 
+/** Undefined for a guest. */
+export function getUserId(): string | undefined {
+  return useSessionStore.getState().account?.id
+}
+
+export function useUserId(): string | undefined {
+  return useSessionStore((state) => state.account?.id)
+}
+
 /** Calls `listener` now, and whenever a hunter signs in or out. `userId` is null for a guest. */
 export function watchUserId(listener: (userId: string | null) => void): Unsubscribe {
-  listener(useSessionStore.getState().account?.id ?? null)
+  listener(getUserId() ?? null)
   return useSessionStore.subscribe(({ account }, previous) => {
     if (account?.id !== previous.account?.id) listener(account?.id ?? null)
   })

@@ -3,7 +3,7 @@ import { create } from 'zustand'
 import { setSwitch } from '../../../core/builds'
 import type { DamageSwitches } from '../../../core/builds'
 import { storedDamageSwitches } from '../../storage/builds-damage-switches'
-import { showToast } from '../feedback/toasts'
+import { showToastOnFailure } from '../feedback/toasts'
 
 interface DamageSwitchesState {
   /** Shared by all builds, so that their figures are comparable. */
@@ -16,11 +16,10 @@ interface DamageSwitchesState {
 export const useDamageSwitchesStore = create<DamageSwitchesState>((set, get) => {
   function saveSwitches(switches: DamageSwitches): void {
     set({ switches })
-    storedDamageSwitches
-      .write(switches)
-      .catch(() =>
-        showToast({ tone: 'error', message: 'Your damage conditions couldn’t be saved.' }),
-      )
+    showToastOnFailure(
+      storedDamageSwitches.write(switches),
+      'Your damage conditions couldn’t be saved.',
+    )
   }
 
   return {

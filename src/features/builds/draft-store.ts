@@ -7,7 +7,7 @@ import { EMPTY_LOADOUT, extractLoadout } from '../../../core/builds'
 import type { Build, Loadout } from '../../../core/builds'
 import { storedDrafts } from '../../storage/builds-drafts'
 import type { Draft } from '../../storage/builds-drafts'
-import { showToast } from '../feedback/toasts'
+import { showToastOnFailure } from '../feedback/toasts'
 import { useInventoryStore } from '../inventory/inventory-store'
 import { useBuildsStore } from './builds-store'
 
@@ -55,11 +55,9 @@ export const useDraftStore = create<DraftState>((set, get) => {
 
   function setUnsavedDrafts(unsavedDrafts: Draft[]): void {
     set({ unsavedDrafts })
-    storedDrafts.write(unsavedDrafts).catch(() =>
-      showToast({
-        tone: 'error',
-        message: 'Your draft couldn’t be stored, so it lasts only until the app closes.',
-      }),
+    showToastOnFailure(
+      storedDrafts.write(unsavedDrafts),
+      'Your draft couldn’t be stored, so it lasts only until the app closes.',
     )
   }
 

@@ -2,7 +2,7 @@ import { startTransition, useEffect, useMemo, useState } from 'react'
 
 import type { Build, DamageSwitches } from '../../../core/builds'
 import { runInSlices, type Steps } from '../../../core/optimizer'
-import { idleScheduler } from '../optimizer/idle-scheduler'
+import { idleScheduler } from '../device/idle-scheduler'
 import { selectBuilds, type BuildListOptions } from './build-list'
 
 const BUILDS_PER_STEP = 20

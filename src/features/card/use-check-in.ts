@@ -5,8 +5,8 @@ import { AccessibilityInfo } from 'react-native'
 import type { Reward } from '../../../core/progression'
 import { applyAccount } from '../account/session-store'
 import { useApiMutation } from '../connection'
+import { playSuccessHaptic } from '../feedback/haptics'
 import { formatReward } from './format'
-import { playSuccessHaptic } from './haptics'
 
 const PAID_REWARD_DISPLAY_MS = 3_500
 

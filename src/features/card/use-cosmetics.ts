@@ -1,6 +1,6 @@
 import { applyAccount } from '../account/session-store'
 import { setApiQueryData, useApiMutation, useApiQuery } from '../connection'
-import { playSuccessHaptic } from './haptics'
+import { playSuccessHaptic } from '../feedback/haptics'
 
 /** Purchase events and reconnections keep the list fresh. */
 export function usePurchasedIds(): ReturnType<typeof useApiQuery<'listPurchases'>> {

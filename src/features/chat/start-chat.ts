@@ -1,7 +1,7 @@
 import { isPublicRoom } from '../../../core/chat/room-id'
 import type { Message, ReadReceipt } from '../../../core/contract/chat'
 import type { Unsubscribe } from '../../native/ports'
-import { useSessionStore, watchUserId } from '../account/session-store'
+import { getUserId, watchUserId } from '../account/session-store'
 import { onServerEvent } from '../connection'
 import { useHuntStore } from '../hunt/hunt-store'
 import { useChatDraftStore } from './drafts'
@@ -10,10 +10,6 @@ import { applyMessageToSummary, applyReadToSummary } from './room-list'
 import { reloadRoomList, updateRoomSummary } from './room-list-query'
 import { applyMessage, applyReadReceipt } from './timeline'
 import { reloadTimelines, updateTimeline } from './timeline-query'
-
-function getUserId(): string | undefined {
-  return useSessionStore.getState().account?.id
-}
 
 function handleMessage(message: Message): void {
   updateTimeline(message.roomId, (timeline) => applyMessage(timeline, message))

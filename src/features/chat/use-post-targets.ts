@@ -1,13 +1,13 @@
 import { getDirectRoomId } from '../../../core/chat/room-id'
 import type { RoomIdentity } from '../../../core/contract/chat'
-import { useSessionStore } from '../account/session-store'
+import { useUserId } from '../account/session-store'
 import { useSocialQuery } from '../social/queries'
 import { findRoomOfKind, listConversations } from './room-list'
 import { useRoomList } from './room-list-query'
 
 /** The rooms that a build can be posted to, the likeliest first. */
 export function usePostTargets(): RoomIdentity[] {
-  const userId = useSessionStore((state) => state.account?.id)
+  const userId = useUserId()
   const rooms = useRoomList().data?.rooms ?? []
   const friends = useSocialQuery('listFriends').data ?? []
   if (!userId) return []

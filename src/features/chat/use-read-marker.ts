@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react'
 import { isPublicRoom } from '../../../core/chat/room-id'
 import type { Message, RoomDetails } from '../../../core/contract/chat'
 import { sendClientEvent, useConnectionStore } from '../connection'
-import { useIsForeground } from './use-is-foreground'
+import { useIsForeground } from '../device/use-is-foreground'
 
 /** Reports `seenMessage` as read while its screen is focused and the app is in front. */
 export function useReadMarker(

@@ -1,7 +1,7 @@
 import { create } from 'zustand'
 
 import { storedCompendiumHistory, type CompendiumHistory } from '../../storage/compendium-history'
-import { showToast } from '../feedback/toasts'
+import { showToastOnFailure } from '../feedback/toasts'
 
 const MAX_RECENT_COUNT = 10
 
@@ -16,11 +16,9 @@ export const useHistoryStore = create<HistoryState>((set, get) => {
   function saveHistory(changes: Partial<CompendiumHistory>): void {
     set(changes)
     const { bookmarkIds, recentIds } = get()
-    storedCompendiumHistory.write({ bookmarkIds, recentIds }).catch(() =>
-      showToast({
-        tone: 'error',
-        message: 'Your bookmarks and recent pages couldn’t be saved.',
-      }),
+    showToastOnFailure(
+      storedCompendiumHistory.write({ bookmarkIds, recentIds }),
+      'Your bookmarks and recent pages couldn’t be saved.',
     )
   }
 

@@ -20,7 +20,7 @@ export const sendClientEvent: SocketConnection['request'] = async (event, data) 
 
 function beginEpoch(): void {
   useConnectionStore.setState(({ epoch }) => ({ status: 'online', epoch: epoch + 1 }))
-  reloadQueries()
+  void reloadQueries()
 }
 
 function createSessionSocket(token: string): ReconnectingSocket {

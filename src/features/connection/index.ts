@@ -5,9 +5,12 @@ export { describeError } from './describe-error'
 export {
   invalidateApiQueries,
   queryClient,
+  reloadApiQueries,
   setApiQueryData,
   showErrorToast,
+  useAction,
   useApiMutation,
   useApiQuery,
+  type Action,
 } from './queries'
 export { onServerEvent, useServerEvent } from './server-events'

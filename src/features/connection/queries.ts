@@ -46,6 +46,13 @@ export function useApiMutation<Name extends RouteName>(
   })
 }
 
+export type Action<Input = void> = UseMutationResult<void, unknown, Input>
+
+/** A mutation of several steps, whose failure shows as a toast. */
+export function useAction<Input = void>(run: (input: Input) => Promise<void>): Action<Input> {
+  return useMutation({ mutationFn: run, onError: showErrorToast })
+}
+
 export function setApiQueryData<Name extends RouteName>(
   name: Name,
   input: RouteInput<Name>,
@@ -55,11 +62,17 @@ export function setApiQueryData<Name extends RouteName>(
 }
 
 /** Cancels first: invalidation alone keeps the stale answer of a first fetch that is in flight. */
-export function reloadQueries(filters?: QueryFilters): void {
-  void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters))
+export async function reloadQueries(filters?: QueryFilters): Promise<void> {
+  await queryClient.cancelQueries(filters)
+  await queryClient.invalidateQueries(filters)
 }
 
 /** Refetches these routes' queries, whatever their input. */
+export async function reloadApiQueries(...names: RouteName[]): Promise<void> {
+  await Promise.all(names.map((name) => reloadQueries({ queryKey: [name] })))
+}
+
+/** Like `reloadApiQueries`, without waiting for the result. */
 export function invalidateApiQueries(...names: RouteName[]): void {
-  for (const name of names) reloadQueries({ queryKey: [name] })
+  void reloadApiQueries(...names)
 }

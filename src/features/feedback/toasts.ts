@@ -28,3 +28,12 @@ export function showToast(request: ToastRequest): void {
 export function dismissToast(id: number): void {
   useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }))
 }
+
+/** Shows `message` as an error if `operation`, which nothing awaits, rejects. */
+export function showToastOnFailure(
+  operation: Promise<unknown>,
+  message: string,
+  action?: ToastRequest['action'],
+): void {
+  operation.catch(() => showToast({ tone: 'error', message, action }))
+}

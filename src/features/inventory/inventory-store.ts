@@ -4,7 +4,7 @@ import { createCraftedTalisman, type Talisman } from '../../../core/builds'
 import { listNewTalismans } from '../../../core/builds/talismans/comparison'
 import { findArmor, listTalismans } from '../../../core/catalog'
 import { readInventory, writeInventory, type Inventory } from '../../storage/inventory'
-import { showToast } from '../feedback/toasts'
+import { showToast, showToastOnFailure } from '../feedback/toasts'
 
 export type { Inventory }
 
@@ -25,12 +25,10 @@ export async function loadInventory(): Promise<void> {
 }
 
 function saveInventory(): void {
-  writeInventory(useInventoryStore.getState()).catch(() =>
-    showToast({
-      tone: 'error',
-      message: 'Your gear list couldn’t be saved. Free up some space and try again.',
-      action: { label: 'Retry', onPress: saveInventory },
-    }),
+  showToastOnFailure(
+    writeInventory(useInventoryStore.getState()),
+    'Your gear list couldn’t be saved. Free up some space and try again.',
+    { label: 'Retry', onPress: saveInventory },
   )
 }
 

@@ -2,7 +2,7 @@ import { create } from 'zustand'
 
 import type { AddressedNotification, NotificationLink } from '../../../core/contract/notification'
 import { getServices } from '../../services'
-import { useSessionStore } from '../account/session-store'
+import { getUserId } from '../account/session-store'
 import { showToast } from '../feedback/toasts'
 import { tryRecordEvent } from './history'
 import { logFailure } from './log-failure'
@@ -14,7 +14,7 @@ export const useOpenedNotification = create<{ link: NotificationLink | null }>((
 }))
 
 function isForCurrentHunter({ recipientId }: NotificationLink): boolean {
-  return recipientId === useSessionStore.getState().account?.id
+  return recipientId === getUserId()
 }
 
 export function openNotification(link: NotificationLink): void {

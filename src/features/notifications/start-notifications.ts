@@ -2,7 +2,7 @@ import { parseRoomId } from '../../../core/chat/room-id'
 import type { Message } from '../../../core/contract/chat'
 import type { Unsubscribe } from '../../native/ports'
 import { getServices } from '../../services'
-import { useSessionStore } from '../account/session-store'
+import { getUserId, useSessionStore } from '../account/session-store'
 import { onServerEvent } from '../connection'
 import { openNotification, receiveNotification } from './delivery'
 import { loadNotificationHistory } from './history'
@@ -15,7 +15,7 @@ import {
 } from './settings-store'
 
 function requestPermissionAfterDirectMessage({ roomId, sender }: Message): void {
-  const isOwn = sender !== null && sender.id === useSessionStore.getState().account?.id
+  const isOwn = sender !== null && sender.id === getUserId()
   if (isOwn && parseRoomId(roomId)?.kind === 'dm') requestPermissionOnce().catch(logFailure)
 }
 

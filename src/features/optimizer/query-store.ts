@@ -11,7 +11,7 @@ import {
   type Targets,
 } from '../../../core/optimizer'
 import { storedQuery, type SavedQuery } from '../../storage/optimizer-query'
-import { showToast } from '../feedback/toasts'
+import { showToast, showToastOnFailure } from '../feedback/toasts'
 
 export type { SavedQuery }
 
@@ -33,11 +33,9 @@ export async function loadQuery(): Promise<void> {
 
 export function updateQuery(changes: Partial<SavedQuery>): void {
   useQueryStore.setState(changes)
-  storedQuery.write(useQueryStore.getState()).catch(() =>
-    showToast({
-      tone: 'error',
-      message: 'Your targets couldn’t be stored, so they last only until the app closes.',
-    }),
+  showToastOnFailure(
+    storedQuery.write(useQueryStore.getState()),
+    'Your targets couldn’t be stored, so they last only until the app closes.',
   )
 }
 

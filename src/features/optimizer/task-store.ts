@@ -1,7 +1,7 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand'
 
 import { runInSlices, type RunOutcome, type Task } from '../../../core/optimizer'
-import { idleScheduler } from './idle-scheduler'
+import { idleScheduler } from '../device/idle-scheduler'
 
 /** A run shorter than this shows only its final result. */
 const PUBLISH_INTERVAL_MS = 150

@@ -1,7 +1,7 @@
 import { create } from 'zustand'
 
 import { storedColorMode, type ColorModePreference } from '../../storage/appearance'
-import { showToast } from '../feedback/toasts'
+import { showToastOnFailure } from '../feedback/toasts'
 
 export const COLOR_MODE_LABELS: Record<ColorModePreference, string> = {
   system: 'Match phone',
@@ -19,7 +19,5 @@ export async function loadAppearance(): Promise<void> {
 
 export function setColorMode(colorMode: ColorModePreference): void {
   useAppearanceStore.setState({ colorMode })
-  storedColorMode
-    .write(colorMode)
-    .catch(() => showToast({ tone: 'error', message: 'Your choice couldn’t be saved. Try again.' }))
+  showToastOnFailure(storedColorMode.write(colorMode), 'Your choice couldn’t be saved. Try again.')
 }

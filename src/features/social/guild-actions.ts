@@ -1,9 +1,8 @@
 import type { Guild, GuildMember } from '../../../core/contract/social'
 import type { GuildRole } from '../../../core/social/guild-roles'
-import { callApi } from '../connection'
+import { callApi, reloadApiQueries } from '../connection'
 import { requestConfirmation, type ConfirmationRequest } from '../feedback/confirmation'
 import { describeDeparture } from './guild-view'
-import { reloadSocialQueries } from './queries'
 
 async function confirmGuildChange(
   confirmation: ConfirmationRequest,
@@ -11,7 +10,7 @@ async function confirmGuildChange(
 ): Promise<void> {
   if (!(await requestConfirmation({ ...confirmation, isDestructive: true }))) return
   await applyChange()
-  await reloadSocialQueries('getOwnGuild')
+  await reloadApiQueries('getOwnGuild')
 }
 
 export async function setGuildRole(
@@ -20,7 +19,7 @@ export async function setGuildRole(
   role: GuildRole,
 ): Promise<void> {
   await callApi('setGuildRole', { guildId: guild.id, userId: member.id, role })
-  await reloadSocialQueries('getOwnGuild')
+  await reloadApiQueries('getOwnGuild')
 }
 
 export function confirmTransfer(guild: Guild, member: GuildMember): Promise<void> {

@@ -1,10 +1,9 @@
 import type { HunterSummary } from '../../../core/contract/hunter'
 import type { GuildIdentity } from '../../../core/contract/social'
-import { callApi } from '../connection'
+import { callApi, reloadApiQueries } from '../connection'
 import { showToast } from '../feedback/toasts'
 import { logFailure } from '../notifications/log-failure'
 import { requestPermissionOnce } from '../notifications/settings-store'
-import { reloadSocialQueries } from './queries'
 
 /** A hunter who has reached out to another now has replies to be notified of. */
 function offerNotifications(): void {
@@ -13,7 +12,7 @@ function offerNotifications(): void {
 
 export async function requestFriend({ id, displayName }: HunterSummary): Promise<void> {
   const { isFriend } = await callApi('requestFriend', { userId: id })
-  await reloadSocialQueries('listInvites', 'listFriends')
+  await reloadApiQueries('listInvites', 'listFriends')
   showToast({
     tone: 'success',
     message: isFriend ? `You and ${displayName} are now friends` : `Request sent to ${displayName}`,
@@ -24,7 +23,7 @@ export async function requestFriend({ id, displayName }: HunterSummary): Promise
 /** Resolves to the id of the party, which is a new one if the hunter was in none. */
 export async function inviteToParty({ id, displayName }: HunterSummary): Promise<string> {
   const { partyId } = await callApi('inviteToParty', { userId: id })
-  await reloadSocialQueries('listInvites')
+  await reloadApiQueries('listInvites')
   showToast({ tone: 'success', message: `Invited ${displayName} to your party` })
   offerNotifications()
   return partyId
@@ -32,7 +31,7 @@ export async function inviteToParty({ id, displayName }: HunterSummary): Promise
 
 export async function inviteToGuild(guild: GuildIdentity, hunter: HunterSummary): Promise<void> {
   await callApi('inviteToGuild', { guildId: guild.id, userId: hunter.id })
-  await reloadSocialQueries('listInvites')
+  await reloadApiQueries('listInvites')
   showToast({ tone: 'success', message: `Invited ${hunter.displayName} to ${guild.name}` })
 }
 
@@ -42,16 +41,16 @@ export async function acceptInvite(inviteId: string): Promise<void> {
     offerNotifications()
   } finally {
     // A refusal means that the listed invite was out of date.
-    await reloadSocialQueries('listInvites', 'listFriends', 'getOwnGuild')
+    await reloadApiQueries('listInvites', 'listFriends', 'getOwnGuild')
   }
 }
 
 export async function declineInvite(inviteId: string): Promise<void> {
   await callApi('declineInvite', { inviteId })
-  await reloadSocialQueries('listInvites')
+  await reloadApiQueries('listInvites')
 }
 
 export async function cancelInvite(inviteId: string): Promise<void> {
   await callApi('cancelInvite', { inviteId })
-  await reloadSocialQueries('listInvites')
+  await reloadApiQueries('listInvites')
 }

@@ -8,8 +8,8 @@ import type {
   SocialQueryName,
 } from '../../../core/contract/social'
 import { canInviteToGuild } from '../../../core/social/guild-roles'
-import { useSessionStore } from '../account/session-store'
-import { onServerEvent, queryClient, useApiQuery } from '../connection'
+import { useSessionStore, useUserId } from '../account/session-store'
+import { invalidateApiQueries, onServerEvent, useApiQuery } from '../connection'
 import { getOwnRole } from './guild-view'
 import { listReceivedInvites } from './relations'
 
@@ -29,18 +29,8 @@ export function useSocialQuery<Name extends SocialQueryName>(
   })
 }
 
-/** Like `invalidateApiQueries`, but it resolves with the reload, so a button stays busy until then. */
-export async function reloadSocialQueries(...names: SocialQueryName[]): Promise<void> {
-  await Promise.all(
-    names.map(async (name) => {
-      await queryClient.cancelQueries({ queryKey: [name] })
-      await queryClient.invalidateQueries({ queryKey: [name] })
-    }),
-  )
-}
-
 export function subscribeToSocialChanges(): void {
-  onServerEvent('social.refresh', (names) => void reloadSocialQueries(...names))
+  onServerEvent('social.refresh', (names) => invalidateApiQueries(...names))
 }
 
 export function useReceivedInvites<Kind extends InviteKind>(kind: Kind): ReceivedInvite<Kind>[] {
@@ -49,7 +39,7 @@ export function useReceivedInvites<Kind extends InviteKind>(kind: Kind): Receive
 
 /** The hunter's guild, if their role lets them invite to it. */
 export function useRecruitingGuild(): Guild | null {
-  const userId = useSessionStore((state) => state.account?.id)
+  const userId = useUserId()
   const guild = useSocialQuery('getOwnGuild').data?.guild
   return guild && userId && canInviteToGuild(getOwnRole(guild, userId)) ? guild : null
 }

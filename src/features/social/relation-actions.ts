@@ -1,8 +1,7 @@
 import type { HunterSummary } from '../../../core/contract/hunter'
-import { callApi } from '../connection'
+import { callApi, reloadApiQueries } from '../connection'
 import { requestConfirmation } from '../feedback/confirmation'
 import { showToast } from '../feedback/toasts'
-import { reloadSocialQueries } from './queries'
 
 export async function confirmRemoveFriend({ id, displayName }: HunterSummary): Promise<void> {
   const isConfirmed = await requestConfirmation({
@@ -13,7 +12,7 @@ export async function confirmRemoveFriend({ id, displayName }: HunterSummary): P
   })
   if (!isConfirmed) return
   await callApi('removeFriend', { userId: id })
-  await reloadSocialQueries('listFriends')
+  await reloadApiQueries('listFriends')
 }
 
 export async function confirmBlock({ id, displayName }: HunterSummary): Promise<void> {
@@ -26,12 +25,12 @@ export async function confirmBlock({ id, displayName }: HunterSummary): Promise<
   })
   if (!isConfirmed) return
   await callApi('blockHunter', { userId: id })
-  await reloadSocialQueries('listBlockedHunters', 'listFriends', 'listInvites')
+  await reloadApiQueries('listBlockedHunters', 'listFriends', 'listInvites')
   showToast({ tone: 'success', message: `Blocked ${displayName}` })
 }
 
 export async function unblockHunter({ id, displayName }: HunterSummary): Promise<void> {
   await callApi('unblockHunter', { userId: id })
-  await reloadSocialQueries('listBlockedHunters')
+  await reloadApiQueries('listBlockedHunters')
   showToast({ tone: 'success', message: `Unblocked ${displayName}` })
 }

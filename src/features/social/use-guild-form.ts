@@ -5,8 +5,7 @@ import type { InferType } from 'yup'
 
 import { hasErrorCode } from '../../../core/contract/errors'
 import { guildFormSchema } from '../../../core/contract/social'
-import { callApi, describeError, showErrorToast } from '../connection'
-import { reloadSocialQueries } from './queries'
+import { callApi, describeError, reloadApiQueries, showErrorToast } from '../connection'
 
 type GuildFormValues = InferType<typeof guildFormSchema>
 
@@ -26,7 +25,7 @@ export function useGuildForm(): GuildForm {
   async function submitValues(values: GuildFormValues, onCreated: () => void): Promise<void> {
     try {
       await callApi('createGuild', { ...values, requestId: randomUUID() })
-      await reloadSocialQueries('getOwnGuild')
+      await reloadApiQueries('getOwnGuild')
       onCreated()
     } catch (error) {
       if (!hasErrorCode(error, 'text_not_allowed', 'guild_tag_taken')) return showErrorToast(error)

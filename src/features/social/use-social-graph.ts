@@ -1,7 +1,8 @@
 import { useMemo } from 'react'
 
-import { useSessionStore } from '../account/session-store'
-import { reloadSocialQueries, useSocialQuery } from './queries'
+import { useUserId } from '../account/session-store'
+import { reloadApiQueries } from '../connection'
+import { useSocialQuery } from './queries'
 import type { SocialGraph } from './relations'
 
 interface SocialGraphQuery {
@@ -14,11 +15,11 @@ interface SocialGraphQuery {
 const NO_HUNTERS: SocialGraph['blockedHunters'] = []
 
 function reloadGraph(): Promise<void> {
-  return reloadSocialQueries('listFriends', 'listInvites', 'listBlockedHunters')
+  return reloadApiQueries('listFriends', 'listInvites', 'listBlockedHunters')
 }
 
 export function useSocialGraph({ isPolling = false } = {}): SocialGraphQuery {
-  const userId = useSessionStore((state) => state.account?.id)
+  const userId = useUserId()
   const { data: friends, error: friendsError } = useSocialQuery('listFriends', { isPolling })
   const { data: invites, error: invitesError } = useSocialQuery('listInvites')
   const blocksQuery = useSocialQuery('listBlockedHunters')

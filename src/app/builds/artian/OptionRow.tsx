@@ -1,8 +1,7 @@
-import { useState } from 'react'
 import type { ReactElement } from 'react'
 
 import { Row } from '../../../components/molecules'
-import { OptionSheet } from '../../../components/organisms'
+import { Select } from '../../../components/organisms'
 import type { SheetOption } from '../../../components/organisms'
 
 interface OptionRowProps<Value> {
@@ -21,19 +20,16 @@ export function OptionRow<Value>({
   value,
   onChange,
 }: OptionRowProps<Value>): ReactElement {
-  const [isSheetVisible, setIsSheetVisible] = useState(false)
   const selected = options.find((option) => option.value === value) ?? NO_OPTION
   return (
-    <>
-      <Row title={title} value={selected.label} onPress={() => setIsSheetVisible(true)} />
-      <OptionSheet<Value | null>
-        title={title}
-        options={[NO_OPTION, ...options]}
-        value={value}
-        onChange={onChange}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
-    </>
+    <Select<Value | null>
+      title={title}
+      options={[NO_OPTION, ...options]}
+      value={value}
+      onChange={onChange}
+      renderTrigger={(openSheet) => (
+        <Row title={title} value={selected.label} onPress={openSheet} />
+      )}
+    />
   )
 }

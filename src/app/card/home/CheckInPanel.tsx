@@ -6,7 +6,7 @@ import type { CheckInHistory } from '../../../../core/progression'
 import { Icon } from '../../../components/atoms'
 import { StatTile } from '../../../components/molecules'
 import { getCheckInView } from '../../../features/card/check-in-view'
-import { useServerTime } from '../../../features/card/use-server-time'
+import { useServerTime } from '../../../features/connection/use-server-time'
 import { CheckInTile } from './CheckInTile'
 import { RewardWeek } from './RewardWeek'
 

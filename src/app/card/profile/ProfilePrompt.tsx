@@ -5,7 +5,7 @@ import { Button } from '../../../components/atoms'
 import { Dialog } from '../../../components/organisms'
 import { closeProfilePrompt, useProfilePromptStore } from '../../../features/card/profile-prompt'
 import { useProfileForm } from '../../../features/card/use-profile-form'
-import type { AccountProps } from '../AccountGate'
+import type { AccountProps } from '../../account/AccountGate'
 import { PlayDetailsFields } from './PlayDetailsFields'
 
 function PlayDetailsForm({ account }: AccountProps): ReactElement {

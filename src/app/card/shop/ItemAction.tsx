@@ -13,7 +13,7 @@ import {
   usePurchasedIds,
 } from '../../../features/card/use-cosmetics'
 import { useIsOffline } from '../../../features/connection'
-import type { AccountProps } from '../AccountGate'
+import type { AccountProps } from '../../account/AccountGate'
 import { MilestoneStatus } from './ItemStatus'
 
 /** Buy, equip or unequip; or the progress toward an item that is earned. */

@@ -5,7 +5,7 @@ import { isCosmeticOwned, type CosmeticItem } from '../../../../core/progression
 import { useDeferredTail } from '../../../components/atoms'
 import { describeOwnership } from '../../../features/card/format'
 import type { RootNavigation } from '../../../navigation/routes'
-import type { AccountProps } from '../AccountGate'
+import type { AccountProps } from '../../account/AccountGate'
 import { CosmeticTile, TileGrid } from './CosmeticTile'
 import { MilestoneStatus, OwnedStatus, PriceStatus } from './ItemStatus'
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { LoadingView, Notice } from '../../../components/molecules'
 import { usePurchasedIds } from '../../../features/card/use-cosmetics'
 import { useIsOffline } from '../../../features/connection'
-import type { AccountProps } from '../AccountGate'
+import type { AccountProps } from '../../account/AccountGate'
 
 interface PurchasesLoaderProps extends AccountProps {
   children: (purchasedIds: string[]) => ReactNode

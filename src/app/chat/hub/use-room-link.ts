@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native'
 
 import { parseRoomId } from '../../../../core/chat/room-id'
 import type { RoomSummary } from '../../../../core/contract/chat'
-import { useSessionStore } from '../../../features/account/session-store'
-import { useServerTime } from '../../../features/card/use-server-time'
+import { useUserId } from '../../../features/account/session-store'
 import { useChatDraftStore } from '../../../features/chat/drafts'
 import { formatPreview, getRoomTitle } from '../../../features/chat/format'
+import { useServerTime } from '../../../features/connection/use-server-time'
 import { formatTimeOrDay } from '../../../features/formatting/dates'
 import type { RootNavigation } from '../../../navigation/routes'
 
@@ -19,7 +19,7 @@ interface RoomLink {
 
 export function useRoomLink(room: RoomSummary): RoomLink {
   const navigation = useNavigation<RootNavigation>()
-  const userId = useSessionStore((state) => state.account?.id)
+  const userId = useUserId()
   const now = useServerTime()
   const draft = useChatDraftStore((drafts) => drafts[room.id]?.trim())
   const { id: roomId, lastMessage, unreadCount } = room

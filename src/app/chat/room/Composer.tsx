@@ -8,11 +8,11 @@ import { MAX_MESSAGE_LENGTH, messageBodySchema } from '../../../../core/contract
 import { countCharacters } from '../../../../core/contract/text'
 import { IconButton, Input, Text } from '../../../components/atoms'
 import { Notice } from '../../../components/molecules'
-import { useServerTime } from '../../../features/card/use-server-time'
 import { setChatDraft, useChatDraftStore } from '../../../features/chat/drafts'
 import { useOutboxStore } from '../../../features/chat/outbox'
 import { postText } from '../../../features/chat/post'
 import { useIsOffline } from '../../../features/connection'
+import { useServerTime } from '../../../features/connection/use-server-time'
 
 const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 100
 /** Far above the limit, so that a long paste can be shortened instead of being cut. */

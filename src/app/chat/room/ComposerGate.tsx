@@ -7,9 +7,9 @@ import { isPublicRoom, parseRoomId } from '../../../../core/chat/room-id'
 import type { RoomDetails } from '../../../../core/contract/chat'
 import type { Account } from '../../../../core/contract/hunter'
 import { Notice } from '../../../components/molecules'
-import { useServerTime } from '../../../features/card/use-server-time'
 import { CHAT_ERROR_MESSAGES } from '../../../features/chat/error-messages'
 import { showErrorToast } from '../../../features/connection'
+import { useServerTime } from '../../../features/connection/use-server-time'
 import { unblockHunter } from '../../../features/social/relation-actions'
 
 const MUTE_CHECK_INTERVAL_MS = 5_000

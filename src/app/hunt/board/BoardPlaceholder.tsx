@@ -8,7 +8,7 @@ import type { PostFilter } from '../../../../core/hunts'
 import { Button } from '../../../components/atoms'
 import { EmptyView, ErrorView, LoadingView } from '../../../components/molecules'
 import { describeError, useIsOffline } from '../../../features/connection'
-import type { Board } from '../../../features/hunt/use-board'
+import type { Board } from '../../../features/hunt/board/use-board'
 import type { RootNavigation } from '../../../navigation/routes'
 
 interface BoardPlaceholderProps {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 
 import { Button, type ButtonProps } from '../../../components/atoms'
 import { useIsOffline } from '../../../features/connection'
-import { useJoinPost } from '../../../features/hunt/use-board'
+import { useJoinPost } from '../../../features/hunt/board/use-board'
 import type { RootNavigation } from '../../../navigation/routes'
 
 /** Stays pressable on a post that looks closed to the hunter: the server decides, and says why. */

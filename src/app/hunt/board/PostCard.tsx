@@ -7,10 +7,10 @@ import type { LfgPost } from '../../../../core/hunts'
 import { MonsterEmblem } from '../../../components/art'
 import { Badge, Button, Card, Text, Touchable } from '../../../components/atoms'
 import { Avatar } from '../../../components/cosmetics'
-import { getPostView } from '../../../features/hunt/board'
+import { getPostView } from '../../../features/hunt/board/board'
 import { getQuestView } from '../../../features/hunt/format'
 import type { RootNavigation } from '../../../navigation/routes'
-import type { AccountProps } from '../../card/AccountGate'
+import type { AccountProps } from '../../account/AccountGate'
 import { JoinButton } from './JoinButton'
 
 export const PostCard = memo(function PostCard({

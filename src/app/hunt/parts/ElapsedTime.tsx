@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { Text, type TextProps } from '../../../components/atoms'
-import { useServerTime } from '../../../features/card/use-server-time'
+import { useServerTime } from '../../../features/connection/use-server-time'
 import { formatTimer } from '../../../features/formatting/durations'
 
 /** A component of its own, so that only this text renders as the clock runs. */

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react'
 
 import type { Party } from '../../../../core/hunts'
 import { ActionSheet, type SheetAction, type SheetVisibility } from '../../../components/organisms'
-import { confirmAbandonHunt, updateParty } from '../../../features/hunt/party-actions'
+import { confirmAbandonHunt, updateParty } from '../../../features/hunt/party/party-actions'
 import type { RootNavigation } from '../../../navigation/routes'
 
 interface LeaderMenuProps extends SheetVisibility {

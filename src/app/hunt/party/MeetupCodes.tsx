@@ -5,7 +5,7 @@ import { Platform, View } from 'react-native'
 import type { Meetup } from '../../../../core/hunts'
 import { Icon, Text, Touchable } from '../../../components/atoms'
 import { copyText } from '../../../features/feedback/clipboard'
-import { MEETUP_LABELS } from '../../../features/hunt/party-view'
+import { MEETUP_LABELS } from '../../../features/hunt/party/party-view'
 
 /** In-game IDs are case-sensitive, and Inter draws a capital I like a lowercase L. */
 const CODE_STYLE = {

@@ -8,8 +8,8 @@ import type { Party } from '../../../../core/hunts'
 import { Button, Chip } from '../../../components/atoms'
 import { FormTextField } from '../../../components/molecules'
 import { Dialog, type SheetVisibility } from '../../../components/organisms'
-import { updateParty } from '../../../features/hunt/party-actions'
-import { MEETUP_LABELS } from '../../../features/hunt/party-view'
+import { updateParty } from '../../../features/hunt/party/party-actions'
+import { MEETUP_LABELS } from '../../../features/hunt/party/party-view'
 import { DialogButtons } from './DialogButtons'
 
 const KIND_OPTIONS = [

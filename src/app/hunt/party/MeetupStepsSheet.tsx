@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import type { Meetup } from '../../../../core/hunts'
 import { Badge, Card, Text } from '../../../components/atoms'
 import { Sheet, type SheetVisibility } from '../../../components/organisms'
-import { listMeetupSteps } from '../../../features/hunt/party-view'
+import { listMeetupSteps } from '../../../features/hunt/party/party-view'
 import { MeetupCodes } from './MeetupCodes'
 
 export function MeetupStepsSheet({

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import type { PartyMember } from '../../../../core/hunts'
 import { Chip } from '../../../components/atoms'
 import { Sheet, type SheetVisibility } from '../../../components/organisms'
-import { confirmKick, confirmTransfer } from '../../../features/hunt/party-actions'
+import { confirmKick, confirmTransfer } from '../../../features/hunt/party/party-actions'
 import { MemberList } from './MemberList'
 import type { PartyProps } from './party-props'
 

@@ -6,9 +6,8 @@ import { View } from 'react-native'
 
 import { HUNT_COMPLETE_QUESTION } from '../../../../core/hunts'
 import { Button } from '../../../components/atoms'
-import { useIsOffline } from '../../../features/connection'
-import { confirmRoll, usePartyMutation } from '../../../features/hunt/party-actions'
-import { useAction } from '../../../features/hunt/use-action'
+import { useAction, useIsOffline } from '../../../features/connection'
+import { confirmRoll, usePartyMutation } from '../../../features/hunt/party/party-actions'
 import type { PartyProps } from './party-props'
 
 export function PartyControls({

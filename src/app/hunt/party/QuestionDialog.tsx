@@ -10,7 +10,7 @@ import { VOTE_DURATION_MS } from '../../../../core/hunts'
 import { Chip } from '../../../components/atoms'
 import { FormTextField } from '../../../components/molecules'
 import { Dialog, type SheetVisibility } from '../../../components/organisms'
-import { updateParty } from '../../../features/hunt/party-actions'
+import { updateParty } from '../../../features/hunt/party/party-actions'
 import { DialogButtons } from './DialogButtons'
 
 const SUGGESTED_QUESTIONS = ['Ready?', 'Capture it?', 'One more?', 'Take a break?']

@@ -5,11 +5,11 @@ import { View } from 'react-native'
 
 import { VOTE_DURATION_MS, type Vote } from '../../../../core/hunts'
 import { Button, Card, ProgressBar, Text } from '../../../components/atoms'
-import { useServerTime } from '../../../features/card/use-server-time'
 import { useIsOffline } from '../../../features/connection'
+import { useServerTime } from '../../../features/connection/use-server-time'
 import { formatTimer } from '../../../features/formatting/durations'
-import { usePartyMutation } from '../../../features/hunt/party-actions'
-import { describeVoteProgress } from '../../../features/hunt/party-view'
+import { usePartyMutation } from '../../../features/hunt/party/party-actions'
+import { describeVoteProgress } from '../../../features/hunt/party/party-view'
 import type { PartyProps } from './party-props'
 
 const BALLOTS = [

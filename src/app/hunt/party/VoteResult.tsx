@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react'
 
 import type { Vote } from '../../../../core/hunts'
 import { Notice } from '../../../components/molecules'
-import { useServerTime } from '../../../features/card/use-server-time'
-import { describeVoteResult } from '../../../features/hunt/party-view'
+import { useServerTime } from '../../../features/connection/use-server-time'
+import { describeVoteResult } from '../../../features/hunt/party/party-view'
 
 const DISPLAY_DURATION_MS = 60_000
 

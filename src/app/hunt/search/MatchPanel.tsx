@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { useHuntPhase } from '../../../features/hunt/hunt-store'
-import type { AccountProps } from '../../card/AccountGate'
+import type { AccountProps } from '../../account/AccountGate'
 import { IdlePanel } from './IdlePanel'
 import { PartyPanel } from './PartyPanel'
 import { SearchingPanel } from './SearchingPanel'

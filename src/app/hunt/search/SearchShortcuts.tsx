@@ -6,8 +6,8 @@ import { MonsterEmblem } from '../../../components/art'
 import { Spinner } from '../../../components/atoms'
 import { Row, RowGroup, Section } from '../../../components/molecules'
 import { getQuestView } from '../../../features/hunt/format'
-import { describeWidening } from '../../../features/hunt/search-view'
-import { useWidenSearch } from '../../../features/hunt/use-search'
+import { describeWidening } from '../../../features/hunt/search/search-view'
+import { useWidenSearch } from '../../../features/hunt/search/use-search'
 import { JoinButton } from '../board/JoinButton'
 
 type SearchShortcutsProps = Pick<SearchHints, 'widenings' | 'posts'> & { ticket: Ticket }

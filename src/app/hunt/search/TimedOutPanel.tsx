@@ -5,10 +5,10 @@ import { View } from 'react-native'
 
 import type { Ticket } from '../../../../core/hunts'
 import { Button, IconButton, Text } from '../../../components/atoms'
+import { draftPostFromSearch } from '../../../features/hunt/board/post-form'
 import { acknowledgeTicket } from '../../../features/hunt/hunt-store'
-import { draftPostFromSearch } from '../../../features/hunt/post-form'
-import { TIMEOUT_CAPTION } from '../../../features/hunt/search-view'
-import { useStartSearch } from '../../../features/hunt/use-search'
+import { TIMEOUT_CAPTION } from '../../../features/hunt/search/search-view'
+import { useStartSearch } from '../../../features/hunt/search/use-search'
 import type { RootNavigation } from '../../../navigation/routes'
 import { QuestPanel } from '../parts/QuestPanel'
 

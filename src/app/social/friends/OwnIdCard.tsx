@@ -6,7 +6,7 @@ import { Icon, Text } from '../../../components/atoms'
 import { ThemeScene } from '../../../components/cosmetics'
 import { ArtCard } from '../../../components/molecules'
 import { copyText } from '../../../features/feedback/clipboard'
-import type { AccountProps } from '../../card/AccountGate'
+import type { AccountProps } from '../../account/AccountGate'
 
 export function OwnIdCard({ account: { hunterId, discordName } }: AccountProps): ReactElement {
   return (

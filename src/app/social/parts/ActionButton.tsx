@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { Button, type ButtonProps } from '../../../components/atoms'
-import { useIsOffline } from '../../../features/connection'
-import { useAction } from '../../../features/hunt/use-action'
+import { useAction, useIsOffline } from '../../../features/connection'
 
 export interface ActionButtonProps extends Omit<ButtonProps, 'onPress' | 'isBusy'> {
   action: () => Promise<void>

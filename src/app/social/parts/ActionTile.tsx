@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Icon, Spinner, Text, Touchable } from '../../../components/atoms'
-import { useAction } from '../../../features/hunt/use-action'
+import { useAction } from '../../../features/connection'
 import type { MenuItem } from './MenuButton'
 
 /** An icon above a short label, for a row of equal actions. */

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 
 import { IconButton, Spinner } from '../../../components/atoms'
 import { ActionSheet, type SheetAction } from '../../../components/organisms'
-import { useAction } from '../../../features/hunt/use-action'
+import { useAction } from '../../../features/connection'
 
 export interface MenuItem extends Omit<SheetAction, 'onPress'> {
   action: () => Promise<void> | void

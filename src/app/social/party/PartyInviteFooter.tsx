@@ -6,7 +6,7 @@ import { getPartyCapacity, type PartyPreview } from '../../../../core/hunts'
 import { Text } from '../../../components/atoms'
 import { Notice } from '../../../components/molecules'
 import { useRequireHunterProfile } from '../../../features/card/profile-prompt'
-import { useServerTime } from '../../../features/card/use-server-time'
+import { useServerTime } from '../../../features/connection/use-server-time'
 import { formatTimer } from '../../../features/formatting/durations'
 import { AnswerButtons } from '../parts/AnswerButtons'
 

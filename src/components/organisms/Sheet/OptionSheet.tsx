@@ -11,7 +11,7 @@ export interface SheetOption<Value> {
   leading?: ReactNode
 }
 
-interface OptionSheetProps<Value> extends SheetVisibility {
+export interface OptionSheetProps<Value> extends SheetVisibility {
   title: string
   options: readonly SheetOption<Value>[]
   value: Value

@@ -1,4 +1,4 @@
-import { getPostView, listVisiblePosts, mergePost } from '../board'
+import { getPostView, listVisiblePosts, mergePost } from '../board/board'
 
 const member = { id: 'leader', hunterRank: 50, platform: 'xbox', crossplay: true }
 const viewer = { ...member, id: 'viewer', platform: 'pc' }

@@ -3,7 +3,7 @@ import {
   describePartyStatus,
   describeRankShortfall,
   listMeetupSteps,
-} from '../party-view'
+} from '../party/party-view'
 
 const members = [
   { id: 'a', displayName: 'Osprey', hunterRank: 50 },

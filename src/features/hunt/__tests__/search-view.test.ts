@@ -1,4 +1,4 @@
-import { describeWidening, formatSearchScope, formatUsualWait } from '../search-view'
+import { describeWidening, formatSearchScope, formatUsualWait } from '../search/search-view'
 
 describe('search wording', () => {
   it.each([
