@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
@@ -7,6 +7,7 @@ import { View } from 'react-native'
 import { parseRoomId } from '../../../../core/chat/room-id'
 import type { RoomDetails } from '../../../../core/contract/chat'
 import { Button } from '../../../components/atoms'
+import { FocusAwareList } from '../../../components/molecules'
 import { MAX_TIMELINE_LENGTH, trimTimeline } from '../../../features/chat/timeline'
 import { loadOlderMessages, updateTimeline } from '../../../features/chat/timeline-query'
 import type { TimelineRow } from '../../../features/chat/timeline-rows'
@@ -72,7 +73,7 @@ export function MessageList({
   const seenSequence = seenMessage?.sequence ?? room.readSequence ?? 0
   return (
     <View className="flex-1">
-      <FlashList
+      <FocusAwareList
         ref={listRef}
         testID="message-list"
         data={rows}

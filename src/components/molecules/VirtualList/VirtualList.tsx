@@ -1,13 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, type ReactElement } from 'react'
 import { Keyboard } from 'react-native'
 
-import { FreezeWhileHidden } from './FreezeWhileHidden'
+import { FocusAwareList } from './FocusAwareList'
 
 /** Anchoring the visible row would hide new first results after a search or sort. */
 const NO_SCROLL_ANCHORING = { disabled: true }
-
-const DRAW_DISTANCE_DP = 250
 
 export interface VirtualListProps<Item> extends FlashListProps<Item> {
   /** The list returns to its top when this changes. */
@@ -25,15 +23,12 @@ export function VirtualList<Item>({
   }, [scrollResetKey])
 
   return (
-    <FreezeWhileHidden>
-      <FlashList
-        ref={listRef}
-        drawDistance={DRAW_DISTANCE_DP}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={() => Keyboard.dismiss()}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        {...listProps}
-      />
-    </FreezeWhileHidden>
+    <FocusAwareList
+      ref={listRef}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      {...listProps}
+    />
   )
 }
