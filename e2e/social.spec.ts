@@ -9,12 +9,12 @@ const getHunterRow = (page, text) => page.getByRole('button', { name: new RegExp
 test('a hunter finds, adds and removes a friend', async ({ backend, openPhone }) => {
   const hunter = await backend.createHunter()
   const wren = await backend.createHunter({ displayName: 'Wren', discordName: 'wren' })
-  const imitator = await backend.createHunter({ discordName: 'wren' })
+  const sameNameHunter = await backend.createHunter({ discordName: 'wren' })
   const page = await openPhone(hunter)
   await openCardLink(page, 'Friends')
 
   await searchHunters(page, ' @WREN ')
-  for (const { hunterId } of [wren, imitator])
+  for (const { hunterId } of [wren, sameNameHunter])
     await expect(getVisibleText(page, hunterId)).toBeVisible()
   await getButton(page, 'Add Wren').click()
   await expect(getButton(page, 'Cancel request to Wren')).toBeVisible()

@@ -23,7 +23,7 @@ export function isGroupQuest(quest: Quest): boolean {
   return quest.maxPlayers !== 1
 }
 
-/** Assignments are played once, and event and challenge quests come and go. */
+/** Assignments are played once, and event and challenge quests are temporary. */
 const listPermanentHunts = memoize(() =>
   listQuests().filter(
     ({ kind, isInGameFiles, targets }) =>
@@ -33,7 +33,7 @@ const listPermanentHunts = memoize(() =>
   ),
 )
 
-/** The permanent hunts that the party can take, without those it has long outgrown. */
+/** The permanent hunts that the party can take, without those far below its rank. */
 export function listRollableQuests(lowestRank: number, partySize: number): Quest[] {
   const { rankMin } = getCompatibleRanks(lowestRank)
   const rank = getBandIndex(lowestRank) === 0 ? 'low' : 'high'

@@ -47,7 +47,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     ),
   })
 
-  async function populate(): Promise<{ seed: SeedContext; stopSimulation?: () => unknown }> {
+  async function populateServer(): Promise<{ seed: SeedContext; stopSimulation?: () => unknown }> {
     const seed = await seedServer(server.context, url)
     return { seed, stopSimulation: await options.startSimulation?.(seed) }
   }
@@ -57,12 +57,12 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     pushSender,
     getSeed: async () => (await population).seed,
     async reseed() {
-      population = population.then(({ stopSimulation }) => stopSimulation?.()).then(populate)
+      population = population.then(({ stopSimulation }) => stopSimulation?.()).then(populateServer)
       await population
     },
   })
   const url = await server.http.listen({ host, port })
-  let population = populate()
+  let population = populateServer()
   await population
   server.startTimers()
 

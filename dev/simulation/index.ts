@@ -8,7 +8,7 @@ import { acceptInvites, actInParty, answerMessage } from './party-behavior'
 import { createFollowerRole, createHostRole, createJoinerRole, scoutQueue } from './roles'
 import type { Role } from './roles'
 
-const TURN_INTERVAL_MS = 400
+const STEP_INTERVAL_MS = 400
 
 interface SimulatedHunter {
   hunter: SeededHunter
@@ -21,7 +21,7 @@ function reportFailure(error: unknown): void {
   if (!(error instanceof ApiError)) console.error('A simulated hunter failed:', error)
 }
 
-async function takeTurn({ hunter, role }: SimulatedHunter): Promise<void> {
+async function runStep({ hunter, role }: SimulatedHunter): Promise<void> {
   const { party, ticket } = await hunter.call('getHuntState')
   await (party ? actInParty(hunter, party) : role(hunter, ticket))
 }
@@ -29,7 +29,7 @@ async function takeTurn({ hunter, role }: SimulatedHunter): Promise<void> {
 /** Starts hunters who use only the public API. Resolves with the function that stops them. */
 export async function startSimulation(
   { createHunter }: Pick<SeedContext, 'createHunter'>,
-  turnIntervalMs = TURN_INTERVAL_MS,
+  stepIntervalMs = STEP_INTERVAL_MS,
 ): Promise<() => Promise<void>> {
   const simulatedHunters: SimulatedHunter[] = []
 
@@ -72,14 +72,14 @@ export async function startSimulation(
   await addHunter('Moss', 'switch-axe', 150, createJoinerRole(Date.now()))
 
   let isRunning = true
-  async function runTurns(): Promise<void> {
-    for (let turnIndex = 0; isRunning; turnIndex++) {
-      const current = simulatedHunters[turnIndex % simulatedHunters.length]
-      if (current) await takeTurn(current).catch(reportFailure)
-      await sleep(turnIntervalMs)
+  async function runSteps(): Promise<void> {
+    for (let stepIndex = 0; isRunning; stepIndex++) {
+      const current = simulatedHunters[stepIndex % simulatedHunters.length]
+      if (current) await runStep(current).catch(reportFailure)
+      await sleep(stepIntervalMs)
     }
   }
-  const finished = runTurns()
+  const finished = runSteps()
 
   return async () => {
     isRunning = false

@@ -6,7 +6,7 @@ import { isSimulated } from './names'
 import { buildPostInput } from './post-input'
 import type { PostWording } from './post-input'
 
-/** What a simulated hunter does on a turn without a party. */
+/** What a simulated hunter does in a step without a party. */
 export type Role = (hunter: SeededHunter, ticket: Ticket | null) => Promise<unknown>
 
 /** Between them, these ranks can match a hunter of any rank on any quest. */

@@ -11,7 +11,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppTheme } from '../app/card/AppTheme'
 import { CrashScreen } from '../app/shell/CrashScreen'
 import { queryClient } from '../features/connection'
-import { AppNavigation } from '../navigation/AppNavigation'
+import { NavigationRoot } from '../navigation/NavigationRoot'
 import { registerServices, type Services } from '../services'
 import { startApp } from './start-app'
 import { scheduleWarmUp } from './warm-up'
@@ -40,7 +40,7 @@ export function createApp(services: Services): ComponentType {
             <AppTheme>
               <ErrorBoundary FallbackComponent={CrashScreen}>
                 <QueryClientProvider client={queryClient}>
-                  <AppNavigation />
+                  <NavigationRoot />
                 </QueryClientProvider>
               </ErrorBoundary>
             </AppTheme>

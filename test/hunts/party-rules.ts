@@ -7,7 +7,7 @@ function countBandStarts({ hunterRank }: WaitingTicket): number {
   return BAND_STARTS.filter((start) => hunterRank >= start).length
 }
 
-/** The matchmaker's rules that a party breaks, restated without its code so that they can judge it. */
+/** The matchmaker's rules that a party breaks, implemented independently as a test oracle. */
 export function listBrokenRules(
   questId: string | null,
   tickets: readonly WaitingTicket[],
@@ -37,5 +37,5 @@ export function listBrokenRules(
       ({ blockerId, blockedId }) => userIds.has(blockerId) && userIds.has(blockedId),
     ),
   }
-  return Object.entries(rules).flatMap(([name, isKept]) => (isKept ? [] : name))
+  return Object.entries(rules).flatMap(([name, isSatisfied]) => (isSatisfied ? [] : name))
 }

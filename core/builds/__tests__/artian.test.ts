@@ -1,11 +1,11 @@
 import { createLoadout, equipItems, getItem, getSkillId } from '../../../test/builds/loadouts'
 import { computeDamage, computeTotals, listReinforcementOptions, updateArtianRolls } from '..'
 
-const roll = (weaponName, rolls) => updateArtianRolls(createLoadout(weaponName), rolls)
-const repeat = (count, kind, level = 'I') => Array(count).fill({ kind, level })
+const applyRolls = (weaponName, rolls) => updateArtianRolls(createLoadout(weaponName), rolls)
+const createReinforcements = (count, kind, level = 'I') => Array(count).fill({ kind, level })
 
 test('each part adds 5 attack or 5 affinity', () => {
-  expect(computeDamage(roll('Varianza', { attackPartCount: 2 }))).toMatchObject({
+  expect(computeDamage(applyRolls('Varianza', { attackPartCount: 2 }))).toMatchObject({
     attack: 200,
     affinity: 10,
   })
@@ -16,25 +16,25 @@ test.each([
   [48, { element: 'fire', hasThreeMatchingParts: true }],
   [30, { element: 'blast' }],
   [25, { element: 'sleep' }],
-  [61, { element: 'fire', reinforcements: repeat(2, 'element') }],
+  [61, { element: 'fire', reinforcements: createReinforcements(2, 'element') }],
 ])('a great sword has element %d with %j', (expected, rolls) => {
-  expect(computeDamage(roll('Varianza', rolls)).element.value).toBe(expected)
+  expect(computeDamage(applyRolls('Varianza', rolls)).element.value).toBe(expected)
 })
 
 test.each([
   ['Greifen', 'fire'],
   ['Angelbein', 'sleep'],
 ])('%s has no %s value', (weaponName, element) => {
-  expect(computeDamage(roll(weaponName, { element })).element).toBeNull()
+  expect(computeDamage(applyRolls(weaponName, { element })).element).toBeNull()
 })
 
 test('Gogma reinforcements add to the base of the focus', () => {
   const reinforcements = [
-    ...repeat(2, 'attack', 'EX'),
-    ...repeat(1, 'attack', 'III'),
-    ...repeat(2, 'affinity', 'II'),
+    ...createReinforcements(2, 'attack', 'EX'),
+    ...createReinforcements(1, 'attack', 'III'),
+    ...createReinforcements(2, 'affinity', 'II'),
   ]
-  expect(computeDamage(roll('Ostrak Oblivion', { reinforcements }))).toMatchObject({
+  expect(computeDamage(applyRolls('Ostrak Oblivion', { reinforcements }))).toMatchObject({
     attack: 248,
     affinity: 2,
   })
@@ -42,43 +42,48 @@ test('Gogma reinforcements add to the base of the focus', () => {
 
 test('a sharpness reinforcement extends the top color', () => {
   expect(
-    computeDamage(roll('Varianza', { reinforcements: repeat(1, 'sharpness') })).sharpness,
+    computeDamage(applyRolls('Varianza', { reinforcements: createReinforcements(1, 'sharpness') }))
+      .sharpness,
   ).toEqual([80, 40, 60, 80, 70, 50, 0])
 })
 
 test('a plain Artian takes at most three affinity reinforcements', () => {
-  const options = listReinforcementOptions(getItem('Varianza'), repeat(3, 'affinity'))
+  const options = listReinforcementOptions(getItem('Varianza'), createReinforcements(3, 'affinity'))
   expect(options).toEqual([
-    ...repeat(1, 'attack'),
-    ...repeat(1, 'element'),
-    ...repeat(1, 'sharpness'),
+    ...createReinforcements(1, 'attack'),
+    ...createReinforcements(1, 'element'),
+    ...createReinforcements(1, 'sharpness'),
   ])
 })
 
 test('a Gogma Artian takes at most two EX reinforcements of a kind', () => {
   expect(
-    roll('Ostrak Oblivion', { reinforcements: repeat(3, 'attack', 'EX') }).artian.reinforcements,
+    applyRolls('Ostrak Oblivion', { reinforcements: createReinforcements(3, 'attack', 'EX') })
+      .artian.reinforcements,
   ).toHaveLength(2)
 })
 
 test('a Gogma Artian counts as one piece toward its rolled set bonus', () => {
   const loadout = equipItems(
-    roll('Ostrak Oblivion', { setBonusId: getSkillId("Gore Magala's Tyranny") }),
+    applyRolls('Ostrak Oblivion', { setBonusId: getSkillId("Gore Magala's Tyranny") }),
     'Gore Helm β',
   )
   expect(computeTotals(loadout).bonuses[0]).toMatchObject({ pieceCount: 2, level: 1 })
 })
 
 test('swapping to a plain Artian drops the rolls that only a Gogma Artian can have', () => {
-  const gogma = roll('Ostrak Oblivion', {
+  const gogma = applyRolls('Ostrak Oblivion', {
     element: 'ice',
     setBonusId: getSkillId('Gogmapocalypse'),
-    reinforcements: [...repeat(1, 'attack', 'EX'), ...repeat(1, 'attack')],
+    reinforcements: [
+      ...createReinforcements(1, 'attack', 'EX'),
+      ...createReinforcements(1, 'attack'),
+    ],
   })
   expect(equipItems(gogma, 'Varianza').artian).toMatchObject({
     element: 'ice',
     setBonusId: null,
-    reinforcements: repeat(1, 'attack'),
+    reinforcements: createReinforcements(1, 'attack'),
   })
 })
 

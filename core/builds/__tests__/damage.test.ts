@@ -36,7 +36,7 @@ function createInput({
   }
 }
 
-const evaluate = (fields) => evaluateDamage(createInput(fields))
+const evaluateInput = (fields) => evaluateDamage(createInput(fields))
 
 // Expected values from the tests of chanleyou/mhwilds-calculator (MIT).
 describe('reference values', () => {
@@ -54,21 +54,21 @@ describe('reference values', () => {
     skills: { 'Attack Boost': 5, 'Fire Attack': 1 },
     switches,
   }
-  const hitWith = (fields, motionValue) =>
-    computeHit(evaluate(fields), { motionValue, rawHitzone: 80, elementHitzone: 30 })
+  const computeHitDamage = (fields, motionValue) =>
+    computeHit(evaluateInput(fields), { motionValue, rawHitzone: 80, elementHitzone: 30 })
 
   test.each([
     [283.8, rawWeapon],
     [233.4, fireWeapon],
   ])('attack is %d', (expected, fields) => {
-    expect(evaluate(fields).attack).toBeCloseTo(expected, 1)
+    expect(evaluateInput(fields).attack).toBeCloseTo(expected, 1)
   })
 
   test.each([
     [22, fireWeapon],
     [29.8, { element: 18, skills: { 'Fire Attack': 3, Coalescence: 1 }, switches }],
   ])('element is %d', (expected, fields) => {
-    expect(evaluate(fields).element.value).toBeCloseTo(expected, 1)
+    expect(evaluateInput(fields).element.value).toBeCloseTo(expected, 1)
   })
 
   test.each([
@@ -76,11 +76,11 @@ describe('reference values', () => {
     [21, 59.4, fireWeapon],
     [45, 118.5, fireWeapon],
   ])('motion value %d hits for %d', (motionValue, expected, fields) => {
-    expect(hitWith(fields, motionValue).normal).toBe(expected)
+    expect(computeHitDamage(fields, motionValue).normal).toBe(expected)
   })
 
   test('a critical hit multiplies only the raw part', () => {
-    expect(hitWith(fireWeapon, 21).critical).toBe(72.3)
+    expect(computeHitDamage(fireWeapon, 21).critical).toBe(72.3)
   })
 })
 
@@ -122,7 +122,7 @@ describe('effective raw', () => {
     ],
     [217.88, 210, 15, { attack: 210, affinity: 15 }],
   ])('is %d at attack %d and affinity %d', (effectiveRaw, attack, affinity, fields) => {
-    const damage = evaluate(fields)
+    const damage = evaluateInput(fields)
     const figures = [damage.effectiveRaw, damage.attack, damage.affinity]
     expect(figures.map((figure) => Number(figure.toFixed(2)))).toEqual([
       effectiveRaw,
@@ -136,12 +136,12 @@ describe('effective raw', () => {
   })
 
   test('ignores levels past the cap', () => {
-    expect(evaluate({ skills: { Agitator: 7 } }).attack).toBe(220)
+    expect(evaluateInput({ skills: { Agitator: 7 } }).attack).toBe(220)
   })
 
   test('uses the Burst values of the weapon type', () => {
     const attacks = ['great-sword', 'bow'].map(
-      (type) => evaluate({ type, skills: { Burst: 1 } }).attack,
+      (type) => evaluateInput({ type, skills: { Burst: 1 } }).attack,
     )
     expect(attacks).toEqual([210, 206])
   })
@@ -155,31 +155,33 @@ describe('effective raw', () => {
 
 describe('element', () => {
   test('ignores the attack skill of another element', () => {
-    expect(evaluate({ element: 20, skills: { 'Ice Attack': 3 } }).element.value).toBe(20)
+    expect(evaluateInput({ element: 20, skills: { 'Ice Attack': 3 } }).element.value).toBe(20)
   })
 
   test('is capped at the larger of 2.3 times the base and the base plus 40', () => {
     const skills = { 'Dragon Attack': 3, Burst: 5, 'Convert Element': 3 }
     expect(
-      evaluate({ element: 10, kind: 'dragon', skills, switches: { 'convert-element': true } })
+      evaluateInput({ element: 10, kind: 'dragon', skills, switches: { 'convert-element': true } })
         .element.value,
     ).toBe(50)
   })
 
   test('a status takes status bonuses but no element bonuses', () => {
     expect(
-      evaluate({ element: 20, kind: 'poison', skills: { 'Poison Attack': 3, Burst: 5 } }).element
-        .value,
+      evaluateInput({ element: 20, kind: 'poison', skills: { 'Poison Attack': 3, Burst: 5 } })
+        .element.value,
     ).toBe(29)
   })
 })
 
 describe('switches', () => {
   test('a disabled condition adds nothing', () => {
-    expect(evaluate({ skills: { Agitator: 5 }, switches: { agitator: false } })).toMatchObject({
-      attack: 200,
-      affinity: 0,
-    })
+    expect(evaluateInput({ skills: { Agitator: 5 }, switches: { agitator: false } })).toMatchObject(
+      {
+        attack: 200,
+        affinity: 0,
+      },
+    )
   })
 
   test.each([
@@ -189,12 +191,12 @@ describe('switches', () => {
     'the wound bonus gives affinity %d when the weak point switch is %s',
     (expected, isWeakPoint) => {
       const switches = { 'weakness-exploit': isWeakPoint, 'weakness-exploit-wound': true }
-      expect(evaluate({ skills: { 'Weakness Exploit': 5 }, switches }).affinity).toBe(expected)
+      expect(evaluateInput({ skills: { 'Weakness Exploit': 5 }, switches }).affinity).toBe(expected)
     },
   )
 
   test('recovering from frenzy adds 15 affinity on top of Antivirus', () => {
-    expect(evaluate({ skills: { "Gore Magala's Tyranny": 4, Antivirus: 3 } })).toMatchObject({
+    expect(evaluateInput({ skills: { "Gore Magala's Tyranny": 4, Antivirus: 3 } })).toMatchObject({
       attack: 215,
       affinity: 25,
     })
@@ -206,7 +208,7 @@ describe('switches', () => {
     ["Seregios's Tenacity", 4],
   ])('%s adds nothing without the skill that it extends', (name, points) => {
     expect(
-      evaluate({ skills: { [name]: points }, switches: { 'seregioss-tenacity': true } })
+      evaluateInput({ skills: { [name]: points }, switches: { 'seregioss-tenacity': true } })
         .effectiveRaw,
     ).toBe(200)
   })

@@ -16,16 +16,16 @@ export function findMistypedName(
   if (length < MIN_QUERY_LENGTH) return undefined
   const maxErrorCount = length < TWO_ERROR_QUERY_LENGTH ? 1 : 2
   const queryMask = getLetterMask(compactQuery)
-  const countOddLetters = ({ compactName }: IndexEntry): number =>
+  const countDifferingLetters = ({ compactName }: IndexEntry): number =>
     countBits(queryMask ^ getLetterMask(compactName))
-  const shortlist = kinds
+  const candidates = kinds
     .flatMap((kind) =>
       getIndex(kind).filter(({ compactName }) => Math.abs(compactName.length - length) <= 1),
     )
-    .filter((entry) => countOddLetters(entry) <= maxErrorCount + 1)
+    .filter((entry) => countDifferingLetters(entry) <= maxErrorCount + 1)
     // Fuse breaks ties by this order.
-    .sort((a, b) => countOddLetters(a) - countOddLetters(b))
-  const fuse = new Fuse(shortlist, {
+    .sort((a, b) => countDifferingLetters(a) - countDifferingLetters(b))
+  const fuse = new Fuse(candidates, {
     keys: ['compactName'],
     threshold: maxErrorCount / length,
     ignoreLocation: true,

@@ -18,7 +18,7 @@ describe('rollQuest', () => {
       .map((value) => value / 1000)
     for (let lowestRank = 1; lowestRank <= 101; lowestRank++) {
       for (const partySize of [1, 2, 3, 4]) {
-        const unfitQuests = fractions
+        const ineligibleQuests = fractions
           .map((fraction) => rollQuest({ lowestRank, partySize }, () => fraction))
           .filter(
             (quest) =>
@@ -27,7 +27,7 @@ describe('rollQuest', () => {
               quest.maxPlayers < partySize ||
               !quest.targets.some(({ isLarge }) => isLarge),
           )
-        expect(unfitQuests).toEqual([])
+        expect(ineligibleQuests).toEqual([])
       }
     }
   })

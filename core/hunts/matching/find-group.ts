@@ -24,10 +24,10 @@ function canAddTo<Ticket extends WaitingTicket>(
   )
 }
 
-/** The `limit` oldest entries that could join `founders` on `questId`, oldest first. */
+/** The `limit` oldest entries that could join `initialEntries` on `questId`, oldest first. */
 function listCandidates<Ticket extends WaitingTicket>(
   pool: TicketPool<Ticket>,
-  { questId, entries: founders }: Pick<Group<Ticket>, 'questId' | 'entries'>,
+  { questId, entries: initialEntries }: Pick<Group<Ticket>, 'questId' | 'entries'>,
   limit: number,
   isBlocked: BlockCheck,
 ): QueueEntry<Ticket>[] {
@@ -44,7 +44,7 @@ function listCandidates<Ticket extends WaitingTicket>(
     if (!oldest) break
     if (oldest === forQuest) questCount++
     else anyQuestCount++
-    if (canAddTo(founders, oldest, isBlocked)) candidates.push(oldest)
+    if (canAddTo(initialEntries, oldest, isBlocked)) candidates.push(oldest)
   }
   return candidates
 }
@@ -90,7 +90,7 @@ function completeGroup<Ticket extends WaitingTicket>(
 }
 
 /** Full beats partial, then larger beats smaller, then the one that was complete first. */
-function pickBetterGroup<Ticket extends WaitingTicket>(
+function selectBetterGroup<Ticket extends WaitingTicket>(
   left: Group<Ticket>,
   right: Group<Ticket>,
 ): Group<Ticket> {
@@ -110,10 +110,10 @@ export function findGroup<Ticket extends WaitingTicket>(
   isBlocked: BlockCheck,
 ): Group<Ticket> {
   const { questId, hunterRank } = anchor.ticket
-  const alone = { questId, entries: [anchor], isFull: false }
-  let best: Group<Ticket> = alone
+  const anchorGroup = { questId, entries: [anchor], isFull: false }
+  let best: Group<Ticket> = anchorGroup
   for (const pool of anchor.pools)
-    best = pickBetterGroup(best, completeGroup(pool, alone, isBlocked))
+    best = selectBetterGroup(best, completeGroup(pool, anchorGroup, isBlocked))
   if (questId !== null) return best
 
   // A ticket for any quest also tries the quest of each partner who could improve on `best`.
@@ -123,8 +123,8 @@ export function findGroup<Ticket extends WaitingTicket>(
       if (!partner || (best.isFull && partner.position > getNewestPosition(best))) break
       const partnerQuestId = partner.ticket.questId
       if (partnerQuestId === null || hunterRank < getQuestMinRank(partnerQuestId)) continue
-      if (!canAddTo(alone.entries, partner, isBlocked)) continue
-      best = pickBetterGroup(
+      if (!canAddTo(anchorGroup.entries, partner, isBlocked)) continue
+      best = selectBetterGroup(
         best,
         completeGroup(pool, { questId: partnerQuestId, entries: [anchor, partner] }, isBlocked),
       )

@@ -58,7 +58,7 @@ export function listWidenings(
     .slice(0, MAX_WIDENINGS)
 }
 
-/** The median wait of ended searches. A timeout counts as endless, so it cannot flatter the figure. */
+/** The median wait of ended searches. A timeout counts as infinite, so it cannot lower the median. */
 export function estimateUsualWait(
   endedTickets: readonly Pick<Ticket, 'state' | 'createdAt' | 'endedAt'>[],
 ): number | null {

@@ -68,7 +68,7 @@ function createPoolsByBand<Ticket extends WaitingTicket>(): TicketPool<Ticket>[]
   return RANK_BANDS.map((_, bandIndex) => pools.slice(Math.max(0, bandIndex - 1), bandIndex + 1))
 }
 
-/** Returns an entry for each ticket, oldest first, filed in its pools. */
+/** Returns an entry for each ticket, oldest first, added to its pools. */
 export function indexTickets<Ticket extends WaitingTicket>(
   tickets: readonly Ticket[],
 ): QueueEntry<Ticket>[] {

@@ -1,10 +1,10 @@
 import type { Gear } from '../gear'
 import type { Candidate } from '../stages/candidates'
-import { getOptimisticScore } from './tally'
-import type { Tally } from './tally'
+import { getOptimisticScore } from './running-totals'
+import type { RunningTotals } from './running-totals'
 
-/** The most that some gear can improve each field of a tally. Levels past a target add less. */
-export interface Gain extends Tally {
+/** The most that some gear can improve each of the running totals. Levels past a target add less. */
+export interface Gain extends RunningTotals {
   /** The slacks and the base score together, which is tighter than their separate maxima. */
   score: number
 }

@@ -1,6 +1,6 @@
 import type { Candidate } from '../stages/candidates'
 import type { Kit } from '../stages/kits'
-import { INVALID_SCORE } from './tally'
+import { INVALID_SCORE } from './running-totals'
 
 export interface RankedSet {
   kit: Kit
@@ -30,15 +30,15 @@ export function createRanking(capacity: number): Ranking {
     getCutoff: () => sets[capacity - 1]?.score ?? INVALID_SCORE,
     offer(kit, pieces, score) {
       // An insertion sort that stops at the combination's earlier entry, or drops the last one.
-      let carried: RankedSet = { kit, pieces: pieces.slice(), score }
+      let pendingSet: RankedSet = { kit, pieces: pieces.slice(), score }
       for (let index = 0, set; (set = sets[index]); index++) {
         if (set.score < score) {
-          sets[index] = carried
-          carried = set
+          sets[index] = pendingSet
+          pendingSet = set
         }
         if (haveSamePieces(set.pieces, pieces)) return
       }
-      if (sets.length < capacity) sets.push(carried)
+      if (sets.length < capacity) sets.push(pendingSet)
     },
   }
 }

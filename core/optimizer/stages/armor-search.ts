@@ -2,16 +2,16 @@
 import { ZERO_GAIN } from '../scoring/gain'
 import type { Gain } from '../scoring/gain'
 import type { Ranking } from '../scoring/ranking'
-import { FREE_SIZE_WEIGHT, getFreeSize } from '../scoring/sockets'
 import {
-  createTally,
+  createTotals,
   EQUIP,
   getOptimisticScore,
-  scoreTally,
+  scoreTotals,
   UNEQUIP,
-  updateTally,
-} from '../scoring/tally'
-import type { Tally } from '../scoring/tally'
+  updateTotals,
+} from '../scoring/running-totals'
+import type { RunningTotals } from '../scoring/running-totals'
+import { FREE_SIZE_WEIGHT, getFreeSize } from '../scoring/sockets'
 import type { Steps } from '../types'
 import { createBounds } from './bounds'
 import type { BoundNode } from './bounds'
@@ -27,7 +27,7 @@ export interface ArmorSide {
 }
 
 interface Search {
-  tally: Tally
+  totals: RunningTotals
   minFreeCount: number
   /** Only sets that score above this are of interest. */
   cutoff: number
@@ -70,27 +70,27 @@ export function* prepareArmorSide(
 }
 
 /**
- * Whether the tally, with the most that `first` and `second` can add, is valid and above the cutoff.
+ * Whether `totals`, plus the most that `first` and `second` can add, is valid and above the cutoff.
  * Validity and score only improve with each field, so no completion succeeds where this fails.
  */
 function canSucceed(search: Search, first: Gain, second: Gain): boolean {
-  const { tally } = search
-  const slack3 = tally.slack3 + first.slack3 + second.slack3
+  const { totals } = search
+  const slack3 = totals.slack3 + first.slack3 + second.slack3
   if (slack3 < 0) return false
-  const slack2 = tally.slack2 + first.slack2 + second.slack2
+  const slack2 = totals.slack2 + first.slack2 + second.slack2
   if (slack2 < 0) return false
-  const slack1 = tally.slack1 + first.slack1 + second.slack1
+  const slack1 = totals.slack1 + first.slack1 + second.slack1
   if (slack1 < search.minFreeCount) return false
-  if (tally.shortfall > first.shortfall + second.shortfall) return false
-  const baseScore = tally.baseScore + first.baseScore + second.baseScore
+  if (totals.shortfall > first.shortfall + second.shortfall) return false
+  const baseScore = totals.baseScore + first.baseScore + second.baseScore
   return getFreeSize(slack1, slack2, slack3) * FREE_SIZE_WEIGHT + baseScore > search.cutoff
 }
 
 /** Equips the frame's next piece that survives the bounds, and returns the node that follows it. */
 function equipNextPiece(search: Search, frame: Frame): BoundNode | null {
-  const { tally, cutoff } = search
-  if (frame.equipped) updateTally(tally, frame.equipped, UNEQUIP)
-  const deficit = cutoff - getOptimisticScore(tally)
+  const { totals, cutoff } = search
+  if (frame.equipped) updateTotals(totals, frame.equipped, UNEQUIP)
+  const deficit = cutoff - getOptimisticScore(totals)
   let { choiceIndex } = frame
   for (let branch; (branch = frame.node.branches[frame.branchIndex]); frame.branchIndex++) {
     // Branches and choices are sorted by score, so the first that falls short rules out the rest.
@@ -101,13 +101,13 @@ function equipNextPiece(search: Search, frame: Frame): BoundNode | null {
       if (choice.gain.score + rest.score <= deficit) break
       if (!canSucceed(search, choice.gain, rest)) continue
       // Equipping replaces the piece's optimistic gain with its exact one.
-      updateTally(tally, choice.candidate, EQUIP)
-      if (getOptimisticScore(tally) + rest.score > cutoff && canSucceed(search, ZERO_GAIN, rest)) {
+      updateTotals(totals, choice.candidate, EQUIP)
+      if (getOptimisticScore(totals) + rest.score > cutoff && canSucceed(search, ZERO_GAIN, rest)) {
         frame.choiceIndex = choiceIndex
         frame.equipped = search.pieces[frame.depth] = choice.candidate
         return next
       }
-      updateTally(tally, choice.candidate, UNEQUIP)
+      updateTotals(totals, choice.candidate, UNEQUIP)
     }
     choiceIndex = 0
   }
@@ -121,14 +121,14 @@ function createFrame(parent: Frame | null, node: BoundNode): Frame {
 
 /** Offers `ranking` every combination of undominated pieces that, with `kit`, beats its cutoff. */
 export function* searchArmor(side: ArmorSide, kit: Kit, ranking: Ranking): Steps {
-  const tally = createTally(side.requirements)
-  updateTally(tally, kit, EQUIP)
+  const totals = createTotals(side.requirements)
+  updateTotals(totals, kit, EQUIP)
   const root = yield* side.getRootNode()
   const { minFreeCount } = kit.source
   // Each required empty socket has size 1 or more, so every valid set scores above this.
   const validityCutoff = kit.baseScore + minFreeCount * FREE_SIZE_WEIGHT - 1
   const cutoff = Math.max(validityCutoff, ranking.getCutoff())
-  const search: Search = { tally, minFreeCount, cutoff, pieces: [] }
+  const search: Search = { totals, minFreeCount, cutoff, pieces: [] }
 
   function visitNodes(start: Frame): Frame | null {
     let frame: Frame | null = start
@@ -137,7 +137,7 @@ export function* searchArmor(side: ArmorSide, kit: Kit, ranking: Ranking): Steps
       if (next === null) frame = frame.parent
       else if (next.branches.length > 0) frame = createFrame(frame, next)
       else {
-        ranking.offer(kit, search.pieces, scoreTally(tally, minFreeCount))
+        ranking.offer(kit, search.pieces, scoreTotals(totals, minFreeCount))
         search.cutoff = Math.max(validityCutoff, ranking.getCutoff())
       }
     }

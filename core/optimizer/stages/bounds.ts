@@ -2,7 +2,7 @@
 //
 // Bonuses, and skills with too few decorations, must come from the gear itself. They force weak
 // pieces into a set, so a bound that ignored them would prune little. The bounds therefore form a
-// graph, with a node for each part and each combination of such levels still owed.
+// graph, with a node for each part and each combination of such levels still missing.
 import { createZeroGain, raiseBound, rankByGain, ZERO_GAIN } from '../scoring/gain'
 import type { Choice, Gain } from '../scoring/gain'
 import type { Steps } from '../types'
@@ -28,7 +28,7 @@ export interface BoundNode {
   branches: Branch[]
 }
 
-/** A tracked requirement. The levels owed of each form one mixed-radix number, the state. */
+/** A tracked requirement. The levels missing of each form one mixed-radix number, the state. */
 interface Digit {
   requirement: Requirement
   placeValue: number
@@ -80,8 +80,8 @@ function getNextState(state: number, { levels }: ChoiceGroup): number {
   let nextState = state
   for (let index = 0, entry; (entry = levels[index]); index++) {
     const { placeValue, radix } = entry.digit
-    const owed = ((state / placeValue) | 0) % radix
-    nextState -= (entry.level < owed ? entry.level : owed) * placeValue
+    const missingLevels = ((state / placeValue) | 0) % radix
+    nextState -= (entry.level < missingLevels ? entry.level : missingLevels) * placeValue
   }
   return nextState
 }

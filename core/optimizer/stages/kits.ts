@@ -58,7 +58,7 @@ export function* selectTalismans(
   return frontier.map((candidate) => candidate.source)
 }
 
-/** Dominated kits are dropped for good: an answer holds each armor combination with one kit only. */
+/** Dominated kits are dropped permanently: a result holds each armor combination with one kit only. */
 export function* createKits(
   pool: Pool,
   weaponSide: WeaponSide,

@@ -8,14 +8,14 @@ import { rankByGain } from '../scoring/gain'
 import type { Choice } from '../scoring/gain'
 import type { Ranking } from '../scoring/ranking'
 import {
-  createTally,
+  createTotals,
   EQUIP,
   getOptimisticScore,
-  scoreTally,
+  scoreTotals,
   UNEQUIP,
-  updateTally,
-} from '../scoring/tally'
-import type { Tally } from '../scoring/tally'
+  updateTotals,
+} from '../scoring/running-totals'
+import type { RunningTotals } from '../scoring/running-totals'
 import type { Steps } from '../types'
 import type { Candidate } from './candidates'
 import type { Kit } from './kits'
@@ -23,33 +23,33 @@ import type { RequirementMap } from './requirements'
 
 interface Walk {
   ranking: Ranking
-  tally: Tally
+  totals: RunningTotals
   pieces: Candidate[]
   listSubstitutes: (piece: Candidate) => Choice[]
 }
 
 /** Parts before `firstPart` stay as they are, so that each combination is visited once. */
 function substituteFrom(walk: Walk, kit: Kit, firstPart: number): void {
-  const { ranking, tally, pieces } = walk
+  const { ranking, totals, pieces } = walk
   for (let part = firstPart, original; (original = pieces[part]); part++) {
     if (original.dominated === null) continue
     const substitutes = walk.listSubstitutes(original)
-    updateTally(tally, original, UNEQUIP)
-    const partialScore = getOptimisticScore(tally)
+    updateTotals(totals, original, UNEQUIP)
+    const partialScore = getOptimisticScore(totals)
     for (let index = 0, choice; (choice = substitutes[index]); index++) {
       const cutoff = ranking.getCutoff()
       if (partialScore + choice.gain.score <= cutoff) break
-      updateTally(tally, choice.candidate, EQUIP)
-      const score = scoreTally(tally, kit.source.minFreeCount)
+      updateTotals(totals, choice.candidate, EQUIP)
+      const score = scoreTotals(totals, kit.source.minFreeCount)
       if (score > cutoff) {
         pieces[part] = choice.candidate
         ranking.offer(kit, pieces, score)
         substituteFrom(walk, kit, part)
       }
-      updateTally(tally, choice.candidate, UNEQUIP)
+      updateTotals(totals, choice.candidate, UNEQUIP)
     }
     pieces[part] = original
-    updateTally(tally, original, EQUIP)
+    updateTotals(totals, original, EQUIP)
   }
 }
 
@@ -61,16 +61,16 @@ export function* substitutePieces(
   const listSubstitutes = memoizeByKey((piece: Candidate) => rankByGain(piece.dominated ?? []))
   for (const set of ranking.sets.slice()) {
     if (set.score <= ranking.getCutoff()) return
-    const tally = createTally(requirements)
-    const walk = { ranking, tally, pieces: set.pieces.slice(), listSubstitutes }
-    set.pieces.forEach((piece) => updateTally(tally, piece, EQUIP))
+    const totals = createTotals(requirements)
+    const walk = { ranking, totals, pieces: set.pieces.slice(), listSubstitutes }
+    set.pieces.forEach((piece) => updateTotals(totals, piece, EQUIP))
     for (const kit of kits) {
-      updateTally(tally, kit, EQUIP)
-      if (scoreTally(tally, kit.source.minFreeCount) > ranking.getCutoff()) {
+      updateTotals(totals, kit, EQUIP)
+      if (scoreTotals(totals, kit.source.minFreeCount) > ranking.getCutoff()) {
         substituteFrom(walk, kit, 0)
         yield
       }
-      updateTally(tally, kit, UNEQUIP)
+      updateTotals(totals, kit, UNEQUIP)
     }
   }
 }

@@ -1,9 +1,9 @@
 // Stage 4: the best weapon and weapon decorations for what a talisman contributes to them.
 import type { Decoration } from '../../catalog'
 import type { Gear } from '../gear'
+import { createTotals, EQUIP, UNEQUIP, updateTotals } from '../scoring/running-totals'
+import type { RunningTotals } from '../scoring/running-totals'
 import { FREE_SIZE_WEIGHT, getFreeSize } from '../scoring/sockets'
-import { createTally, EQUIP, UNEQUIP, updateTally } from '../scoring/tally'
-import type { Tally } from '../scoring/tally'
 import { createCandidate, findGrant, getSignature, selectUndominated } from './candidates'
 import type { Goal } from './candidates'
 import type { Pool } from './pool'
@@ -20,7 +20,7 @@ export interface WeaponFill {
 }
 
 interface FillSearch {
-  tally: Tally
+  totals: RunningTotals
   /** Each requirement with the decorations that supply it, fewest first. */
   suppliers: { requirement: Requirement; decorations: OwnedDecoration[] }[]
   maxLevelsPerDecoration: number
@@ -39,14 +39,14 @@ function isDominated(fills: WeaponFill[], freeCount: number, score: number): boo
 
 /** Meets the requirements in order. `firstIndex` keeps one multiset from being tried in two orders. */
 function fillSockets(search: FillSearch, weapon: Gear, position: number, firstIndex: number): void {
-  const { tally } = search
+  const { totals } = search
   // Every further decoration takes a socket, so these are upper bounds, and exact once none is needed.
-  const slack1 = tally.slack1 - Math.ceil(tally.shortfall / search.maxLevelsPerDecoration)
-  if (slack1 < 0 || tally.slack2 < 0 || tally.slack3 < 0) return
+  const slack1 = totals.slack1 - Math.ceil(totals.shortfall / search.maxLevelsPerDecoration)
+  if (slack1 < 0 || totals.slack2 < 0 || totals.slack3 < 0) return
   const freeCount = slack1 < search.minFreeSlots ? slack1 : search.minFreeSlots
   const score =
     search.goal === 'best'
-      ? getFreeSize(slack1, tally.slack2, tally.slack3) * FREE_SIZE_WEIGHT + tally.baseScore
+      ? getFreeSize(slack1, totals.slack2, totals.slack3) * FREE_SIZE_WEIGHT + totals.baseScore
       : 0
   if (isDominated(search.fills, freeCount, score)) return
 
@@ -61,15 +61,15 @@ function fillSockets(search: FillSearch, weapon: Gear, position: number, firstIn
     return
   }
   for (let index = firstIndex, candidate; (candidate = supplier.decorations[index]); index++) {
-    const stock = candidate.source
-    if (stock.count === 0) continue
-    stock.count--
-    search.placed.push(stock.decoration)
-    updateTally(tally, candidate, EQUIP)
+    const ownedDecoration = candidate.source
+    if (ownedDecoration.count === 0) continue
+    ownedDecoration.count--
+    search.placed.push(ownedDecoration.decoration)
+    updateTotals(totals, candidate, EQUIP)
     fillSockets(search, weapon, position, index)
-    updateTally(tally, candidate, UNEQUIP)
+    updateTotals(totals, candidate, UNEQUIP)
     search.placed.pop()
-    stock.count++
+    ownedDecoration.count++
   }
 }
 
@@ -86,7 +86,7 @@ export function createWeaponSolver(
   const weapons = selectUndominated(pool.weapons, 'weapon', requirements, goal)
   const decorations = selectDecorations(pool, requirements)
   const search: FillSearch = {
-    tally: createTally(requirements),
+    totals: createTotals(requirements),
     suppliers: Array.from(requirements.values(), (requirement) => ({
       requirement,
       decorations: decorations.filter(({ grants }) => findGrant(grants, requirement)),
@@ -112,13 +112,13 @@ export function createWeaponSolver(
     if (knownFills) return knownFills
 
     search.fills = []
-    updateTally(search.tally, contribution, EQUIP)
+    updateTotals(search.totals, contribution, EQUIP)
     weapons.forEach((weapon) => {
-      updateTally(search.tally, weapon, EQUIP)
+      updateTotals(search.totals, weapon, EQUIP)
       fillSockets(search, weapon.source, 0, 0)
-      updateTally(search.tally, weapon, UNEQUIP)
+      updateTotals(search.totals, weapon, UNEQUIP)
     })
-    updateTally(search.tally, contribution, UNEQUIP)
+    updateTotals(search.totals, contribution, UNEQUIP)
     fillsBySignature.set(signature, search.fills)
     return search.fills
   }

@@ -3,7 +3,7 @@
 import { getSkillLevel } from '../../builds/totals'
 import type { Skill } from '../../catalog'
 import type { RankedSet } from '../scoring/ranking'
-import { createTally, EQUIP, updateTally } from '../scoring/tally'
+import { createTotals, EQUIP, updateTotals } from '../scoring/running-totals'
 import { createCandidate } from '../stages/candidates'
 import type { Pool } from '../stages/pool'
 import { createArmorRequirements } from '../stages/requirements'
@@ -30,11 +30,11 @@ export function createProvenLevels(pool: Pool, targets: Targets): ProvenLevels {
   return {
     recordValidSet({ kit, pieces }) {
       const { talisman, fill, minFreeCount } = kit.source
-      const tally = createTally(requirements)
+      const totals = createTotals(requirements)
       const amounts = new Map<string, number>()
       for (const gear of [talisman, fill.weapon, ...pieces.map(({ source }) => source)]) {
-        updateTally(
-          tally,
+        updateTotals(
+          totals,
           createCandidate(gear, gear.skills, requirements, gear.armorCounts, 0),
           EQUIP,
         )
@@ -42,11 +42,11 @@ export function createProvenLevels(pool: Pool, targets: Targets): ProvenLevels {
           amounts.set(skillId, (amounts.get(skillId) ?? 0) + level),
         )
       }
-      const spareCount = tally.slack1 - minFreeCount
+      const spareCount = totals.slack1 - minFreeCount
       const capacities = [
         spareCount,
-        Math.min(spareCount, tally.slack2),
-        Math.min(spareCount, tally.slack2, tally.slack3),
+        Math.min(spareCount, totals.slack2),
+        Math.min(spareCount, totals.slack2, totals.slack3),
       ]
       bestCapacities = capacities.map((capacity, index) =>
         Math.max(capacity, bestCapacities[index] ?? 0),

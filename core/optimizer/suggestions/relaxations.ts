@@ -32,16 +32,21 @@ function* findHighestValue(
 /** Gives each target, in order, the highest value that those before it leave room for. */
 function* findCombinedChanges(pool: Pool, query: Query): Steps<LoweredTarget[] | null> {
   const changes: LoweredTarget[] = []
-  let kept: Targets = { skills: [], bonuses: [], minFreeSlots: 0 }
+  let feasibleTargets: Targets = { skills: [], bonuses: [], minFreeSlots: 0 }
   for (const skill of listTargetSkillIds(query).map(pool.index.getSkill)) {
     const from = getTargetLevel(query, skill)
-    const to = yield* findHighestValue(pool, from, (level) => setTargetLevel(kept, skill, level))
+    const to = yield* findHighestValue(pool, from, (level) =>
+      setTargetLevel(feasibleTargets, skill, level),
+    )
     if (to === null) return null
     if (to < from) changes.push({ kind: 'target', skillId: skill.id, from, to })
-    kept = setTargetLevel(kept, skill, to)
+    feasibleTargets = setTargetLevel(feasibleTargets, skill, to)
   }
   const from = query.minFreeSlots
-  const to = yield* findHighestValue(pool, from, (minFreeSlots) => ({ ...kept, minFreeSlots }))
+  const to = yield* findHighestValue(pool, from, (minFreeSlots) => ({
+    ...feasibleTargets,
+    minFreeSlots,
+  }))
   if (to === null) return null
   if (to < from) changes.push({ kind: 'free-slots', from, to })
   return changes

@@ -24,7 +24,7 @@ interface Context {
   weaponSide: WeaponSide
   armorSide: ArmorSide
   /** Whether any armor completes a kit, by the kit's signature. */
-  kitVerdicts: Map<string, boolean>
+  kitFeasibilityCache: Map<string, boolean>
   proven: ProvenLevels
   /** By decoration size: no valid set has room for more. */
   capacityLimits: Map<number, number>
@@ -88,7 +88,7 @@ function* findArmorSkillLevel(context: Context, skill: Skill): Steps<number> {
 
 /** Counts down from the cap: a level out of reach is mostly refuted without an armor search. */
 function* findWeaponSkillLevel(context: Context, skill: Skill): Steps<number> {
-  const { query, armorSide, kitVerdicts } = context
+  const { query, armorSide, kitFeasibilityCache } = context
   const pool = context.widenPool(skill.id)
   for (let level = skill.maxLevel; level > 0; level--) {
     const weaponSide = prepareWeaponSide(pool, setTargetLevel(query, skill, level), 'any')
@@ -99,8 +99,9 @@ function* findWeaponSkillLevel(context: Context, skill: Skill): Steps<number> {
       query.minFreeSlots,
     )) {
       const signature = getSignature(kit)
-      const isValid = kitVerdicts.get(signature) ?? (yield* findArmor(armorSide, kit)) !== null
-      kitVerdicts.set(signature, isValid)
+      const isValid =
+        kitFeasibilityCache.get(signature) ?? (yield* findArmor(armorSide, kit)) !== null
+      kitFeasibilityCache.set(signature, isValid)
       if (isValid) return level
     }
   }
@@ -140,7 +141,7 @@ export function createStillFitsSearch(index: GearIndex, query: Query): Task<Skil
       widenPool: yield* createPoolWidener(fullPool, pool),
       weaponSide,
       armorSide: yield* prepareArmorSide(pool, createArmorRequirements(pool, query), 'any'),
-      kitVerdicts: new Map(),
+      kitFeasibilityCache: new Map(),
       proven: createProvenLevels(pool, query),
       capacityLimits: new Map(),
     }

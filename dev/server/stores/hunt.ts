@@ -126,13 +126,13 @@ function createTicketStore(database: MemoryDatabase): TicketStore {
 
 function createMatchQueueStore(database: MemoryDatabase): MatchQueueStore {
   const tickets = database.open(ticketsTable)
-  const byAge = (left: { createdAt: number }, right: { createdAt: number }): number =>
+  const compareByAge = (left: { createdAt: number }, right: { createdAt: number }): number =>
     left.createdAt - right.createdAt
   return {
     lockRegions: async () => {},
     async read(filter) {
       const arrivalUserIds = filter.arrivals.map(({ userId }) => userId)
-      const runningTickets = tickets.list(({ state }) => state === 'searching').sort(byAge)
+      const runningTickets = tickets.list(({ state }) => state === 'searching').sort(compareByAge)
       const isInScope = ({ region, questId }: Pick<Ticket, 'region' | 'questId'>): boolean =>
         filter.regions.includes(region) &&
         (!questId || (filter.questIds?.includes(questId) ?? true))
@@ -146,7 +146,7 @@ function createMatchQueueStore(database: MemoryDatabase): MatchQueueStore {
         openParties: database
           .open(partiesTable)
           .list((party) => party.isInQueue && isInScope(party))
-          .sort(byAge)
+          .sort(compareByAge)
           .map((row) => {
             const party = toPartyRecord(database, row)
             const times = party.members.flatMap(({ userId, joinedAt }) => [

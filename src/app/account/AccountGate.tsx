@@ -7,8 +7,8 @@ import { ScrollPage } from '../../components/templates'
 import { useSessionStore } from '../../features/account/session-store'
 import { BannedPage } from './BannedPage'
 import { BenefitRow } from './BenefitRow'
-import { GUEST_PITCHES } from './guest-pitches'
 import { SceneHeading } from './SceneHeading'
+import { SIGN_IN_PROMPTS } from './sign-in-prompts'
 import { SignInButtons } from './SignInButtons'
 
 export interface AccountProps {
@@ -16,7 +16,7 @@ export interface AccountProps {
 }
 
 export interface AccountGateProps {
-  feature?: keyof typeof GUEST_PITCHES
+  feature?: keyof typeof SIGN_IN_PROMPTS
   title: string
   /** Header buttons that a guest can use. */
   guestActions?: ReactNode
@@ -40,7 +40,7 @@ export function AccountGate({
   if (account?.bannedAt && !allowsBanned) return <BannedPage title={title} />
   if (account) return <Fragment key={account.id}>{children(account)}</Fragment>
 
-  const { heading, benefits } = GUEST_PITCHES[feature]
+  const { heading, benefits } = SIGN_IN_PROMPTS[feature]
   return (
     <ScrollPage title={title} actions={guestActions}>
       <SceneHeading {...heading} />

@@ -14,9 +14,9 @@ import { OfflineBanner } from '../account/OfflineBanner'
 import { BuildSummaryCard } from '../builds/BuildSummaryCard'
 import { QueryPlaceholder } from '../shell/QueryPlaceholder'
 import { HunterActions } from '../social/HunterActions'
+import { EquippedCosmeticList } from './guild-card/EquippedCosmeticList'
 import { GuildCard } from './guild-card/GuildCard'
 import { useHeroPlayback } from './guild-card/use-hero-playback'
-import { WornCosmetics } from './guild-card/WornCosmetics'
 import { PageTheme } from './PageTheme'
 
 const TITLE = 'Guild card'
@@ -59,7 +59,7 @@ function PublicCardPage({ account, hunterId }: AccountProps & { hunterId: string
           <HunterActions hunter={card} />
         )}
         {card.favoriteBuild && <ImportableBuild build={card.favoriteBuild} />}
-        <WornCosmetics equipped={card.equipped} />
+        <EquippedCosmeticList equipped={card.equipped} />
       </>
     )
   }

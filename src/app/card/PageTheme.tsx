@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 
-import { ThemeBackdrop } from '../../components/cosmetics'
+import { ThemeWallpaper } from '../../components/cosmetics'
 import { resolveThemeId, ThemeScope, type ColorMode } from '../../theme'
 
 interface PageThemeProps {
@@ -15,7 +15,7 @@ export function PageTheme({ themeId, mode, children }: PageThemeProps): ReactEle
     <ThemeScope
       themeId={resolveThemeId(themeId)}
       mode={mode}
-      Backdrop={ThemeBackdrop}
+      Backdrop={ThemeWallpaper}
       className="flex-1 overflow-hidden bg-page"
     >
       {children}

@@ -32,7 +32,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
   const messageId = target?.messageId
   const subject = messageId ? { messageId } : { userId: target?.hunter?.id }
   const name = getDisplayName(target?.hunter ?? null)
-  const evidence = messageId
+  const reportedContent = messageId
     ? 'this message and the few around it'
     : 'their name and latest public messages'
   return (
@@ -41,7 +41,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
       isVisible={target !== null}
       onClose={onClose}
     >
-      <Text tone="muted">{`A moderator will see ${evidence}. ${name} won’t be told who reported them.`}</Text>
+      <Text tone="muted">{`A moderator will see ${reportedContent}. ${name} won’t be told who reported them.`}</Text>
       <RowGroup>
         {REPORT_REASONS.map((reason) => (
           <Row

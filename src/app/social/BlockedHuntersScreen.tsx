@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Card } from '../../components/atoms'
 import { EmptyView, Notice } from '../../components/molecules'
 import { ListPage } from '../../components/templates'
-import { describeStranger } from '../../features/social/hunter-list'
+import { describeUnknownHunter } from '../../features/social/hunter-list'
 import { useSocialQuery } from '../../features/social/queries'
 import { unblockHunter } from '../../features/social/relation-actions'
 import { AccountGate } from '../account/AccountGate'
@@ -27,7 +27,7 @@ function BlockedHuntersPage(): ReactElement {
       keyExtractor={({ id }) => id}
       renderItem={({ item: hunter }) => (
         <Card padding="tile">
-          <HunterRow hunter={hunter} detail={describeStranger(hunter)}>
+          <HunterRow hunter={hunter} detail={describeUnknownHunter(hunter)}>
             <ActionButton
               label="Unblock"
               accessibilityLabel={`Unblock ${hunter.displayName}`}

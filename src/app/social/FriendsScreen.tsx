@@ -13,7 +13,7 @@ import { OfflineBanner } from '../account/OfflineBanner'
 import { QueryPlaceholder } from '../shell/QueryPlaceholder'
 import { FriendCard } from './friends/FriendCard'
 import { OwnIdCard } from './friends/OwnIdCard'
-import { SEARCH_PLACEHOLDER, SearchStatus } from './parts/SearchStatus'
+import { SEARCH_PLACEHOLDER, SearchFooter } from './parts/SearchFooter'
 import { useContactActions } from './use-contact-actions'
 
 const TITLE = 'Friends'
@@ -33,7 +33,7 @@ function FriendsPage({ account }: AccountProps): ReactElement {
 
   function renderFooter(): ReactElement | null {
     if (!graph) return <QueryPlaceholder subject="your friends" query={graphQuery} />
-    if (searchText) return <SearchStatus search={search} resultCount={items.length} />
+    if (searchText) return <SearchFooter search={search} resultCount={items.length} />
     if (items.length > 0) return null
     return (
       <EmptyView

@@ -12,10 +12,10 @@ import { cancelInvite } from '../../features/social/invite-actions'
 import { useSocialQuery } from '../../features/social/queries'
 import { findSentInvite } from '../../features/social/relations'
 import { useHunterSearch } from '../../features/social/use-hunter-search'
+import { QueryPlaceholder } from '../shell/QueryPlaceholder'
 import { ActionButton } from './parts/ActionButton'
 import { HunterRow } from './parts/HunterRow'
-import { QueryPlaceholder } from '../shell/QueryPlaceholder'
-import { SEARCH_PLACEHOLDER, SearchStatus } from './parts/SearchStatus'
+import { SEARCH_PLACEHOLDER, SearchFooter } from './parts/SearchFooter'
 
 interface InviteSheetProps extends SheetVisibility {
   kind: 'party' | 'guild'
@@ -70,7 +70,7 @@ export function InviteSheet({
   }
 
   function renderFooter(): ReactElement | null {
-    if (searchText) return <SearchStatus search={search} resultCount={results.length} />
+    if (searchText) return <SearchFooter search={search} resultCount={results.length} />
     if (!friendsQuery.data) return <QueryPlaceholder subject="your friends" query={friendsQuery} />
     if (results.length > 0) return null
     return (

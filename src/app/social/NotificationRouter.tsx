@@ -5,7 +5,7 @@ import { useEffect } from 'react'
 import type { NotificationLink } from '../../../core/contract/notification'
 import {
   clearOpenedNotification,
-  useOpenedNotification,
+  useOpenedNotificationStore,
 } from '../../features/notifications/delivery'
 import type { RootNavigation, RootRoutes } from '../../navigation/routes'
 
@@ -23,7 +23,7 @@ function getDestination({ kind, targetId }: NotificationLink): Destination {
 /** Opens the screen of a tapped notification on top of the current one, so no edit is lost. */
 export function NotificationRouter(): null {
   const navigation = useNavigation<RootNavigation>()
-  const link = useOpenedNotification((state) => state.link)
+  const link = useOpenedNotificationStore((state) => state.link)
   useEffect(() => {
     if (!link) return
     clearOpenedNotification()

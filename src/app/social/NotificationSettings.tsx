@@ -13,13 +13,13 @@ import {
   openSystemSettings,
   requestPermissionOnce,
   setKindEnabled,
-  useNotificationSettings,
+  useNotificationSettingsStore,
 } from '../../features/notifications/settings-store'
 
 const KIND_ICONS = { partyInvite: Swords, directMessage: MessageCircle, friendRequest: UserPlus }
 
 function PermissionBanner(): ReactElement | null {
-  const status = useNotificationSettings(getPermissionStatus)
+  const status = useNotificationSettingsStore(getPermissionStatus)
   if (status === 'granted') return null
   return status === 'denied' ? (
     <Notice
@@ -38,7 +38,7 @@ function PermissionBanner(): ReactElement | null {
 }
 
 export function NotificationSettings(): ReactElement {
-  const mutedKinds = useNotificationSettings((state) => state.mutedKinds)
+  const mutedKinds = useNotificationSettingsStore((state) => state.mutedKinds)
   return (
     <Section title="Notifications" detail="On this phone">
       <PermissionBanner />

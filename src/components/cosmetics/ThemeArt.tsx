@@ -28,7 +28,7 @@ export function ThemeScene(): ReactElement {
 }
 
 /** The enclosing theme's wallpaper. It is one color role, so the contrast test covers text on it. */
-export function ThemeBackdrop(): ReactElement | null {
+export function ThemeWallpaper(): ReactElement | null {
   const { id, colors } = useTheme()
   if (!isCosmeticId('theme', id)) return null
   return (

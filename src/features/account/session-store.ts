@@ -37,7 +37,7 @@ export async function beginSession({
   useSessionStore.setState({ status: 'signedIn', account, token })
 }
 
-/** Forgets any session on this phone. `signOut` also ends it on the server. */
+/** Clears any session on this phone. `signOut` also ends it on the server. */
 export async function continueAsGuest(): Promise<void> {
   useSessionStore.setState(GUEST_SESSION)
   await Promise.all([storedSession.write({ account: null }), storedToken.remove()])

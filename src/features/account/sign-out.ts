@@ -18,7 +18,7 @@ export async function revokeSignedOutSessions(): Promise<void> {
   }
 }
 
-/** Signs out at once, offline too. Unsynced builds wait on this phone for the hunter's return. */
+/** Signs out at once, offline too. Unsynced builds stay stored until the next sign-in. */
 export async function signOut(): Promise<void> {
   const { token } = useSessionStore.getState()
   if (!token) return
@@ -28,7 +28,7 @@ export async function signOut(): Promise<void> {
 }
 
 /** Removes the signed-in account from this phone, once `deleteOnServer` has succeeded. */
-export function forgetAccountAfter(deleteOnServer: () => Promise<void>): Promise<void> {
+export function eraseAccountAfter(deleteOnServer: () => Promise<void>): Promise<void> {
   const { account } = useSessionStore.getState()
   return expectSessionEnd(async () => {
     await deleteOnServer()

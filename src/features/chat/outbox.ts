@@ -94,7 +94,7 @@ export function createOutboxStore(): UseBoundStore<StoreApi<OutboxState>> {
       }
     }
 
-    async function drain(): Promise<void> {
+    async function drainQueue(): Promise<void> {
       const entry = get().entries.find(({ failure }) => !failure)
       if (isDraining || !entry) return
       isDraining = true
@@ -104,7 +104,7 @@ export function createOutboxStore(): UseBoundStore<StoreApi<OutboxState>> {
         isDraining = false
         if (get().cooldownEndsAt !== null) set({ cooldownEndsAt: null })
         if (Date.now() - dueAt > SUSPENSION_THRESHOLD_MS) failOverdueEntries()
-        void drain()
+        void drainQueue()
       }, delayMs)
     }
 
@@ -121,14 +121,14 @@ export function createOutboxStore(): UseBoundStore<StoreApi<OutboxState>> {
         if (!storedEntries || get().userId !== userId) return
         updateEntries((entries) => [...storedEntries, ...entries])
         failOverdueEntries()
-        void drain()
+        void drainQueue()
       },
       enqueue(message) {
         updateEntries((entries) => [
           ...omitEntry(entries, message.clientId),
           { message, queuedAt: Date.now(), failure: null },
         ])
-        void drain()
+        void drainQueue()
       },
       remove(clientId) {
         if (get().entries.some((entry) => entry.message.clientId === clientId)) {

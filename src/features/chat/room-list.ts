@@ -19,7 +19,7 @@ export function applyReadToSummary(room: RoomSummary, sequence: number): RoomSum
   return sequence >= (room.lastMessage?.sequence ?? 0) ? { ...room, unreadCount: 0 } : null
 }
 
-/** Public rooms never ask for attention, so the tab's badge leaves them out. */
+/** The count on the tab's badge, which excludes public rooms. */
 export function countUnreadMessages(rooms: readonly RoomSummary[]): number {
   return sumBy(rooms, (room) => (isPublicRoom(room.id) ? 0 : room.unreadCount))
 }

@@ -20,7 +20,7 @@ export function useReadMarker(
     sendClientEvent('read', { roomId: room.id, messageId: seenMessage.id }).catch(() => {})
   })
 
-  // In a public room, a write for each reader of each message would dwarf the messages themselves.
+  // In a public room, a write for each reader of each message would far outnumber the messages.
   const isReportedOnExit = isPublicRoom(room.id)
   useEffect(() => {
     if (isReading && !isReportedOnExit) reportRead()

@@ -24,7 +24,7 @@ export interface ReconnectingSocket {
   disconnect(): void
 }
 
-/** Exponential backoff, jittered so that a restarted server is not met by every app at once. */
+/** Exponential backoff, jittered so that clients do not all reconnect at once after a restart. */
 export function getRetryDelayMs(failureCount: number, random = Math.random()): number {
   const ceilingMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** failureCount)
   return (ceilingMs * (1 + random)) / 2

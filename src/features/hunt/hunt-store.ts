@@ -10,7 +10,7 @@ import {
   type HuntModel,
   type HuntPhase,
 } from './hunt-reducer'
-import { updateHuntPreferences, useHuntPreferences } from './preferences'
+import { updateHuntPreferences, useHuntPreferencesStore } from './preferences'
 
 export const useHuntStore = create<HuntModel>(() => EMPTY_HUNT_MODEL)
 
@@ -45,6 +45,6 @@ export function acknowledgeTicket(): void {
 }
 
 export function useHuntPhase(): HuntPhase {
-  const acknowledgedTicketId = useHuntPreferences((state) => state.acknowledgedTicketId)
+  const acknowledgedTicketId = useHuntPreferencesStore((state) => state.acknowledgedTicketId)
   return getHuntPhase(useHuntStore(), acknowledgedTicketId)
 }

@@ -4,7 +4,7 @@ import { onConnected, onServerEvent, useConnectionStore } from '../connection'
 import { showToast } from '../feedback/toasts'
 import { EMPTY_HUNT_MODEL } from './hunt-reducer'
 import { applyParty, dispatchHuntEvent, reloadHuntState, useHuntStore } from './hunt-store'
-import { loadHuntPreferences, updateHuntPreferences, useHuntPreferences } from './preferences'
+import { loadHuntPreferences, updateHuntPreferences, useHuntPreferencesStore } from './preferences'
 
 const RELOAD_RETRY_MS = 5_000
 
@@ -31,7 +31,7 @@ export async function startHuntSync(): Promise<void> {
   useSessionStore.subscribe(({ account }, previous) => {
     if (!previous.account || account?.id === previous.account.id) return
     useHuntStore.setState(EMPTY_HUNT_MODEL)
-    updateHuntPreferences(useHuntPreferences.getInitialState())
+    updateHuntPreferences(useHuntPreferencesStore.getInitialState())
   })
   onServerEvent('match.state', (ticket) => dispatchHuntEvent({ type: 'ticketChanged', ticket }))
   onServerEvent('party.update', applyParty)

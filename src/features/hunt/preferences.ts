@@ -2,7 +2,7 @@ import { create } from 'zustand'
 
 import { storedHuntPreferences, type HuntPreferences } from '../../storage/hunt-preferences'
 
-export const useHuntPreferences = create<HuntPreferences>(() => ({
+export const useHuntPreferencesStore = create<HuntPreferences>(() => ({
   questId: null,
   region: null,
   soloRank: null,
@@ -10,12 +10,12 @@ export const useHuntPreferences = create<HuntPreferences>(() => ({
 }))
 
 export async function loadHuntPreferences(): Promise<void> {
-  useHuntPreferences.setState((await storedHuntPreferences.read()) ?? {})
+  useHuntPreferencesStore.setState((await storedHuntPreferences.read()) ?? {})
 }
 
 export function updateHuntPreferences(changes: Partial<HuntPreferences>): void {
-  useHuntPreferences.setState(changes)
+  useHuntPreferencesStore.setState(changes)
   storedHuntPreferences
-    .write(useHuntPreferences.getState())
+    .write(useHuntPreferencesStore.getState())
     .catch((error: unknown) => console.warn('Saving the hunt preferences failed', error))
 }

@@ -6,11 +6,11 @@ export function isQuestLocked(quest: Quest, hunterRank: number | null): boolean 
   return hunterRank !== null && quest.minHunterRank > hunterRank
 }
 
-function isOrdinaryHunt(quest: Quest): boolean {
+function isStandardHunt(quest: Quest): boolean {
   return quest.targets.length === 1 && getPartyCapacity(quest.id) === MAX_PARTY_SIZE
 }
 
-/** Group quests that match `query`: ordinary hunts first, and those above `hunterRank` last. */
+/** Group quests that match `query`: standard hunts first, and those above `hunterRank` last. */
 export function listQuestOptions(query: string, hunterRank: number | null): Quest[] {
   const hardestFirst = listQuests()
     .filter(isGroupQuest)
@@ -18,8 +18,8 @@ export function listQuestOptions(query: string, hunterRank: number | null): Ques
   const matches = filterByQuery(hardestFirst, query, 'quest')
   const unlocked = matches.filter((quest) => !isQuestLocked(quest, hunterRank))
   return [
-    ...unlocked.filter(isOrdinaryHunt),
-    ...unlocked.filter((quest) => !isOrdinaryHunt(quest)),
+    ...unlocked.filter(isStandardHunt),
+    ...unlocked.filter((quest) => !isStandardHunt(quest)),
     ...matches.filter((quest) => isQuestLocked(quest, hunterRank)),
   ]
 }

@@ -7,7 +7,7 @@ import type { Quest } from '../../../core/catalog'
 import { rankFieldSchema } from '../../../core/contract/rank-field'
 import { rollQuest } from '../../../core/hunts'
 import { useSessionStore } from '../account/session-store'
-import { updateHuntPreferences, useHuntPreferences } from './preferences'
+import { updateHuntPreferences, useHuntPreferencesStore } from './preferences'
 
 /** The rank at which the story ends. */
 const DEFAULT_RANK = 41
@@ -26,7 +26,7 @@ interface SoloRoll {
 function getInitialRank(): number {
   return (
     useSessionStore.getState().account?.hunterRank ??
-    useHuntPreferences.getState().soloRank ??
+    useHuntPreferencesStore.getState().soloRank ??
     DEFAULT_RANK
   )
 }

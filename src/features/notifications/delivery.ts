@@ -6,10 +6,10 @@ import { getUserId } from '../account/session-store'
 import { showToast } from '../feedback/toasts'
 import { tryRecordEvent } from './history'
 import { logFailure } from './log-failure'
-import { getPermissionStatus, useNotificationSettings } from './settings-store'
+import { getPermissionStatus, useNotificationSettingsStore } from './settings-store'
 
 /** A tapped notification, held until the navigator has mounted and opened it. */
-export const useOpenedNotification = create<{ link: NotificationLink | null }>(() => ({
+export const useOpenedNotificationStore = create<{ link: NotificationLink | null }>(() => ({
   link: null,
 }))
 
@@ -19,18 +19,18 @@ function isForCurrentHunter({ recipientId }: NotificationLink): boolean {
 
 export function openNotification(link: NotificationLink): void {
   if (isForCurrentHunter(link) && tryRecordEvent('opened', link.id)) {
-    useOpenedNotification.setState({ link })
+    useOpenedNotificationStore.setState({ link })
   }
 }
 
 export function clearOpenedNotification(): void {
-  useOpenedNotification.setState({ link: null })
+  useOpenedNotificationStore.setState({ link: null })
 }
 
 /** The one path for notifications, whether they come from the socket or from the push service. */
 export function receiveNotification(notification: AddressedNotification): void {
   if (!isForCurrentHunter(notification) || !tryRecordEvent('received', notification.id)) return
-  const settings = useNotificationSettings.getState()
+  const settings = useNotificationSettingsStore.getState()
   const permissionStatus = getPermissionStatus(settings)
   if (settings.mutedKinds.includes(notification.kind) || permissionStatus === 'denied') return
 

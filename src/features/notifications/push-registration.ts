@@ -2,10 +2,10 @@ import type { Unsubscribe } from '../../native/ports'
 import type { PushService } from '../../native/push-service'
 import { callApi, onConnected, useConnectionStore } from '../connection'
 import { logFailure } from './log-failure'
-import { useNotificationSettings } from './settings-store'
+import { useNotificationSettingsStore } from './settings-store'
 
 async function sendPushToken(push: PushService): Promise<void> {
-  const { hasPermission } = useNotificationSettings.getState()
+  const { hasPermission } = useNotificationSettingsStore.getState()
   await callApi('setPushToken', { pushToken: hasPermission ? await push.register() : null })
 }
 
@@ -14,7 +14,7 @@ export function startPushRegistration(push: PushService): Unsubscribe[] {
   const syncToken = (): void => void sendPushToken(push).catch(logFailure)
   return [
     onConnected(syncToken),
-    useNotificationSettings.subscribe(({ hasPermission }, previous) => {
+    useNotificationSettingsStore.subscribe(({ hasPermission }, previous) => {
       const isOnline = useConnectionStore.getState().status === 'online'
       if (isOnline && hasPermission !== previous.hasPermission) syncToken()
     }),

@@ -16,7 +16,7 @@ interface NotificationSettingsState extends StoredSettings {
 
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined'
 
-export const useNotificationSettings = create<NotificationSettingsState>(() => ({
+export const useNotificationSettingsStore = create<NotificationSettingsState>(() => ({
   mutedKinds: [],
   hasRequestedPermission: false,
   hasPermission: false,
@@ -28,29 +28,36 @@ export function getPermissionStatus(state: NotificationSettingsState): Permissio
 }
 
 function saveSettings(changes: Partial<StoredSettings>): Promise<void> {
-  useNotificationSettings.setState(changes)
-  const { mutedKinds, hasRequestedPermission } = useNotificationSettings.getState()
+  useNotificationSettingsStore.setState(changes)
+  const { mutedKinds, hasRequestedPermission } = useNotificationSettingsStore.getState()
   return storedNotificationSettings.write({ mutedKinds, hasRequestedPermission })
 }
 
 export async function loadNotificationSettings(): Promise<void> {
   const settings = await storedNotificationSettings.read()
-  useNotificationSettings.setState({ ...useNotificationSettings.getInitialState(), ...settings })
+  useNotificationSettingsStore.setState({
+    ...useNotificationSettingsStore.getInitialState(),
+    ...settings,
+  })
 }
 
 export function setKindEnabled(kind: NotificationKind, isEnabled: boolean): Promise<void> {
-  const otherKinds = useNotificationSettings.getState().mutedKinds.filter((muted) => muted !== kind)
+  const otherKinds = useNotificationSettingsStore
+    .getState()
+    .mutedKinds.filter((muted) => muted !== kind)
   return saveSettings({ mutedKinds: isEnabled ? otherKinds : [...otherKinds, kind] })
 }
 
 export async function refreshPermission(): Promise<void> {
-  useNotificationSettings.setState({ hasPermission: await getServices().notifier.hasPermission() })
+  useNotificationSettingsStore.setState({
+    hasPermission: await getServices().notifier.hasPermission(),
+  })
 }
 
 /** Shows the system's prompt, unless it has been answered or the app is not in front. */
 export async function requestPermissionOnce(): Promise<void> {
   const { appState, notifier } = getServices()
-  const status = getPermissionStatus(useNotificationSettings.getState())
+  const status = getPermissionStatus(useNotificationSettingsStore.getState())
   if (status !== 'undetermined' || !appState.isForeground()) return
   await Promise.all([saveSettings({ hasRequestedPermission: true }), notifier.requestPermission()])
   await refreshPermission()

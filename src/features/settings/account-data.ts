@@ -2,7 +2,7 @@ import type { Build } from '../../../core/builds'
 import type { ExportedMessage } from '../../../core/contract/chat'
 import { hasErrorCode } from '../../../core/contract/errors'
 import { getServices } from '../../services'
-import { forgetAccountAfter } from '../account/sign-out'
+import { eraseAccountAfter } from '../account/sign-out'
 import { callApi, getServerTime } from '../connection'
 
 const EXPORT_FORMAT_VERSION = 1
@@ -44,7 +44,7 @@ export async function exportAccountData(): Promise<void> {
 export async function deleteAccount(options: { eraseMessages: boolean }): Promise<void> {
   // Proves that the session is valid, so `unauthorized` below is the retry of a lost reply.
   await callApi('getAccount', {})
-  await forgetAccountAfter(() =>
+  await eraseAccountAfter(() =>
     callApi('deleteAccount', options).catch((error: unknown) => {
       if (!hasErrorCode(error, 'unauthorized')) throw error
     }),

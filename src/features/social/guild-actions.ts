@@ -22,7 +22,7 @@ export async function setGuildRole(
   await reloadApiQueries('getOwnGuild')
 }
 
-export function confirmTransfer(guild: Guild, member: GuildMember): Promise<void> {
+export function confirmOwnershipTransfer(guild: Guild, member: GuildMember): Promise<void> {
   return confirmGuildChange(
     {
       title: `Make ${member.displayName} the owner?`,

@@ -22,7 +22,7 @@ export type FriendListItem =
   | ({ type: 'hunter'; relation: Relation } & ListedHunter)
 
 /** Ignores case, character width and Latin accents. */
-function foldName(text: string): string {
+function normalizeName(text: string): string {
   return removeAccents(text).toLowerCase().trim()
 }
 
@@ -32,7 +32,7 @@ export function describeHunter({ hunterRank, mainWeapon, hunterId }: HunterSumma
 }
 
 /** Names are not unique, so a hunter who is not yet known is shown with their ID. */
-export function describeStranger(hunter: HunterSummary & Partial<HunterMatch>): string {
+export function describeUnknownHunter(hunter: HunterSummary & Partial<HunterMatch>): string {
   const rank = hunter.hunterRank !== null && `HR ${hunter.hunterRank}`
   return joinParts(
     hunter.hunterId,
@@ -45,13 +45,13 @@ export function filterHunters(
   hunters: readonly HunterWithPresence[],
   text: string,
 ): ListedHunter[] {
-  const query = foldName(text)
+  const query = normalizeName(text)
   const matches = hunters.filter(
-    ({ displayName }) => !query || foldName(displayName).includes(query),
+    ({ displayName }) => !query || normalizeName(displayName).includes(query),
   )
   return sortByKey(
     matches,
-    (hunter) => `${hunter.isOnline ? 0 : 1}${foldName(hunter.displayName)}`,
+    (hunter) => `${hunter.isOnline ? 0 : 1}${normalizeName(hunter.displayName)}`,
   ).map((hunter) => ({ hunter, detail: describeHunter(hunter) }))
 }
 
@@ -64,7 +64,7 @@ export function listSearchResults(
   const otherHunters = new Map(knownHunters.map((hunter) => [hunter.id, hunter]))
   for (const { id } of matches) otherHunters.delete(id)
   return [
-    ...matches.map((hunter) => ({ hunter, detail: describeStranger(hunter) })),
+    ...matches.map((hunter) => ({ hunter, detail: describeUnknownHunter(hunter) })),
     ...filterHunters([...otherHunters.values()], text),
   ]
 }
@@ -74,7 +74,7 @@ function addHeading(title: string, items: FriendListItem[], detail?: string): Fr
 }
 
 function toRequestItem(hunter: HunterSummary, relation: Relation): FriendListItem {
-  return { type: 'hunter', hunter, detail: describeStranger(hunter), relation }
+  return { type: 'hunter', hunter, detail: describeUnknownHunter(hunter), relation }
 }
 
 export function buildFriendList({ friends, invites }: SocialGraph): FriendListItem[] {

@@ -5,7 +5,7 @@ import { showToast } from '../feedback/toasts'
 import { logFailure } from '../notifications/log-failure'
 import { requestPermissionOnce } from '../notifications/settings-store'
 
-/** A hunter who has reached out to another now has replies to be notified of. */
+/** A hunter who has sent or accepted an invite now has replies to be notified of. */
 function offerNotifications(): void {
   requestPermissionOnce().catch(logFailure)
 }

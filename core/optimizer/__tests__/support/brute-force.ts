@@ -108,17 +108,17 @@ function* generateScores(catalog, query) {
   for (const pieces of combinations) {
     const scores = weapons.flatMap((weapon) =>
       talismans.map((talisman) => {
-        const worn = [weapon, talisman, ...pieces]
-        const sockets = [].concat(...worn.map((item) => item.sockets))
+        const equippedGear = [weapon, talisman, ...pieces]
+        const sockets = [].concat(...equippedGear.map((item) => item.sockets))
         const freeSize = findBestFreeSize(
           catalog,
           query,
           sockets,
-          subtractLevels(targets, worn),
+          subtractLevels(targets, equippedGear),
           [],
           cache,
         )
-        return [freeSize, sum(worn.map(({ defense }) => defense)), weapon.attack]
+        return [freeSize, sum(equippedGear.map(({ defense }) => defense)), weapon.attack]
       }),
     )
     const [best] = scores.sort(compareScores)
@@ -139,14 +139,14 @@ export function listViolations(catalog, query, sets) {
   const { weapons, armor, talismans } = listAllowedGear(catalog, query)
   const findById = (records, id) => records.find((record) => record.id === id)
   return sets.flatMap((set) => {
-    const worn = [
+    const equippedGear = [
       findById(weapons, set.weaponId),
       ...ARMOR_PARTS.map((part, index) =>
         armor.find((piece) => piece.id === set.armorIds[index] && piece.part === part),
       ),
       findById(talismans, set.talismanId),
     ]
-    if (worn.includes(undefined)) return ['allowedGear']
+    if (equippedGear.includes(undefined)) return ['allowedGear']
     const filled = set.sockets.filter(({ decorationId }) => decorationId !== null)
     const empty = set.sockets.filter(({ decorationId }) => decorationId === null)
     const placed = filled.map(({ decorationId }) => findById(catalog.decorations, decorationId))
@@ -155,7 +155,8 @@ export function listViolations(catalog, query, sets) {
       distinctArmor:
         sets.filter((other) => other.armorIds.join() === set.armorIds.join()).length === 1,
       pins: query.pinnedArmorIds.every((id) => set.armorIds.includes(id)),
-      sockets: formatSockets(set.sockets) === formatSockets(worn.flatMap((item) => item.sockets)),
+      sockets:
+        formatSockets(set.sockets) === formatSockets(equippedGear.flatMap((item) => item.sockets)),
       decorationFit: filled.every(
         ({ type, size }, index) => placed[index].socketType === type && placed[index].size <= size,
       ),
@@ -164,12 +165,12 @@ export function listViolations(catalog, query, sets) {
           placed.filter((other) => other.id === id).length <=
           (query.decorationLimits[id] ?? Infinity),
       ),
-      targets: subtractLevels(listTargets(query), [...worn, ...placed]).every(
+      targets: subtractLevels(listTargets(query), [...equippedGear, ...placed]).every(
         ({ level }) => level === 0,
       ),
       minFreeSlots: empty.length >= query.minFreeSlots,
       freeSlotSize: set.freeSlotSize === sum(empty.map(({ size }) => size)),
-      defense: set.defense === sum(worn.map(({ defense }) => defense)),
+      defense: set.defense === sum(equippedGear.map(({ defense }) => defense)),
     }
     return Object.keys(rules).filter((name) => !rules[name])
   })

@@ -17,11 +17,11 @@ interface CardHeroProps {
   isPlaying: boolean
 }
 
-/** The top of a guild card, which wears all four of its owner's cosmetics. */
+/** The top of a guild card, which shows all four of its owner's cosmetics. */
 export function CardHero({ card, isPlaying }: CardHeroProps): ReactElement {
   const { equipped, guild } = card
   const themeId = resolveThemeId(equipped.theme)
-  // Text gets its own dark ground, since a long name can reach the scene's brightest part.
+  // Text gets its own dark background, since a long name can reach the scene's brightest part.
   const labelStyle = { backgroundColor: `${getPalette(themeId, 'dark').page}cc` }
   return (
     <ThemeScope

@@ -9,7 +9,7 @@ import { formatReward } from '../../../features/card/format'
 import { useCheckIn } from '../../../features/card/use-check-in'
 import { useIsOffline } from '../../../features/connection'
 import { MarksBurst } from './MarksBurst'
-import { useCountUp } from './use-count-up'
+import { useMountProgress } from './use-mount-progress'
 
 const TILE_CLASSES = {
   due: 'border-brand bg-brand',
@@ -19,7 +19,7 @@ const TILE_CLASSES = {
 }
 
 function RewardCountUp({ reward }: { reward: Reward }): ReactElement {
-  const fraction = useCountUp()
+  const fraction = useMountProgress()
   return (
     <>
       <Text variant="title" weight="bold" tone="highlight" isTabular>

@@ -52,7 +52,7 @@ function FlyingMark({
   )
 }
 
-/** Throws a handful of marks up from the bottom of its parent, once, when it mounts. */
+/** Animates mark symbols upward from the bottom of its parent, once, on mount. */
 export function MarksBurst(): ReactElement {
   const progress = useSharedValue(0)
   useEffect(() => {

@@ -15,7 +15,7 @@ export function isRoomRefused(error: Error | null): boolean {
   return hasErrorCode(error, 'not_room_member', 'invalid_request')
 }
 
-/** Stands where messages would be until they have loaded. */
+/** Rendered instead of the messages until they have loaded. */
 export function RoomPlaceholder({ error, onRetry }: RoomPlaceholderProps): ReactElement {
   const status = useConnectionStore((state) => state.status)
   if (isRoomRefused(error)) {

@@ -20,7 +20,7 @@ export const PostCard = memo(function PostCard({
 }: AccountProps & { post: LfgPost; now: number }): ReactElement {
   const navigation = useNavigation<RootNavigation>()
   const { title, monsterId } = getQuestView(post.questId)
-  const { details, seats, wanted, isOwn, obstacle } = getPostView(post, account, now)
+  const { details, seats, weaponRequest, isOwn, refusalReason } = getPostView(post, account, now)
   const isFull = post.status === 'full'
   const weaponNames = post.members.flatMap(({ mainWeapon }) =>
     mainWeapon ? WEAPON_TYPE_LABELS[mainWeapon] : [],
@@ -70,18 +70,18 @@ export const PostCard = memo(function PostCard({
               />
             ))}
           </View>
-          {wanted && !isFull ? <Badge label={wanted} /> : null}
+          {weaponRequest && !isFull ? <Badge label={weaponRequest} /> : null}
           {post.huntStartedAt !== null && <Badge label="Hunting" tone="accent" />}
         </View>
         {isOwn ? (
           <Button label="Your party" variant="outline" size="compact" onPress={openParty} />
         ) : (
-          <JoinButton postId={post.id} variant={isFull || obstacle ? 'outline' : 'primary'} />
+          <JoinButton postId={post.id} variant={isFull || refusalReason ? 'outline' : 'primary'} />
         )}
       </View>
-      {obstacle ? (
+      {refusalReason ? (
         <Text variant="caption" tone="accent">
-          {obstacle}
+          {refusalReason}
         </Text>
       ) : null}
     </Card>

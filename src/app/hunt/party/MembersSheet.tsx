@@ -4,12 +4,12 @@ import { View } from 'react-native'
 import type { PartyMember } from '../../../../core/hunts'
 import { Chip } from '../../../components/atoms'
 import { Sheet, type SheetVisibility } from '../../../components/organisms'
-import { confirmKick, confirmTransfer } from '../../../features/hunt/party/party-actions'
+import { confirmKick, confirmLeadershipTransfer } from '../../../features/hunt/party/party-actions'
 import { MemberList } from './MemberList'
 import type { PartyProps } from './party-props'
 
 const LEADER_ACTIONS = [
-  { label: 'Make leader', confirm: confirmTransfer },
+  { label: 'Make leader', confirm: confirmLeadershipTransfer },
   { label: 'Kick', confirm: confirmKick },
 ]
 

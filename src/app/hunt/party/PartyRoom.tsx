@@ -11,7 +11,7 @@ import type { SheetVisibility } from '../../../components/organisms'
 import { Page } from '../../../components/templates'
 import { useAction } from '../../../features/connection'
 import { acknowledgeTicket, useHuntStore } from '../../../features/hunt/hunt-store'
-import { confirmLeave, updateParty } from '../../../features/hunt/party/party-actions'
+import { confirmLeaveParty, updateParty } from '../../../features/hunt/party/party-actions'
 import { describePartyStatus } from '../../../features/hunt/party/party-view'
 import { OfflineBanner } from '../../account/OfflineBanner'
 import { RoomView } from '../../chat/RoomView'
@@ -30,7 +30,7 @@ export function PartyRoom({ party, userId }: PartyProps): ReactElement {
   const [openModal, setOpenModal] = useState<PartyModal | null>(null)
   const ticket = useHuntStore((state) => state.ticket)
   const leaving = useAction(async () => {
-    if ((await confirmLeave(party, userId)) && navigation.isFocused()) navigation.goBack()
+    if ((await confirmLeaveParty(party, userId)) && navigation.isFocused()) navigation.goBack()
   })
 
   useEffect(acknowledgeTicket, [ticket])

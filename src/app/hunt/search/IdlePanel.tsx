@@ -6,7 +6,7 @@ import { getPartyCapacity } from '../../../../core/hunts'
 import { Button } from '../../../components/atoms'
 import { useIsOffline } from '../../../features/connection'
 import { listSearchOccupants } from '../../../features/hunt/occupants'
-import { useHuntPreferences } from '../../../features/hunt/preferences'
+import { useHuntPreferencesStore } from '../../../features/hunt/preferences'
 import { formatSearchScope } from '../../../features/hunt/search/search-view'
 import { useStartSearch } from '../../../features/hunt/search/use-search'
 import type { RootNavigation } from '../../../navigation/routes'
@@ -17,8 +17,8 @@ import { Seats } from '../parts/Seats'
 /** The last search's choices, ready to run again with one tap. */
 export function IdlePanel({ account, heading }: AccountProps & { heading: string }): ReactElement {
   const navigation = useNavigation<RootNavigation>()
-  const questId = useHuntPreferences((preferences) => preferences.questId)
-  const region = useHuntPreferences((preferences) => preferences.region) ?? account.region
+  const questId = useHuntPreferencesStore((preferences) => preferences.questId)
+  const region = useHuntPreferencesStore((preferences) => preferences.region) ?? account.region
   const isOffline = useIsOffline()
   const starting = useStartSearch()
   const scope = formatSearchScope({ questId, region, hunterRank: account.hunterRank })

@@ -5,21 +5,21 @@ import Svg, { Path, Rect } from 'react-native-svg'
 import { ElementMark, LocaleScene } from '../../../components/art'
 import { Badge, Text } from '../../../components/atoms'
 import { ArtCard } from '../../../components/molecules'
-import { CLOTH_PATH, deriveHeraldry, type Heraldry } from './heraldry'
+import { CLOTH_PATH, deriveGuildDesign, type GuildDesign } from './guild-design'
 
 const POLE_COLOR = '#d9b36a'
 const MARK_COLOR = '#fff8e6'
 
-function GuildBanner({ heraldry }: { heraldry: Heraldry }): ReactElement {
+function GuildBanner({ design }: { design: GuildDesign }): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={64} height={80}>
-        <Path d={CLOTH_PATH} fill={heraldry.clothColor} />
-        <Path d={heraldry.patternPath} fill={heraldry.patternColor} />
+        <Path d={CLOTH_PATH} fill={design.clothColor} />
+        <Path d={design.patternPath} fill={design.patternColor} />
         <Rect x={2} y={2} width={60} height={5} rx={2.5} fill={POLE_COLOR} />
       </Svg>
       <View className="absolute inset-x-0 top-5 items-center">
-        <ElementMark element={heraldry.element} size={30} color={MARK_COLOR} />
+        <ElementMark element={design.element} size={30} color={MARK_COLOR} />
       </View>
     </View>
   )
@@ -32,19 +32,19 @@ interface GuildHeroProps {
 }
 
 export function GuildHero({ name, tag, caption }: GuildHeroProps): ReactElement {
-  const heraldry = deriveHeraldry(tag)
+  const design = deriveGuildDesign(tag)
   return (
     <ArtCard
       minHeight={136}
       background={
         // A long name reaches past the card's own fade.
         <View className="flex-1 opacity-50">
-          <LocaleScene localeId={heraldry.localeId} />
+          <LocaleScene localeId={design.localeId} />
         </View>
       }
     >
       <View className="flex-row items-center gap-3">
-        <GuildBanner heraldry={heraldry} />
+        <GuildBanner design={design} />
         <View className="flex-1 gap-1">
           {tag ? <Badge tone="highlight" label={`[${tag}]`} className="self-start" /> : null}
           <Text variant="heading" numberOfLines={3}>

@@ -9,7 +9,7 @@ import { canRemoveFromGuild } from '../../../../core/social/guild-roles'
 import { Badge, Card } from '../../../components/atoms'
 import {
   confirmRemoveMember,
-  confirmTransfer,
+  confirmOwnershipTransfer,
   setGuildRole,
 } from '../../../features/social/guild-actions'
 import { getOwnRole, GUILD_ROLE_NAMES } from '../../../features/social/guild-view'
@@ -40,7 +40,11 @@ function listOwnerItems(guild: Guild, member: GuildMember): MenuItem[] {
           icon: ShieldPlus,
           action: () => setGuildRole(guild, member, 'officer'),
         },
-    { label: 'Transfer ownership', icon: Crown, action: () => confirmTransfer(guild, member) },
+    {
+      label: 'Transfer ownership',
+      icon: Crown,
+      action: () => confirmOwnershipTransfer(guild, member),
+    },
   ]
 }
 

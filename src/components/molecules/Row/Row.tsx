@@ -4,7 +4,7 @@ import { View } from 'react-native'
 
 import { Icon, Text, Touchable, type IconSource } from '../../atoms'
 
-export const ROW_CLASS = 'flex-row items-center gap-3 py-3'
+export const ROW_LAYOUT_CLASSES = 'flex-row items-center gap-3 py-3'
 
 export interface RowLabelProps {
   title: string
@@ -66,9 +66,13 @@ export function Row({
       {trailing}
     </>
   )
-  if (!onPress) return <View className={ROW_CLASS}>{content}</View>
+  if (!onPress) return <View className={ROW_LAYOUT_CLASSES}>{content}</View>
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} className={ROW_CLASS}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      className={ROW_LAYOUT_CLASSES}
+    >
       {content}
       {trailing === undefined && <Icon source={ChevronRight} size={18} tone="muted" />}
     </Touchable>

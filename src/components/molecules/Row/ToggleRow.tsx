@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Icon, Touchable } from '../../atoms'
-import { ROW_CLASS, RowLabel, type RowLabelProps } from './Row'
+import { ROW_LAYOUT_CLASSES, RowLabel, type RowLabelProps } from './Row'
 
 interface ToggleRowProps extends RowLabelProps {
   isChecked: boolean
@@ -46,7 +46,7 @@ export function ToggleRow({
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onChange(!isChecked)}
-      className={`${ROW_CLASS} ${isDisabled ? 'opacity-40' : ''}`}
+      className={`${ROW_LAYOUT_CLASSES} ${isDisabled ? 'opacity-40' : ''}`}
     >
       <RowLabel {...labelProps} />
       <ToggleMark role={role} isChecked={isChecked} />

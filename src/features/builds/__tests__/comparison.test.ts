@@ -2,7 +2,7 @@ import { updateArtianRolls } from '../../../../core/builds'
 import { createLoadout, equipItems } from '../../../../test/builds/loadouts'
 import { compareLoadouts, computeFigures, listSwapChanges } from '../comparison'
 
-const compare = (left, right) =>
+const compareItems = (left, right) =>
   compareLoadouts(computeFigures(left, {}), computeFigures(right, {}))
 
 function describeSwap(loadout, itemName) {
@@ -39,7 +39,7 @@ test('a swap gains nothing from levels past a cap', () => {
 })
 
 test('compares the skills that either build has', () => {
-  const { sections } = compare(createLoadout('Gore Mail β'), createLoadout('Gore Vambraces β'))
+  const { sections } = compareItems(createLoadout('Gore Mail β'), createLoadout('Gore Vambraces β'))
   expect(sections.find(({ title }) => title === 'Skills').figures).toEqual([
     { label: 'Evade Window', values: [2, 1] },
     { label: 'Constitution', values: [0, 1] },
@@ -51,6 +51,6 @@ test('marks pieces that differ in item, decorations or Artian rolls', () => {
   const right = updateArtianRolls(equipItems(left, 'Sane Jewel [1]', 'Gore Coil β'), {
     element: 'ice',
   })
-  const different = compare(left, right).equipment.filter(({ isDifferent }) => isDifferent)
+  const different = compareItems(left, right).equipment.filter(({ isDifferent }) => isDifferent)
   expect(different.map(({ pieces }) => pieces[0].kind)).toEqual(['weapon', 'head', 'waist'])
 })

@@ -45,14 +45,14 @@ function buildSocketRow(title: string, sizes: number[]): RowModel {
 function buildBonusRows(pieces: Armor[]): RowModel[] {
   return Array.from(
     groupBy(pieces, ({ bonusIds }) => bonusIds),
-    ([skillId, carriers]) => {
+    ([skillId, grantingPieces]) => {
       const skill = getSkill(skillId)
       return {
         ...buildRow(skill),
         subtitle: skill.tiers
           .map(({ name, pieceCount }) => `${pieceCount} pieces: ${name}`)
           .join('\n'),
-        value: pieces.length > 1 ? `On ${carriers.length} of ${pieces.length}` : undefined,
+        value: pieces.length > 1 ? `On ${grantingPieces.length} of ${pieces.length}` : undefined,
       }
     },
   )

@@ -64,7 +64,7 @@ describe('getPostView', () => {
     expect(getPostView(createPost(0), viewer, 150_000)).toMatchObject({
       details: '5★ · HR 30–60 · EU · 2\u00a0min',
       seats: '1 / 4',
-      obstacle: null,
+      refusalReason: null,
     })
   })
 
@@ -74,8 +74,8 @@ describe('getPostView', () => {
     ['Needs crossplay on.', { crossplay: false }, {}],
     ['Xbox only, with crossplay off.', {}, { members: [{ ...member, crossplay: false }] }],
   ])('explains: %s', (expected, viewerFields, postFields) => {
-    expect(getPostView(createPost(0, postFields), { ...viewer, ...viewerFields }, 0).obstacle).toBe(
-      expected,
-    )
+    expect(
+      getPostView(createPost(0, postFields), { ...viewer, ...viewerFields }, 0).refusalReason,
+    ).toBe(expected)
   })
 })

@@ -40,13 +40,13 @@ type Viewer = Pick<Account, 'id' | 'hunterRank' | 'platform' | 'crossplay'>
 export interface PostView {
   details: string
   seats: string
-  wanted: string | null
+  weaponRequest: string | null
   isOwn: boolean
   /** Why the viewer cannot join, unless the seats already say so. */
-  obstacle: string | null
+  refusalReason: string | null
 }
 
-function describeObstacle(
+function describeRefusal(
   post: LfgPost,
   { hunterRank, platform, crossplay }: Viewer,
 ): string | null {
@@ -78,8 +78,9 @@ export function getPostView(post: LfgPost, viewer: Viewer, now: number): PostVie
       post.status === 'full'
         ? 'Full'
         : `${post.members.length} / ${getPartyCapacity(post.questId)}`,
-    wanted: post.weaponWanted && `Wants ${WEAPON_TYPE_LABELS[post.weaponWanted].toLowerCase()}`,
+    weaponRequest:
+      post.weaponWanted && `Wants ${WEAPON_TYPE_LABELS[post.weaponWanted].toLowerCase()}`,
     isOwn,
-    obstacle: isOwn ? null : describeObstacle(post, viewer),
+    refusalReason: isOwn ? null : describeRefusal(post, viewer),
   }
 }

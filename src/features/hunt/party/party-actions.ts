@@ -45,7 +45,10 @@ export async function confirmKick(partyId: string, member: PartyMember): Promise
   if (isConfirmed) await updateParty('kickMember', { partyId, userId: member.id })
 }
 
-export async function confirmTransfer(partyId: string, member: PartyMember): Promise<void> {
+export async function confirmLeadershipTransfer(
+  partyId: string,
+  member: PartyMember,
+): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: `Make ${member.displayName} the leader?`,
     message: 'You stay in the party as a member.',
@@ -78,7 +81,7 @@ export async function confirmAbandonHunt(partyId: string): Promise<void> {
 }
 
 /** Resolves to whether the hunter left. */
-export async function confirmLeave(party: Party, userId: string): Promise<boolean> {
+export async function confirmLeaveParty(party: Party, userId: string): Promise<boolean> {
   const isConfirmed = await requestConfirmation({
     title: 'Leave the party?',
     message: describeLeaving(party, userId),

@@ -5,7 +5,7 @@ import type { Account, Region } from '../../../../core/contract/hunter'
 import { rankFieldSchema } from '../../../../core/contract/rank-field'
 import { getQuestMinRank } from '../../../../core/hunts'
 import { useProfileForm, type ProfileControl } from '../../card/use-profile-form'
-import { useHuntPreferences } from '../preferences'
+import { useHuntPreferencesStore } from '../preferences'
 import { suggestQuest } from '../quest-options'
 import { useStartSearch, type SearchChoices } from './use-search'
 
@@ -32,13 +32,13 @@ function getDefaultQuestId(
 ): string | null {
   if (questId) return questId
   if (monsterId) return suggestQuest(monsterId, hunterRank)?.id ?? null
-  return useHuntPreferences.getState().questId
+  return useHuntPreferencesStore.getState().questId
 }
 
 /** Rank, platform and crossplay are saved to the profile, and quest and region on this phone. */
 export function useSearchForm(account: Account, target: SearchTarget): SearchForm {
   const [chosenQuestId, setQuestId] = useState<string | null>()
-  const [region, setRegion] = useState(useHuntPreferences.getState().region ?? account.region)
+  const [region, setRegion] = useState(useHuntPreferencesStore.getState().region ?? account.region)
   const profileForm = useProfileForm(account, { requiresPlayDetails: true })
   const starting = useStartSearch()
 

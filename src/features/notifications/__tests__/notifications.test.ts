@@ -8,12 +8,12 @@ import { useSessionStore } from '../../account/session-store'
 import { useConnectionStore } from '../../connection'
 import { dispatchServerEvent } from '../../connection/server-events'
 import { useToastStore } from '../../feedback/toasts'
-import { clearOpenedNotification, useOpenedNotification } from '../delivery'
+import { clearOpenedNotification, useOpenedNotificationStore } from '../delivery'
 import {
   getPermissionStatus,
   requestPermissionOnce,
   setKindEnabled,
-  useNotificationSettings,
+  useNotificationSettingsStore,
 } from '../settings-store'
 import { startNotifications } from '../start-notifications'
 
@@ -131,7 +131,7 @@ describe('notifications', () => {
     it.each(['trayOpen', 'pushOpen'])('holds the link from %s for the navigator', async (name) => {
       await startApp()
       events.emit(name, INVITE)
-      expect(useOpenedNotification.getState().link).toEqual(INVITE)
+      expect(useOpenedNotificationStore.getState().link).toEqual(INVITE)
     })
 
     it('opens a tap once when the system reports it twice', async () => {
@@ -139,7 +139,7 @@ describe('notifications', () => {
       events.emit('trayOpen', INVITE)
       clearOpenedNotification()
       events.emit('trayOpen', INVITE)
-      expect(useOpenedNotification.getState().link).toBeNull()
+      expect(useOpenedNotificationStore.getState().link).toBeNull()
     })
   })
 
@@ -160,7 +160,7 @@ describe('notifications', () => {
       await startApp()
       await requestPermissionOnce()
       expect(notifier.requestPermission).toHaveBeenCalledTimes(1)
-      expect(getPermissionStatus(useNotificationSettings.getState())).toBe('denied')
+      expect(getPermissionStatus(useNotificationSettingsStore.getState())).toBe('denied')
     })
   })
 

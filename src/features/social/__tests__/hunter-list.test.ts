@@ -59,14 +59,16 @@ describe('buildFriendList', () => {
 
 describe('buildSearchList', () => {
   it('gives each match its relation to the hunter', () => {
-    const [self, stranger, troll] = ['Self', 'Stranger', 'Troll'].map((name) => createHunter(name))
+    const [self, stranger, blockedHunter] = ['Self', 'Stranger', 'Troll'].map((name) =>
+      createHunter(name),
+    )
     const graph = createGraph({
       friends: [ada],
       senders: [bo],
       recipients: [cy],
-      blockedHunters: [troll],
+      blockedHunters: [blockedHunter],
     })
-    const items = buildSearchList(graph, [self, stranger, troll, ada, bo, cy], 'shared')
+    const items = buildSearchList(graph, [self, stranger, blockedHunter, ada, bo, cy], 'shared')
     expect(items.map(({ relation }) => relation)).toEqual([
       { kind: 'self' },
       { kind: 'stranger' },

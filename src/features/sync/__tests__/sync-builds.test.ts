@@ -34,7 +34,7 @@ describeOnPostgres(
 
     const getNames = (device) =>
       Object.fromEntries(device.store.getState().builds.map(({ id, name }) => [id, name]))
-    const save = (device, id, name) =>
+    const saveNamedBuild = (device, id, name) =>
       device.store.getState().saveBuild(id, { ...EMPTY_LOADOUT, name })
     async function syncAll() {
       for (const device of [...devices, devices[0]]) await device.sync(hunter.call)
@@ -59,18 +59,18 @@ describeOnPostgres(
         const device = devices[step.deviceIndex]
         const { builds, deleteBuild } = device.store.getState()
         const buildId = builds[step.buildIndex % builds.length]?.id
-        const edit = async (id) =>
-          (latestNames[(await save(device, id, `Step ${index}`)).id] = `Step ${index}`)
+        const editBuild = async (id) =>
+          (latestNames[(await saveNamedBuild(device, id, `Step ${index}`)).id] = `Step ${index}`)
         await {
-          add: () => edit(undefined),
-          edit: () => edit(buildId),
+          add: () => editBuild(undefined),
+          edit: () => editBuild(buildId),
           delete: () => buildId && deleteBuild(buildId).then(() => delete latestNames[buildId]),
           sync: () => device.sync(hunter.call),
           loseRequest: () => syncWithOutage(device, 'pushBuilds', false),
           loseReply: () => syncWithOutage(device, 'pushBuilds', true),
           losePull: () => syncWithOutage(device, 'pullBuilds', true),
           editDuringSync: () =>
-            device.sync((name, input) => edit(buildId).then(() => hunter.call(name, input))),
+            device.sync((name, input) => editBuild(buildId).then(() => hunter.call(name, input))),
           changeClock: () => (device.clockErrorMs = step.clockErrorMs),
         }[step.action]()
       }
@@ -123,11 +123,11 @@ describeOnPostgres(
     it.each(['pushBuilds', 'pullBuilds'])(
       'keeps an edit made while %s is in flight',
       async (routeName) => {
-        const { id } = await save(devices[0], undefined, 'First')
-        await save(devices[1], undefined, 'Other')
+        const { id } = await saveNamedBuild(devices[0], undefined, 'First')
+        await saveNamedBuild(devices[1], undefined, 'Other')
         await devices[1].sync(hunter.call)
         await devices[0].sync(async (name, input) => {
-          if (name === routeName) await save(devices[0], id, 'Second')
+          if (name === routeName) await saveNamedBuild(devices[0], id, 'Second')
           return hunter.call(name, input)
         })
         await syncAll()
@@ -137,19 +137,19 @@ describeOnPostgres(
 
     it('keeps an edit made on a slow clock that is corrected before the sync', async () => {
       devices[1].clockErrorMs = -5 * YEAR_MS
-      const { id } = await save(devices[0], undefined, 'First')
+      const { id } = await saveNamedBuild(devices[0], undefined, 'First')
       await syncAll()
-      await save(devices[1], id, 'Second')
+      await saveNamedBuild(devices[1], id, 'Second')
       devices[1].clockErrorMs = 0
       await syncAll()
       expect(getNames(devices[0])).toEqual({ [id]: 'Second' })
     })
 
     it('transfers only the build that changed', async () => {
-      const { id } = await save(devices[0], undefined, 'First')
-      await save(devices[0], undefined, 'Unchanged')
+      const { id } = await saveNamedBuild(devices[0], undefined, 'First')
+      await saveNamedBuild(devices[0], undefined, 'Unchanged')
       await syncAll()
-      await save(devices[0], id, 'Second')
+      await saveNamedBuild(devices[0], id, 'Second')
       const transferredBuilds = []
       await devices[0].sync(async (name, input) => {
         const output = await hunter.call(name, input)
@@ -175,7 +175,7 @@ describeOnPostgres(
     })
 
     it('uploads every build again to a server that has lost them', async () => {
-      const { id } = await save(devices[0], undefined, 'First')
+      const { id } = await saveNamedBuild(devices[0], undefined, 'First')
       await devices[0].sync(hunter.call)
       await backend.database.query('truncate builds, build_totals')
       await syncAll()

@@ -9,7 +9,11 @@ import { Chip } from '../../../components/atoms'
 import { Section } from '../../../components/molecules'
 import type { RootNavigation } from '../../../navigation/routes'
 
-export function WornCosmetics({ equipped }: { equipped: EquippedCosmetics }): ReactElement | null {
+export function EquippedCosmeticList({
+  equipped,
+}: {
+  equipped: EquippedCosmetics
+}): ReactElement | null {
   const navigation = useNavigation<RootNavigation>()
   const items = COSMETIC_ITEMS.filter((item) => equipped[item.slot] === item.id)
   if (items.length === 0) return null

@@ -5,7 +5,7 @@ const STEP_COUNT = 20
 const STEP_INTERVAL_MS = 30
 
 /** A fraction that rises from 0 to 1 after mounting, or is 1 at once under reduced motion. */
-export function useCountUp(): number {
+export function useMountProgress(): number {
   const [step, setStep] = useState(useReducedMotion() ? STEP_COUNT : 0)
   useEffect(() => {
     if (step === STEP_COUNT) return

@@ -9,7 +9,7 @@ import { APP_AREAS } from './areas'
 import { linking } from './linking'
 import { RootStack } from './RootStack'
 
-export function AppNavigation(): ReactElement {
+export function NavigationRoot(): ReactElement {
   const { colors, mode } = useTheme()
   const navigationTheme = useMemo(
     () => ({

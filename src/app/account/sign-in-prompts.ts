@@ -8,7 +8,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Swords from 'lucide-react-native/icons/swords'
 
-export const GUEST_PITCHES = {
+export const SIGN_IN_PROMPTS = {
   hunt: {
     heading: {
       localeId: 'oilwell-basin',

@@ -8,13 +8,13 @@ import { QueryPlaceholder } from '../../shell/QueryPlaceholder'
 
 export const SEARCH_PLACEHOLDER = 'Hunter ID or Discord name'
 
-interface SearchStatusProps {
+interface SearchFooterProps {
   search: HunterSearch
   resultCount: number
 }
 
 /** The footer of a list of search results. */
-export function SearchStatus({ search, resultCount }: SearchStatusProps): ReactElement | null {
+export function SearchFooter({ search, resultCount }: SearchFooterProps): ReactElement | null {
   if (search.isSearching || search.error)
     return <QueryPlaceholder subject="matches" query={search} />
   if (resultCount === 0) {

@@ -22,7 +22,7 @@ const COLOR_PAIRS = [
 ] as const
 const ELEMENTS = ['fire', 'water', 'thunder', 'ice', 'dragon', 'blast'] as const
 
-export interface Heraldry {
+export interface GuildDesign {
   clothColor: string
   patternColor: string
   patternPath: string
@@ -31,7 +31,7 @@ export interface Heraldry {
 }
 
 /** A guild's banner and landscape follow from its tag, so every phone draws the same ones. */
-export function deriveHeraldry(tag: string): Heraldry {
+export function deriveGuildDesign(tag: string): GuildDesign {
   const checksum = computeCrc(tag)
   function pickByByte<Option>(options: readonly [Option, ...Option[]], byteIndex: number): Option {
     return options[((checksum >>> (8 * byteIndex)) & 0xff) % options.length] ?? options[0]
