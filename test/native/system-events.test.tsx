@@ -2,6 +2,7 @@ import notifee, { EventType } from '@notifee/react-native'
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { randomUUID } from 'node:crypto'
 import { AccessibilityInfo, AppState, DeviceEventEmitter, Linking, Platform } from 'react-native'
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller'
 
 import { continueAsGuest } from '../../src/features/account/session-store'
 import { useConnectionStore } from '../../src/features/connection'
@@ -102,6 +103,16 @@ test('returning from the background opens a new connection', async () => {
     for (const [, listener] of subscriptions) listener(state)
   }
   await waitFor(() => expect(useConnectionStore.getState().epoch).toBe(epoch + 1))
+})
+
+test('the chat composer rises with the keyboard', async () => {
+  const { height } = jest.mocked(useReanimatedKeyboardAnimation).getMockImplementation()()
+  height.get.mockReturnValue(-300)
+  await signIn('wren')
+  await launchApp()
+  await navigate('ChatRoom', { roomId: 'world' })
+  // The composer's own 12 dp of padding then leaves 8 dp above the keyboard.
+  expect(await screen.findByTestId('room')).toHaveAnimatedStyle({ paddingBottom: 296 })
 })
 
 describe('a screen reader', () => {

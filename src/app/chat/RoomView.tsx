@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
 import { useBottomInset } from '../../components/templates'
 import { useSessionStore } from '../../features/account/session-store'
@@ -22,18 +23,18 @@ export function RoomView({ roomId }: { roomId: string }): ReactElement | null {
   const hasUnsent = useOutboxStore(({ entries }) =>
     entries.some(({ message }) => message.roomId === roomId),
   )
+  // KeyboardAvoidingView misreads its position when the party's overview collapses mid-animation.
+  const { height: keyboardTranslateY } = useReanimatedKeyboardAnimation()
+  const keyboardStyle = useAnimatedStyle(() => ({
+    paddingBottom: Math.max(0, KEYBOARD_GAP - bottomInset - keyboardTranslateY.get()),
+  }))
   if (!account) return null
 
   const isRefused = isRoomRefused(error)
   const { room, ...timeline } = data && !isRefused ? data : EMPTY_TIMELINE
   return (
     <View className="flex-1 overflow-hidden border-t border-raised">
-      <KeyboardAvoidingView
-        behavior="translate-with-padding"
-        automaticOffset
-        keyboardVerticalOffset={KEYBOARD_GAP - bottomInset}
-        style={{ flex: 1 }}
-      >
+      <Animated.View testID="room" style={[{ flex: 1 }, keyboardStyle]}>
         {room || hasUnsent ? (
           <Conversation
             key={room?.id}
@@ -56,7 +57,7 @@ export function RoomView({ roomId }: { roomId: string }): ReactElement | null {
             </ComposerGate>
           </View>
         )}
-      </KeyboardAvoidingView>
+      </Animated.View>
     </View>
   )
 }
