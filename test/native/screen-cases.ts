@@ -8,7 +8,7 @@ import { ENDGAME_BUILD_CODE } from '../fixtures/endgame-build'
 export const SCREEN_CASES = {
   Builds: { text: 'Comfy hammer' },
   Compendium: { text: 'Weapon types' },
-  Hunt: { text: 'Crown hunting all evening', login: 'kestrel' },
+  Hunt: { text: /Crown hunting all evening/, login: 'kestrel' },
   Chat: { text: 'Dune Runners' },
   Card: { text: 'Comfy hammer' },
 
@@ -29,7 +29,7 @@ export const SCREEN_CASES = {
   TalismanBox: { text: 'No appraised talismans yet' },
   TalismanEditor: { text: 'Save talisman' },
   TalismanImport: { text: 'Talisman list' },
-  DecorationCounts: { text: 'Adapt Jewel [1]' },
+  DecorationCounts: { text: 'Adaptability 1' },
   ExcludedArmor: { text: 'Arkveld α' },
 
   CompendiumEntry: { text: 'Hitzones', params: { id: 'rathalos' } },

@@ -6,6 +6,7 @@ import { beginSession, useSessionStore } from '../../../src/features/account/ses
 import { queryClient, useConnectionStore } from '../../../src/features/connection'
 import { forkDevServer } from './dev-server'
 import { setUpStylesheet } from './stylesheet'
+import { setUpTimerCleanup } from './timers'
 
 const WAIT_TIMEOUT_MS = 20_000
 /** The presets' views have no native handle, which a sheet's scroll view warns about. */
@@ -22,6 +23,7 @@ function loadReleaseEntry(serverUrl) {
 export function setUpPhone(loadEntry = loadReleaseEntry) {
   const loggedMessages = []
   setUpStylesheet()
+  setUpTimerCleanup()
   configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS })
 
   beforeAll(async () => {

@@ -14,7 +14,7 @@ function listHostFaults({ type, props, children }) {
   const strings = children.filter((child) => typeof child === 'string')
   return [
     ...(TEXT_CONTAINERS.includes(type) ? [] : strings).map((text) => `"${text}" is outside Text`),
-    ...listClassNames(props).map((name) => `${type} ignores the class "${name}"`),
+    ...listClassNames(props).map((name) => `NativeWind does not apply "${name}" to ${type}`),
   ]
 }
 
