@@ -12,18 +12,18 @@ import { View } from 'react-native'
 
 import { getEntry } from '../../../../core/catalog'
 import { Text } from '../../../components/atoms'
-import { EmptyView, SearchField } from '../../../components/molecules'
+import { DRAW_DISTANCE_DP, EmptyView, SearchField } from '../../../components/molecules'
 import { ListPage } from '../../../components/templates'
 import { CATEGORIES } from '../../../features/compendium/browse/categories'
 import { listResultIds, type Listing } from '../../../features/compendium/browse/listing'
-import { formatInteger } from '../../../features/compendium/format'
 import { buildEntryRow } from '../../../features/compendium/rows'
+import { formatInteger } from '../../../features/formatting/numbers'
 import { EntryRow } from '../blocks/EntryRow'
 import { useOpenLink, type OpenLink } from '../use-open-link'
 import { FilterBar } from './FilterBar'
 
-/** Twice the default, so that a fling on a slow phone does not outrun the rows. */
-const DRAW_DISTANCE_DP = 500
+/** Keeps a fling from outrunning the rows. During a search, each keystroke would redraw them all. */
+const BROWSING_DRAW_DISTANCE_DP = 2 * DRAW_DISTANCE_DP
 
 interface ResultRowProps {
   id: string
@@ -103,7 +103,7 @@ export function ResultsPage({
         </View>
       }
       data={ids}
-      drawDistance={DRAW_DISTANCE_DP}
+      drawDistance={query === '' ? BROWSING_DRAW_DISTANCE_DP : DRAW_DISTANCE_DP}
       renderItem={renderItem}
       scrollResetKey={JSON.stringify([listing, query])}
       ItemSeparatorComponent={null}
