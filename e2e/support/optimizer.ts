@@ -33,7 +33,12 @@ export function slowDownSearch(page, { pauseMs, tickMs }) {
     (clock) => {
       const getRealNow = performance.now.bind(performance)
       // React keeps the original object: on this clock it would yield before doing any work.
-      window.performance = { now: () => getRealNow() + (clock.offsetMs += clock.tickMs) }
+      window.performance = {
+        now: () => getRealNow() + (clock.offsetMs += clock.tickMs),
+        // A development build of React reads these from the global.
+        measure: performance.measure.bind(performance),
+        clearMeasures: performance.clearMeasures.bind(performance),
+      }
       window.requestIdleCallback = (callback) => window.setTimeout(callback, clock.pauseMs)
       return clock
     },
