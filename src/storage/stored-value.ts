@@ -5,6 +5,7 @@ import { getServices } from '../services'
 export interface StoredValue<Value> {
   /** Resolves to null when the key is absent or its record is unreadable. */
   read(): Promise<Value | null>
+  /** This and `remove` reject after a rejected `read`, until a later one resolves. */
   write(value: Value): Promise<void>
   remove(): Promise<void>
 }
@@ -14,6 +15,24 @@ interface StoredValueDefinition<Value> {
   version: number
   /** A yup schema; `validateSync` throws on a value of the wrong shape. */
   schema: { validateSync(value: unknown): Value }
+}
+
+/** The app holds only defaults for these keys, which must not replace the stored records. */
+const failedReadKeys = new Set<string>()
+
+async function readText(key: string): Promise<string | null> {
+  try {
+    const text = await getServices().keyValueStore.getItem(key)
+    failedReadKeys.delete(key)
+    return text
+  } catch (error) {
+    failedReadKeys.add(key)
+    throw error
+  }
+}
+
+function assertWritable(key: string): void {
+  if (failedReadKeys.has(key)) throw new Error(`Cannot change key=${key}: its last read failed`)
 }
 
 /** Defines one JSON record, stored as `{ version, value }`. */
@@ -30,18 +49,23 @@ export function defineStoredValue<Value>({
 
   return {
     async read() {
-      const { keyValueStore } = getServices()
-      const text = await keyValueStore.getItem(key)
+      const text = await readText(key)
       if (text === null) return null
       try {
         return parseRecord(text)
       } catch {
         // The next write replaces `key`, so keep a copy that a later release can recover.
-        await keyValueStore.setItem(`unreadable:${key}`, text)
+        await getServices().keyValueStore.setItem(`unreadable:${key}`, text)
         return null
       }
     },
-    write: (value) => getServices().keyValueStore.setItem(key, JSON.stringify({ version, value })),
-    remove: () => getServices().keyValueStore.removeItem(key),
+    async write(value) {
+      assertWritable(key)
+      await getServices().keyValueStore.setItem(key, JSON.stringify({ version, value }))
+    },
+    async remove() {
+      assertWritable(key)
+      await getServices().keyValueStore.removeItem(key)
+    },
   }
 }

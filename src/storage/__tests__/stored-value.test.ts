@@ -30,3 +30,25 @@ test.each([
   expect(await storedName.read()).toBeNull()
   expect(await keyValueStore.getItem('unreadable:name')).toBe(text)
 })
+
+describe('after a read rejects', () => {
+  beforeEach(async () => {
+    await storedName.write('Agitator')
+    jest.spyOn(keyValueStore, 'getItem').mockRejectedValueOnce(new Error('database is locked'))
+    await expect(storedName.read()).rejects.toThrow('database is locked')
+  })
+
+  test.each([
+    ['write', () => storedName.write('Burst')],
+    ['remove', () => storedName.remove()],
+  ])('%s rejects and keeps the record', async (_name, changeRecord) => {
+    await expect(changeRecord()).rejects.toThrow('key=name')
+    expect(await storedName.read()).toBe('Agitator')
+  })
+
+  test('a successful read allows writes again', async () => {
+    await storedName.read()
+    await storedName.write('Burst')
+    expect(await storedName.read()).toBe('Burst')
+  })
+})
