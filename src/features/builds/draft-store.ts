@@ -11,8 +11,6 @@ import { showToastOnFailure } from '../feedback/toasts'
 import { useInventoryStore } from '../inventory/inventory-store'
 import { useBuildsStore } from './builds-store'
 
-export type { Draft }
-
 const MAX_UNDO_STEPS = 100
 
 interface DraftState {
@@ -61,16 +59,24 @@ export const useDraftStore = create<DraftState>((set, get) => {
     )
   }
 
+  function findUnsavedDraft(buildId: string): Draft | undefined {
+    return get().unsavedDrafts.find((draft) => draft.buildId === buildId)
+  }
+
   function listOtherDrafts(buildId: string): Draft[] {
     return get().unsavedDrafts.filter((draft) => draft.buildId !== buildId)
   }
 
-  function setDraft(draft: Draft, previousBuildId = draft.buildId): void {
-    set({ draft })
+  function storeDraft(draft: Draft, previousBuildId: string): void {
     const others = listOtherDrafts(previousBuildId)
     setUnsavedDrafts(
       dequal(draft, createUneditedDraft(draft.buildId)) ? others : [draft, ...others],
     )
+  }
+
+  function setDraft(draft: Draft, previousBuildId = draft.buildId): void {
+    set({ draft })
+    storeDraft(draft, previousBuildId)
   }
 
   function getOrCreateDraft(): Draft {
@@ -93,8 +99,8 @@ export const useDraftStore = create<DraftState>((set, get) => {
 
   /** An open build without edits follows its saved version, which sync can change. */
   function refreshUneditedDraft(): void {
-    const { draft, unsavedDrafts } = get()
-    if (!draft || unsavedDrafts.some(({ buildId }) => buildId === draft.buildId)) return
+    const { draft } = get()
+    if (!draft || findUnsavedDraft(draft.buildId)) return
     const refreshed = createUneditedDraft(draft.buildId)
     if (!dequal(draft, refreshed)) set({ draft: refreshed })
   }
@@ -116,8 +122,7 @@ export const useDraftStore = create<DraftState>((set, get) => {
 
     openBuild(buildId) {
       if (get().draft?.buildId === buildId) return
-      const unsaved = get().unsavedDrafts.find((draft) => draft.buildId === buildId)
-      set({ draft: unsaved ?? createUneditedDraft(buildId), undoStack: [] })
+      set({ draft: findUnsavedDraft(buildId) ?? createUneditedDraft(buildId), undoStack: [] })
     },
 
     openNewBuild: () => get().openBuild(randomUUID()),
@@ -146,8 +151,9 @@ export const useDraftStore = create<DraftState>((set, get) => {
         const build = await useBuildsStore.getState().saveBuild(buildId, { ...loadout, name })
         // The hunter may have edited the draft, or opened another, during the write.
         const { draft } = get()
+        const unsavedDraft = findUnsavedDraft(buildId)
         if (draft?.buildId === buildId) setDraft({ ...draft, buildId: build.id }, buildId)
-        else setUnsavedDrafts(listOtherDrafts(buildId))
+        else if (unsavedDraft) storeDraft({ ...unsavedDraft, buildId: build.id }, buildId)
         return build
       }),
 

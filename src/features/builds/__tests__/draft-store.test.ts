@@ -127,3 +127,15 @@ test("erasing an account's drafts keeps those of another account", async () => {
   await restartApp()
   expect(getDrafts().unsavedDrafts).toMatchObject([{ ownerId: 'wren' }])
 })
+
+test('an edit made during a save survives opening another build', async () => {
+  const { multiSet } = keyValueStore
+  jest.spyOn(keyValueStore, 'multiSet').mockImplementationOnce((entries) => {
+    getDrafts().applyLoadout(HELM_AND_MAIL)
+    getDrafts().openNewBuild()
+    return multiSet(entries)
+  })
+  const { id } = await saveNewBuild('Gore', HELM)
+  getDrafts().openBuild(id)
+  expect(getDrafts().draft.loadout).toEqual(HELM_AND_MAIL)
+})
