@@ -34,6 +34,10 @@ export function loadMoreConversations(): void {
   reloadRoomList()
 }
 
+export function resetConversationLimit(): void {
+  conversationLimit = FIRST_CONVERSATION_LIMIT
+}
+
 /** Reloads the list when the room is not in it or `update` returns null. */
 export function updateRoomSummary(
   roomId: string,

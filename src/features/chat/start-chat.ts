@@ -7,7 +7,7 @@ import { useHuntStore } from '../hunt/hunt-store'
 import { useChatDraftStore } from './drafts'
 import { useOutboxStore } from './outbox'
 import { applyMessageToSummary, applyReadToSummary } from './room-list'
-import { reloadRoomList, updateRoomSummary } from './room-list-query'
+import { reloadRoomList, resetConversationLimit, updateRoomSummary } from './room-list-query'
 import { applyMessage, applyReadReceipt } from './timeline'
 import { reloadTimelines, updateTimeline } from './timeline-query'
 
@@ -43,6 +43,7 @@ export function startChat(): Unsubscribe {
       if (party?.id !== previous.party?.id) reloadRoomList()
     }),
     watchUserId((userId) => {
+      resetConversationLimit()
       useChatDraftStore.setState({}, true)
       useOutboxStore
         .getState()

@@ -16,7 +16,7 @@ import { beginSession } from '../../account/session-store'
 import { queryClient, startConnection } from '../../connection'
 import { useToastStore } from '../../feedback/toasts'
 import { createOutboxStore, SEND_TIMEOUT_MS, TIMEOUT_FAILURE } from '../outbox'
-import { roomListQuery } from '../room-list-query'
+import { loadMoreConversations, roomListQuery } from '../room-list-query'
 import { startChat } from '../start-chat'
 import { getTimeline, getTimelineQuery } from '../timeline-query'
 
@@ -207,6 +207,17 @@ describe('live events', () => {
 
     expect(listRequests('join').map(({ afterSequence }) => afterSequence)).toEqual([undefined, 2])
     expect(getTimeline(ROOM_ID).messages.map(({ sequence }) => sequence)).toEqual([1, 2, 3, 4])
+  })
+
+  it('requests only the first page of conversations for the next hunter', async () => {
+    const request = jest.fn(async () => ({ rooms: [], hasMoreConversations: true }))
+    await startApp({}, { request })
+    await observeQuery(roomListQuery)
+    loadMoreConversations()
+    await beginSession({ token: 'next', account: PEER })
+    await queryClient.fetchQuery(roomListQuery)
+
+    expect(request).toHaveBeenLastCalledWith('listRooms', { conversationLimit: 100 }, 'next')
   })
 
   it('counts and clears unread messages without asking the server again', async () => {
