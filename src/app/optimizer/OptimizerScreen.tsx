@@ -58,7 +58,9 @@ export function OptimizerScreen({ navigation, route }: ScreenProps<'Optimizer'>)
   }, [route.params, editorLoadout])
 
   const startSearch = useCallback(() => {
-    void runSearches(request, extraSkill)
+    runSearches(request, extraSkill).catch((error: unknown) =>
+      console.error('A set search failed', error),
+    )
     return cancelSearches
   }, [request, extraSkill])
   useFocusEffect(startSearch)

@@ -5,16 +5,22 @@ import { useDraftStore } from '../builds/draft-store'
 import { expectSessionEnd } from '../connection'
 import { continueAsGuest, useSessionStore } from './session-store'
 
-/** Ends on the server each session that was signed out here. An outage leaves it for next time. */
+async function revokeSession(token: string): Promise<void> {
+  try {
+    await getServices().api.request('signOut', {}, token)
+  } catch (error) {
+    if (!hasErrorCode(error, 'unauthorized')) throw error
+  }
+  const tokens = await storedSignedOutTokens.read()
+  await storedSignedOutTokens.write(tokens.filter((storedToken) => storedToken !== token))
+}
+
+/** Ends on the server each session that was signed out here. Never rejects. */
 export async function revokeSignedOutSessions(): Promise<void> {
-  for (const token of await storedSignedOutTokens.read()) {
-    try {
-      await getServices().api.request('signOut', {}, token)
-    } catch (error) {
-      if (!hasErrorCode(error, 'unauthorized')) return
-    }
-    const tokens = await storedSignedOutTokens.read()
-    await storedSignedOutTokens.write(tokens.filter((storedToken) => storedToken !== token))
+  try {
+    for (const token of await storedSignedOutTokens.read()) await revokeSession(token)
+  } catch {
+    // After an outage or a locked keychain, the remaining tokens stay stored for the next call.
   }
 }
 

@@ -27,7 +27,10 @@ export async function handleSessionRefusal(error: unknown, token: string | null)
   if (hasErrorCode(error, 'banned')) return callApi('getAccount', {}).then(applyAccount, () => {})
   if (!hasErrorCode(error, 'unauthorized')) return
   showToast({ tone: 'error', message: describeError(error) })
-  await continueAsGuest()
+  // A token that stays stored is refused again after the next start.
+  await continueAsGuest().catch((storageError: unknown) =>
+    console.warn('Removing the refused session failed', storageError),
+  )
 }
 
 /** Calls a route as the signed-in hunter. Rejects with an `ApiError`. */

@@ -153,6 +153,14 @@ describe('the connection', () => {
     expect([socket.listener, queryClient.getQueryData(['cached'])]).toEqual([null, undefined])
   })
 
+  it('rejects with the refusal when the refused token cannot be removed', async () => {
+    const { api, secureStore } = await startSignedIn()
+    api.request.mockImplementation(refuseWith('unauthorized'))
+    jest.spyOn(secureStore, 'removeItem').mockRejectedValue(new Error('keychain is locked'))
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {})
+    await expect(callApi('getAccount', {})).rejects.toMatchObject({ code: 'unauthorized' })
+  })
+
   it('discards a reply that arrives after another hunter has signed in', async () => {
     const { api } = await startSignedIn()
     api.request.mockImplementation(() =>
