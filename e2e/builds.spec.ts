@@ -1,13 +1,12 @@
 import { createLoadout } from '../test/builds/loadouts'
 import { ENDGAME_BUILD } from '../test/fixtures/endgame-build'
-import { expect, getButton, getVisibleText, test } from './support/browser'
+import { expect, getButton, getVisibleText, goBack, test } from './support/browser'
 import {
   chooseOption,
   equipPiece,
   getBuildCard,
   getPickerOption,
   getPieceButton,
-  goBack,
   GUEST_BUILD_KEY_PREFIX,
   openWithBuilds,
   saveNewBuild,

@@ -6,15 +6,8 @@ import { recordCompletedHunt } from '../server/src/card/hunt-rewards'
 import palettes from '../src/theme/palettes.json'
 import { insertMessages } from '../test/server/chat'
 import { expect, test } from './support/backend'
-import { getButton, getVisibleText, openTab, readClipboard } from './support/browser'
-import {
-  createEquipped,
-  getDateDaysAgo,
-  goBack,
-  openFromCard,
-  pressRow,
-  saveBuild,
-} from './support/card'
+import { getButton, getVisibleText, goBack, openTab, readClipboard } from './support/browser'
+import { createEquipped, getDateDaysAgo, openFromCard, pressRow, saveBuild } from './support/card'
 import { setOffline } from './support/phone'
 
 const MUTATION_SAMPLE_MS = 300

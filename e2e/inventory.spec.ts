@@ -1,5 +1,4 @@
-import { expect, getButton, getVisibleText, readClipboard, test } from './support/browser'
-import { goBack } from './support/builds'
+import { expect, getButton, getVisibleText, goBack, readClipboard, test } from './support/browser'
 import { openInventoryScreen, pasteTalismanList } from './support/inventory'
 import { addTargets, getSetCard, openOptimizer, openSetDetails } from './support/optimizer'
 

@@ -1,5 +1,5 @@
-import { expect, getButton, test } from './support/browser'
-import { getBuildCard, goBack, openWithBuilds } from './support/builds'
+import { expect, getButton, goBack, test } from './support/browser'
+import { getBuildCard, openWithBuilds } from './support/builds'
 import { openOptimizer } from './support/optimizer'
 
 const MAX_MOUNTED_ROW_COUNT = 40

@@ -3,12 +3,11 @@ import sharp from 'sharp'
 
 import { encodeBuildCode } from '../core/builds/code'
 import { ENDGAME_BUILD, ENDGAME_BUILD_CODE } from '../test/fixtures/endgame-build'
-import { expect, getButton, getVisibleText, readClipboard, test } from './support/browser'
+import { expect, getButton, getVisibleText, goBack, readClipboard, test } from './support/browser'
 import {
   equipPiece,
   getBuildCard,
   getPieceButton,
-  goBack,
   openWithBuilds,
   saveNewBuild,
 } from './support/builds'

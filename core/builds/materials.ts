@@ -3,14 +3,14 @@ import type { Material } from '../catalog'
 import { resolveLoadout } from './resolve'
 import type { Loadout } from './types'
 
-export interface MaterialTotal {
+interface MaterialTotal {
   material: Material
   amount: number
   /** The names of the equipped pieces that need it. */
   pieceNames: string[]
 }
 
-export interface CraftingCost {
+interface CraftingCost {
   zenny: number
   /** Rarest first. */
   materials: MaterialTotal[]

@@ -62,11 +62,6 @@ function addSocket(piece: ResolvedPiece, type: SocketType, size: number): void {
   sockets.push({ type, size, pieceIndex, slot: sockets.length, decoration: null })
 }
 
-export function getTalismanName(talisman: Talisman): string | null {
-  if (talisman.craftedId === null) return APPRAISED_TALISMAN_NAME
-  return findTalisman(talisman.craftedId)?.name ?? null
-}
-
 export function getArmorSocketSizes(armor: Armor, isTranscended: boolean): number[] {
   return isTranscended ? armor.transcendedSockets : armor.sockets
 }

@@ -1,5 +1,5 @@
 import { mixed, string } from 'yup'
-import { BUILD_NAME_PATTERN, isBuild, isLoadout, isTalisman } from './guards'
+import { BUILD_NAME_PATTERN, isBuild, isLoadout } from './guards'
 import { MAX_BUILD_NAME_LENGTH } from './types'
 
 export const buildNameSchema = string()
@@ -7,10 +7,6 @@ export const buildNameSchema = string()
   .required('Give the build a name.')
   .max(MAX_BUILD_NAME_LENGTH, `Use at most ${MAX_BUILD_NAME_LENGTH} characters.`)
   .matches(BUILD_NAME_PATTERN, 'Keep the name on one line, without tabs.')
-
-export const talismanSchema = mixed(isTalisman)
-  .required()
-  .typeError('${path} is not a valid talisman')
 
 export const loadoutSchema = mixed(isLoadout).required().typeError('${path} is not a valid loadout')
 

@@ -52,7 +52,7 @@ export function getSkillLevel(skill: Skill, points: number): number {
   return skill.tiers.filter((tier) => tier.pieceCount <= points).length
 }
 
-export function getArmorDefense(armor: Armor, isTranscended: boolean): number {
+function getArmorDefense(armor: Armor, isTranscended: boolean): number {
   return isTranscended ? armor.defense.transcended : armor.defense.max
 }
 

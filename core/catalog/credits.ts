@@ -4,7 +4,7 @@ export const DATA_VERSION = '1.042'
 export const NON_AFFILIATION_NOTICE =
   'Whetstone is made by fans and has no link to Capcom. Monster Hunter Wilds, its names and its game data belong to Capcom.'
 
-export interface DataCredit {
+interface DataCredit {
   name: string
   license: string
   url: string

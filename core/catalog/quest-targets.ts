@@ -2,7 +2,7 @@ import { MONSTER_VARIANT_LABELS } from './labels'
 import { getMonster, getSmallMonster } from './tables'
 import type { Monster, MonsterVariant, Quest, QuestTarget } from './types'
 
-export function formatMonsterName(name: string, variant: MonsterVariant): string {
+function formatMonsterName(name: string, variant: MonsterVariant): string {
   return variant === 'normal' ? name : `${MONSTER_VARIANT_LABELS[variant]} ${name}`
 }
 

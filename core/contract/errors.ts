@@ -1,6 +1,6 @@
 import type { ErrorCode } from './index'
 
-export interface ErrorDetails {
+interface ErrorDetails {
   /** With `invalid_request`: the path of the first invalid field. */
   field?: string
   /** With `rate_limited`, and other refusals that lapse. */

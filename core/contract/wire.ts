@@ -23,7 +23,7 @@ export interface EventFrame {
 
 export type ServerFrame = ReplyFrame | EventFrame
 
-export interface HttpRequest {
+interface HttpRequest {
   method: HttpMethod
   url: string
   body?: object

@@ -7,7 +7,7 @@ import type { LfgPost, PlayProfile, PostFilter, RankRange } from './types'
 
 export const POST_LIFETIME_MS = HOUR_MS
 
-export type JoinRefusal = 'party_full' | 'crossplay_mismatch' | 'rank_too_low' | 'rank_out_of_range'
+type JoinRefusal = 'party_full' | 'crossplay_mismatch' | 'rank_too_low' | 'rank_out_of_range'
 
 interface Seats {
   questId: string

@@ -46,7 +46,7 @@ export function listRollableQuests(lowestRank: number, partySize: number): Quest
   )
 }
 
-export interface RollOptions {
+interface RollOptions {
   lowestRank: number
   partySize: number
   /** Not drawn again, unless it is the only quest. */

@@ -11,7 +11,7 @@ export interface Scheduler {
   yieldToHost: () => Promise<void>
 }
 
-export interface RunOptions {
+interface RunOptions {
   scheduler: Scheduler
   signal: { readonly aborted: boolean }
   /** Called after each slice that leaves work undone. */

@@ -2,7 +2,7 @@ import { DAY_MS } from '../common/time'
 import type { Reward } from './rewards'
 import { getUtcDate } from './utc-day'
 
-export const CHECK_IN_XP = 50
+const CHECK_IN_XP = 50
 const CURRENCY_PER_STREAK_DAY = 10
 /** The reward stops growing at this streak. */
 export const REWARD_WEEK_DAYS = 7
@@ -13,7 +13,7 @@ export interface CheckInHistory {
   lastCheckIn: string | null
 }
 
-export interface CheckInState {
+interface CheckInState {
   status: 'first' | 'due' | 'lapsed' | 'done'
   /** The streak once today's check-in is made. */
   streak: number

@@ -10,7 +10,7 @@ export type CosmeticId<Slot extends CosmeticSlot> = {
   [Key in CosmeticSlot]: keyof (typeof DEFINITIONS)[Key]
 }[Slot]
 export type CosmeticItem = CosmeticDefinition & { id: string; slot: CosmeticSlot }
-export type MilestoneItem = CosmeticItem & { milestone: Milestone }
+type MilestoneItem = CosmeticItem & { milestone: Milestone }
 
 export interface HunterProgress {
   level: number

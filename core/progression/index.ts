@@ -1,5 +1,5 @@
 export * from './check-in'
-export type { Milestone, MilestoneKind } from './cosmetic-definitions'
+export type { Milestone } from './cosmetic-definitions'
 export * from './cosmetics'
 export * from './levels'
 export * from './rewards'

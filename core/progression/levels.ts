@@ -1,6 +1,6 @@
 const XP_SCALE = 100
 
-export interface LevelProgress {
+interface LevelProgress {
   level: number
   /** The total XP at which the next level starts. */
   nextLevelXp: number

@@ -4,7 +4,7 @@ import { HUNTER_ID_ALPHABET, HUNTER_ID_LENGTH } from '../contract/hunter'
 const HUNTER_ID_PATTERN = new RegExp(`^[${HUNTER_ID_ALPHABET}]{${HUNTER_ID_LENGTH}}$`)
 const MIN_DISCORD_NAME_LENGTH = 2
 
-export interface HunterQuery {
+interface HunterQuery {
   hunterId: string | null
   discordNames: string[]
 }

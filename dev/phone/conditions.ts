@@ -6,7 +6,7 @@ import type { Services } from '../../src/services'
 
 const AIRPLANE_MODE_KEY = 'airplane-mode'
 
-export interface PhoneConditions {
+interface PhoneConditions {
   isOffline: boolean
   isBackground: boolean
 }

@@ -19,7 +19,7 @@ interface DevServerOptions {
   startSimulation?(seed: SeedContext): Promise<() => unknown>
 }
 
-export interface DevServer {
+interface DevServer {
   url: string
   close(): Promise<void>
 }

@@ -1,6 +1,6 @@
 type Predicate<Row> = (row: Row) => boolean
 
-export interface TableDefinition<Row> {
+interface TableDefinition<Row> {
   getKey(row: Row): string
   /** ON DELETE CASCADE: each parent table, and how to read the parent's key from a row. */
   parents: [object, (row: Row) => string | null][]
@@ -14,7 +14,7 @@ export function defineTable<Row>(
 }
 
 /** Rows by primary key, in insertion order. Rows are frozen: change them with `update`. */
-export class MemoryTable<Row> {
+class MemoryTable<Row> {
   private readonly rows = new Map<string, Row>()
   private readonly database: MemoryDatabase
   private readonly definition: TableDefinition<Row>

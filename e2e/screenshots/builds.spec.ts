@@ -1,11 +1,10 @@
 import { createLoadout } from '../../test/builds/loadouts'
 import { ENDGAME_BUILD } from '../../test/fixtures/endgame-build'
-import { expect, getButton, test } from '../support/browser'
+import { expect, getButton, goBack, test } from '../support/browser'
 import {
   equipPiece,
   getBuildCard,
   getPieceButton,
-  goBack,
   GUEST_BUILD_KEY_PREFIX,
   openWithBuilds,
   saveNewBuild,

@@ -1,13 +1,12 @@
 import { COSMETIC_ITEMS } from '../../core/progression'
 import { createGuild } from '../../test/server/social'
 import { expect, test } from '../support/backend'
-import { getButton, getVisibleText, openTab } from '../support/browser'
+import { getButton, getVisibleText, goBack, openTab } from '../support/browser'
 import { captureScreen } from '../support/capture-screen'
 import {
   buyItems,
   createEquipped,
   getDateDaysAgo,
-  goBack,
   openFromCard,
   pressRow,
   saveBuild,

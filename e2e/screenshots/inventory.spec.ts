@@ -1,5 +1,4 @@
-import { getButton, openTab, test } from '../support/browser'
-import { goBack } from '../support/builds'
+import { getButton, goBack, openTab, test } from '../support/browser'
 import { captureScreen } from '../support/capture-screen'
 import { openInventoryScreen, pasteTalismanList } from '../support/inventory'
 import { openOptimizer } from '../support/optimizer'

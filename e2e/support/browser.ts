@@ -45,3 +45,7 @@ export async function openTab(page, name) {
 export function readClipboard(page) {
   return page.evaluate(() => navigator.clipboard.readText())
 }
+
+export function goBack(page) {
+  return getButton(page, 'Back').click()
+}

@@ -52,7 +52,3 @@ export async function saveNewBuild(page, name) {
   if (name !== undefined) await dialog.getByRole('textbox').fill(name)
   await getButton(dialog, 'Save').click()
 }
-
-export function goBack(page) {
-  return getButton(page, 'Back').click()
-}

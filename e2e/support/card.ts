@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { DAY_MS } from '../../core/common/time'
 import { COSMETIC_ITEMS, getUtcDate } from '../../core/progression'
 import { createBuild, createLoadout } from '../../test/builds/loadouts'
-import { getButton, openTab } from './browser'
+import { openTab } from './browser'
 
 export function getDateDaysAgo(dayCount) {
   return getUtcDate(Date.now() - dayCount * DAY_MS)
@@ -39,8 +39,4 @@ export function pressRow(page, title) {
 export async function openFromCard(page, title) {
   await openTab(page, 'Card')
   await pressRow(page, title)
-}
-
-export function goBack(page) {
-  return getButton(page, 'Back').click()
 }

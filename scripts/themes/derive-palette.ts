@@ -79,7 +79,7 @@ function deriveNeutrals(seeds: ThemeSeeds, mode: ColorMode) {
   }
 }
 
-export function derivePalette(seeds: ThemeSeeds, mode: ColorMode): Palette {
+function derivePalette(seeds: ThemeSeeds, mode: ColorMode): Palette {
   const neutrals = deriveNeutrals(seeds, mode)
 
   function deriveAccent(seed: string) {

@@ -18,7 +18,7 @@ export interface RecordChanges {
   remove?: readonly string[]
 }
 
-export interface StoredBuilds {
+interface StoredBuilds {
   records: BuildRecord[]
   unreadableIds: string[]
 }

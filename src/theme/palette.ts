@@ -1,10 +1,10 @@
 export type ColorMode = 'light' | 'dark'
 
 /** Each has a solid fill, text on that fill, a pale wash and a text color. */
-export type AccentName = 'brand' | 'highlight' | 'accent' | 'danger'
+type AccentName = 'brand' | 'highlight' | 'accent' | 'danger'
 
 /** Each has a pale wash and a text color. */
-export type StatusName = 'info' | 'increase' | 'decrease'
+type StatusName = 'info' | 'increase' | 'decrease'
 
 export type ColorRole =
   | 'page'

@@ -6,7 +6,7 @@ import palettes from './palettes.json'
 
 export type ThemeId = keyof typeof palettes
 
-export interface Theme {
+interface Theme {
   id: ThemeId
   mode: ColorMode
   colors: Palette
@@ -14,7 +14,7 @@ export interface Theme {
   Backdrop?: ComponentType
 }
 
-export const DEFAULT_THEME_ID: ThemeId = 'whetstone'
+const DEFAULT_THEME_ID: ThemeId = 'whetstone'
 
 /** Falls back to the default for an empty slot, and for a theme that only a later release knows. */
 export function resolveThemeId(itemId: string | null | undefined): ThemeId {

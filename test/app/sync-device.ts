@@ -6,7 +6,7 @@ import type { SyncSession } from '../../src/features/sync/sync-builds'
 import type { KeyValueStore } from '../../src/storage/key-value-store'
 import { createMemoryKeyValueStore } from './memory-key-value-store'
 
-export interface SyncDevice {
+interface SyncDevice {
   store: BuildsStore
   /** How far the device's clock is ahead of the server's. */
   clockErrorMs: number

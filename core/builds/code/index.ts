@@ -9,7 +9,7 @@ import { decodePayload, encodePayload } from './payload'
 export const MAX_BUILD_CODE_LENGTH = 350
 
 /** The longest text that is searched for a code. */
-export const MAX_CODE_TEXT_LENGTH = 10_000
+const MAX_CODE_TEXT_LENGTH = 10_000
 
 export function encodeBuildCode(build: NamedLoadout): string {
   return encodeFrame(encodePayload(build))

@@ -13,7 +13,7 @@ export interface SkillContribution {
   effectiveRawGain: number
 }
 
-export interface DamageBreakdown {
+interface DamageBreakdown {
   /** Highest level first, so that a switch does not reorder them. */
   contributions: SkillContribution[]
   /** Active skills that affect damage in ways that the model does not cover. */

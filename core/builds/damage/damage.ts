@@ -43,7 +43,7 @@ export interface HitInput {
   elementHitzone: number
 }
 
-export function isStatus(element: WeaponElement): boolean {
+function isStatus(element: WeaponElement): boolean {
   return STATUSES.some((status) => status === element)
 }
 

@@ -11,7 +11,7 @@ export interface ArmorGain {
   affinity: number
 }
 
-export interface ArmorFill extends ArmorGain {
+interface ArmorFill extends ArmorGain {
   /**
    * The attack with the least and the most that other decorations can multiply it by. Attack is
    * linear between the two, so a fill that leads at both ends leads with any other decorations.

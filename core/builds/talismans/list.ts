@@ -5,7 +5,7 @@ import type { Talisman } from '../types'
 import { listSocketSizes } from './comparison'
 import { COLUMN_COUNT, isDataRow, parseTalismanRow, TalismanRowError } from './row'
 
-export const MAX_LIST_LINE_COUNT = 10_000
+const MAX_LIST_LINE_COUNT = 10_000
 const MAX_LINE_LENGTH = 1000
 const DELIMITERS = [',', '\t', ';', '|']
 const TRIPLE_INDEXES = [0, 1, 2]
@@ -19,7 +19,7 @@ export interface ListProblem {
   message: string
 }
 
-export interface ParsedTalismanList {
+interface ParsedTalismanList {
   /** One entry for each good line, duplicates included. */
   talismans: Talisman[]
   problems: ListProblem[]

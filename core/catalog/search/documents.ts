@@ -24,7 +24,7 @@ import {
 import type { CatalogKind, CatalogRecord, Equipment, SmallMonster } from '../types'
 import { ARMOR_PART_SYNONYMS, NICKNAMES, WEAPON_TYPE_SHORTHAND } from './shorthand'
 
-export interface SearchDocument {
+interface SearchDocument {
   record: CatalogRecord
   /** A query equal to an alias ranks as an exact match. Aliases are keywords too. */
   aliases?: string[]

@@ -6,8 +6,6 @@ import type { SearchResult } from './search-index'
 import { tokenize } from './tokenize'
 import { correctTokens, getVocabulary, POPULAR_KINDS } from './word-typos'
 
-export type { SearchResult } from './search-index'
-
 /** About twice the longest name in the catalog. */
 export const MAX_QUERY_LENGTH = 100
 

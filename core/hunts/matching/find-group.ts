@@ -7,7 +7,7 @@ import type { QueueEntry, TicketPool } from './ticket-pool'
 /** Bounds the search among hunters who have blocked one another. */
 const MAX_CANDIDATES = 12
 
-export interface Group<Ticket extends WaitingTicket> {
+interface Group<Ticket extends WaitingTicket> {
   questId: string | null
   /** Oldest first. */
   entries: QueueEntry<Ticket>[]

@@ -15,8 +15,8 @@ import type { MemoryDatabase } from '../memory-database'
 import { blocksTable, huntersTable } from './accounts'
 import { presenceTable } from './kernel'
 
-export const partiesTable = defineTable<PartyRow>((row) => row.id)
-export const partyMembersTable = defineTable<PartyMemberRow>(
+const partiesTable = defineTable<PartyRow>((row) => row.id)
+const partyMembersTable = defineTable<PartyMemberRow>(
   (row) => row.userId,
   [
     [huntersTable, (row) => row.userId],

@@ -25,12 +25,12 @@ import type { SetSummary } from '../../features/optimizer/set-summary'
 import { useSearchRequest } from '../../features/optimizer/use-search-request'
 import { formatResultsTitle } from '../../features/optimizer/wording'
 import type { ScreenProps } from '../../navigation/routes'
-import { OptionsSheet } from './OptionsSheet'
-import { QueryChips } from './QueryChips'
-import { SearchStatus } from './SearchStatus'
-import { SetCard } from './SetCard'
-import { SetSheet } from './SetSheet'
-import { TargetList } from './TargetList'
+import { OptionsSheet } from './query/OptionsSheet'
+import { QueryChips } from './query/QueryChips'
+import { TargetList } from './query/TargetList'
+import { SearchStatus } from './results/SearchStatus'
+import { SetCard } from './results/SetCard'
+import { SetSheet } from './results/SetSheet'
 
 /** This many targets push the outcome off a small screen, so the header repeats it. */
 const LONG_TARGET_LIST_LENGTH = 5

@@ -1,11 +1,5 @@
 export { BrandMark } from './BrandMark'
-export {
-  getElementColor,
-  getIconColor,
-  getRarityColor,
-  getSkillColor,
-  type ElementOrStatus,
-} from './colors'
+export { getElementColor, getIconColor, getRarityColor, getSkillColor } from './colors'
 export { ArmorGlyph, TalismanGlyph, WeaponGlyph } from './EquipmentGlyphs'
 export { DecorationGlyph, MaterialGlyph } from './ItemGlyphs'
 export { LocaleScene } from './LocaleScene'

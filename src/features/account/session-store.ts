@@ -4,7 +4,7 @@ import type { Account } from '../../../core/contract/hunter'
 import type { Unsubscribe } from '../../native/ports'
 import { storedSession, storedToken } from '../../storage/session'
 
-export interface SessionState {
+interface SessionState {
   /** 'welcome' until the hunter has either signed in or chosen to continue as a guest. */
   status: 'welcome' | 'guest' | 'signedIn'
   account: Account | null

@@ -26,17 +26,17 @@ export interface ComparedFigure {
   unit?: string
 }
 
-export interface ComparedPiece {
+interface ComparedPiece {
   pieces: [ResolvedPiece, ResolvedPiece]
   isDifferent: boolean
 }
 
-export interface Comparison {
+interface Comparison {
   sections: { title: string; figures: ComparedFigure[] }[]
   equipment: ComparedPiece[]
 }
 
-export interface SwapChange {
+interface SwapChange {
   label: string
   isIncrease: boolean
 }

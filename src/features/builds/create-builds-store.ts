@@ -32,7 +32,7 @@ export interface BuildsState {
   ) => Promise<boolean>
 }
 
-export interface BuildsStoreDependencies {
+interface BuildsStoreDependencies {
   getStorage: () => KeyValueStore
   now: () => number
   createId: () => string

@@ -2,6 +2,7 @@ import { fillForDamage, resolveLoadout } from '../../../core/builds'
 import { showToast } from '../feedback/toasts'
 import { formatCount } from '../formatting/numbers'
 import { useInventoryStore } from '../inventory/inventory-store'
+import { getDecorationLimits } from '../inventory/usable-gear'
 import { useDamageSwitchesStore } from './damage-switches-store'
 import { useDraftStore } from './draft-store'
 
@@ -11,11 +12,11 @@ export function fillDraftForDamage(): void {
     showToast({ tone: 'info', message: 'Choose a weapon first: damage depends on it.' })
     return
   }
-  const { decorationCounts, isLowRankOnly } = useInventoryStore.getState()
+  const inventory = useInventoryStore.getState()
+  const decorationLimits = getDecorationLimits(inventory)
   const filled = fillForDamage(draft.loadout, {
     switches: useDamageSwitchesStore.getState().switches,
-    getOwnedCount: ({ id, rank }) =>
-      isLowRankOnly && rank === 'high' ? 0 : (decorationCounts[id] ?? Infinity),
+    getOwnedCount: ({ id }) => decorationLimits[id] ?? Infinity,
   })
   applyLoadout(filled)
   const addedCount = filled.decorations.length - draft.loadout.decorations.length
@@ -24,7 +25,7 @@ export function fillDraftForDamage(): void {
       ? { tone: 'success', message: `Added ${formatCount(addedCount, 'decoration')}` }
       : {
           tone: 'info',
-          message: `No ${isLowRankOnly ? 'low-rank ' : ''}decoration you own adds damage in the free slots.`,
+          message: `No ${inventory.isLowRankOnly ? 'low-rank ' : ''}decoration you own adds damage in the free slots.`,
         },
   )
 }

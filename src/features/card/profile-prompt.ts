@@ -4,7 +4,7 @@ import { create } from 'zustand'
 import type { Platform } from '../../../core/contract/hunter'
 import { useSessionStore } from '../account/session-store'
 
-export interface HunterProfile {
+interface HunterProfile {
   hunterRank: number
   platform: Platform
   crossplay: boolean

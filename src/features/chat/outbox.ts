@@ -15,7 +15,7 @@ const RETRY_DELAY_MS = 500
 /** A timer this late means that the app was suspended. */
 const SUSPENSION_THRESHOLD_MS = 5_000
 
-export interface OutboxState {
+interface OutboxState {
   userId: string | null
   /** Unacknowledged messages of every room, oldest first. */
   entries: OutboxEntry[]

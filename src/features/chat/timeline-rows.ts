@@ -23,7 +23,7 @@ export interface TimelineRow {
   receipt: 'Sent' | 'Read' | null
 }
 
-export interface TimelineRowInput {
+interface TimelineRowInput {
   roomId: string
   messages: readonly Message[]
   outbox: readonly OutboxEntry[]

@@ -2,7 +2,7 @@ import { create } from 'zustand'
 
 import type { Unsubscribe } from '../../native/ports'
 
-export interface ConnectionState {
+interface ConnectionState {
   /** 'connecting' is a first attempt. After a failure the status is 'offline' until one succeeds. */
   status: 'signedOut' | 'connecting' | 'online' | 'offline' | 'banned'
   /** Incremented whenever server state must be fetched again and channels joined again. */

@@ -14,7 +14,7 @@ interface NotificationSettingsState extends StoredSettings {
   hasPermission: boolean
 }
 
-export type PermissionStatus = 'granted' | 'denied' | 'undetermined'
+type PermissionStatus = 'granted' | 'denied' | 'undetermined'
 
 export const useNotificationSettingsStore = create<NotificationSettingsState>(() => ({
   mutedKinds: [],

@@ -8,15 +8,10 @@ import {
   type Loadout,
   type Talisman,
 } from '../../../core/builds'
-import {
-  getTalisman,
-  getWeapon,
-  listDecorations,
-  findArmor,
-  type SocketType,
-} from '../../../core/catalog'
+import { getWeapon, findArmor, type SocketType } from '../../../core/catalog'
 import type { FoundSet, Query, SetSocket } from '../../../core/optimizer'
-import { listOwnedTalismans, type Inventory } from '../inventory/inventory-store'
+import { type Inventory } from '../inventory/inventory-store'
+import { getDecorationLimits, listUsableTalismans } from '../inventory/usable-gear'
 import type { SavedQuery } from './query-store'
 
 /** A query, with what it takes to turn its sets back into loadouts. */
@@ -27,12 +22,7 @@ export interface SearchRequest extends Query {
   artian: Loadout['artian']
 }
 
-export type GearFields = Omit<SearchRequest, keyof SavedQuery | 'pinnedWeapon' | 'artian'>
-
-/** Every appraised talisman is high rank. */
-function isLowRankTalisman({ craftedId }: Talisman): boolean {
-  return craftedId !== null && getTalisman(craftedId).rank === 'low'
-}
+type GearFields = Omit<SearchRequest, keyof SavedQuery | 'pinnedWeapon' | 'artian'>
 
 function listSocketsOfType(talisman: Talisman, type: SocketType): Talisman['sockets'] {
   return talisman.sockets.filter((socket) => socket.type === type)
@@ -40,13 +30,7 @@ function listSocketsOfType(talisman: Talisman, type: SocketType): Talisman['sock
 
 export function createGearFields(inventory: Inventory): GearFields {
   const { isLowRankOnly, isTranscended, excludedArmorIds } = inventory
-  const ownedTalismans = listOwnedTalismans(inventory).filter(
-    (talisman) => !isLowRankOnly || isLowRankTalisman(talisman),
-  )
-  const decorationLimits = { ...inventory.decorationCounts }
-  for (const { id, rank } of listDecorations()) {
-    if (isLowRankOnly && rank === 'high') decorationLimits[id] = 0
-  }
+  const ownedTalismans = listUsableTalismans(inventory)
   return {
     ownedTalismans,
     talismans: ownedTalismans.map((talisman, index) => ({
@@ -55,7 +39,7 @@ export function createGearFields(inventory: Inventory): GearFields {
       armorSockets: listSocketsOfType(talisman, 'armor').map(({ size }) => size),
       weaponSockets: listSocketsOfType(talisman, 'weapon').map(({ size }) => size),
     })),
-    decorationLimits,
+    decorationLimits: getDecorationLimits(inventory),
     pinnedArmorIds: inventory.pinnedArmorIds.filter((armorId) => findArmor(armorId)),
     excludedArmorIds,
     isLowRankOnly,

@@ -8,7 +8,7 @@ const PUBLISH_INTERVAL_MS = 150
 
 export type TaskStatus = 'idle' | 'running' | 'failed' | RunOutcome
 
-export interface TaskState<Input, Item> {
+interface TaskState<Input, Item> {
   /** These four describe one run. They change to the next run when it first has something to show. */
   status: TaskStatus
   input: Input | null

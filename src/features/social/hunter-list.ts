@@ -17,7 +17,7 @@ export interface ListedHunter {
   detail: string
 }
 
-export type FriendListItem =
+type FriendListItem =
   | { type: 'heading'; title: string; detail?: string }
   | ({ type: 'hunter'; relation: Relation } & ListedHunter)
 
@@ -41,10 +41,7 @@ export function describeUnknownHunter(hunter: HunterSummary & Partial<HunterMatc
 }
 
 /** Those whose name contains `text`: the online ones first, then by name. */
-export function filterHunters(
-  hunters: readonly HunterWithPresence[],
-  text: string,
-): ListedHunter[] {
+function filterHunters(hunters: readonly HunterWithPresence[], text: string): ListedHunter[] {
   const query = normalizeName(text)
   const matches = hunters.filter(
     ({ displayName }) => !query || normalizeName(displayName).includes(query),

@@ -1,6 +1,6 @@
-import { NewAccountScreen } from '../../app/account/NewAccountScreen'
-import { SignInCodeScreen } from '../../app/account/SignInCodeScreen'
-import { SignInScreen } from '../../app/account/SignInScreen'
+import { NewAccountScreen } from '../../app/account/sign-in/NewAccountScreen'
+import { SignInCodeScreen } from '../../app/account/sign-in/SignInCodeScreen'
+import { SignInScreen } from '../../app/account/sign-in/SignInScreen'
 import { startAccount } from '../../features/account/start-account'
 import type { AppArea } from '../app-area'
 

@@ -19,7 +19,7 @@ const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 100
 const MAX_DRAFT_LENGTH = MAX_MESSAGE_LENGTH * 10
 
 function CooldownNotice({ endsAt }: { endsAt: number }): ReactElement {
-  const secondsLeft = Math.max(1, Math.ceil((endsAt - useServerTime(1_000)) / SECOND_MS))
+  const secondsLeft = Math.max(1, Math.ceil((endsAt - useServerTime(SECOND_MS)) / SECOND_MS))
   return (
     <Notice
       tone="highlight"

@@ -10,10 +10,9 @@ interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number
   label: string
-  tone?: 'brand' | 'highlight' | 'accent'
 }
 
-export function ProgressBar({ fraction, label, tone = 'brand' }: ProgressBarProps): ReactElement {
+export function ProgressBar({ fraction, label }: ProgressBarProps): ReactElement {
   const { colors } = useTheme()
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100)
   const fillStyle = useAnimatedStyle(() => ({
@@ -30,7 +29,7 @@ export function ProgressBar({ fraction, label, tone = 'brand' }: ProgressBarProp
       className="h-1.5 overflow-hidden rounded-full bg-track"
     >
       <Animated.View
-        style={[{ height: '100%', borderRadius: 3, backgroundColor: colors[tone] }, fillStyle]}
+        style={[{ height: '100%', borderRadius: 3, backgroundColor: colors.brand }, fillStyle]}
       />
     </View>
   )

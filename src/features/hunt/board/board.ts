@@ -37,7 +37,7 @@ export function listVisiblePosts(pages: readonly PostPage[], filter: PostFilter)
 
 type Viewer = Pick<Account, 'id' | 'hunterRank' | 'platform' | 'crossplay'>
 
-export interface PostView {
+interface PostView {
   details: string
   seats: string
   weaponRequest: string | null

@@ -4,17 +4,21 @@ import type { ReactElement } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { View } from 'react-native'
 
-import { CODE_LENGTH, CODE_LIFETIME_MINUTES, codeFormSchema } from '../../../core/contract/accounts'
-import { hasErrorCode } from '../../../core/contract/errors'
-import { Button, Text } from '../../components/atoms'
-import { ScrollPage } from '../../components/templates'
-import { requestCode, submitCode, useSignInStore } from '../../features/account/sign-in-store'
-import { describeError } from '../../features/connection'
-import { showToast } from '../../features/feedback/toasts'
-import type { ScreenProps } from '../../navigation/routes'
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  codeFormSchema,
+} from '../../../../core/contract/accounts'
+import { hasErrorCode } from '../../../../core/contract/errors'
+import { Button, Text } from '../../../components/atoms'
+import { ScrollPage } from '../../../components/templates'
+import { requestCode, submitCode, useSignInStore } from '../../../features/account/sign-in-store'
+import { describeError } from '../../../features/connection'
+import { showToast } from '../../../features/feedback/toasts'
+import type { ScreenProps } from '../../../navigation/routes'
+import { SIGN_IN_STACK_DEPTH } from '../routes'
+import { SceneHeading } from '../SceneHeading'
 import { CodeField } from './CodeField'
-import { SIGN_IN_STACK_DEPTH } from './routes'
-import { SceneHeading } from './SceneHeading'
 
 export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'>): ReactElement {
   const email = useSignInStore((state) => state.email)

@@ -2,10 +2,10 @@ import Target from 'lucide-react-native/icons/target'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { findSkillByName } from '../../../core/catalog'
-import { EmptyView } from '../../components/molecules'
-import { addTarget } from '../../features/optimizer/query-store'
-import { AdditionChip } from './AdditionChip'
+import { findSkillByName } from '../../../../core/catalog'
+import { EmptyView } from '../../../components/molecules'
+import { addTarget } from '../../../features/optimizer/query-store'
+import { AdditionChip } from '../results/AdditionChip'
 
 /** Skills that suit every weapon type. */
 const SUGGESTED_SKILL_NAMES = [

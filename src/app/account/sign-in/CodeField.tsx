@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { CODE_LENGTH } from '../../../core/contract/accounts'
-import { Input, Text, useAnnouncement } from '../../components/atoms'
-import { extractCodeDigits } from '../../features/account/code-input'
+import { CODE_LENGTH } from '../../../../core/contract/accounts'
+import { Input, Text, useAnnouncement } from '../../../components/atoms'
+import { extractCodeDigits } from '../../../features/account/code-input'
 
 const DIGIT_STYLE = {
   fontFamily: 'Inter-Bold',

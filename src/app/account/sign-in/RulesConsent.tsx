@@ -4,8 +4,8 @@ import SquareCheck from 'lucide-react-native/icons/square-check'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { Button, Card, Icon, Text, Touchable } from '../../components/atoms'
-import type { RootNavigation } from '../../navigation/routes'
+import { Button, Card, Icon, Text, Touchable } from '../../../components/atoms'
+import type { RootNavigation } from '../../../navigation/routes'
 
 interface RulesConsentProps {
   isAccepted: boolean

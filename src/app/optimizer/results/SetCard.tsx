@@ -3,13 +3,13 @@ import Shield from 'lucide-react-native/icons/shield'
 import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 
-import type { Loadout } from '../../../core/builds'
-import type { FoundSet } from '../../../core/optimizer'
-import { ArmorGlyph, SocketMark, WeaponGlyph } from '../../components/art'
-import { Icon, Text, Touchable } from '../../components/atoms'
-import type { SearchRequest } from '../../features/optimizer/search-request'
-import { summarizeSet, type SetSummary } from '../../features/optimizer/set-summary'
-import { PieceGlyph } from '../builds/parts/PieceGlyph'
+import type { Loadout } from '../../../../core/builds'
+import type { FoundSet } from '../../../../core/optimizer'
+import { ArmorGlyph, SocketMark, WeaponGlyph } from '../../../components/art'
+import { Icon, Text, Touchable } from '../../../components/atoms'
+import type { SearchRequest } from '../../../features/optimizer/search-request'
+import { summarizeSet, type SetSummary } from '../../../features/optimizer/set-summary'
+import { PieceGlyph } from '../../builds/parts/PieceGlyph'
 
 interface SetCardProps {
   set: FoundSet

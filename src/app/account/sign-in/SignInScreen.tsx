@@ -2,14 +2,14 @@ import { yupResolver } from '@hookform/resolvers/yup'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 
-import { emailFormSchema } from '../../../core/contract/accounts'
-import { Button } from '../../components/atoms'
-import { FormTextField } from '../../components/molecules'
-import { ScrollPage } from '../../components/templates'
-import { requestCode } from '../../features/account/sign-in-store'
-import { describeError } from '../../features/connection'
-import type { ScreenProps } from '../../navigation/routes'
-import { SceneHeading } from './SceneHeading'
+import { emailFormSchema } from '../../../../core/contract/accounts'
+import { Button } from '../../../components/atoms'
+import { FormTextField } from '../../../components/molecules'
+import { ScrollPage } from '../../../components/templates'
+import { requestCode } from '../../../features/account/sign-in-store'
+import { describeError } from '../../../features/connection'
+import type { ScreenProps } from '../../../navigation/routes'
+import { SceneHeading } from '../SceneHeading'
 
 const WORDING = {
   signUp: { title: 'Sign up', headline: 'Join the hunt' },

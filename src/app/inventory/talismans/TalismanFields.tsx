@@ -7,12 +7,12 @@ import {
   MAX_SOCKETS_PER_PIECE,
   MAX_TALISMAN_SKILLS,
   type Socket,
-} from '../../../core/builds'
-import { getSkill, SOCKET_TYPES, type SkillLevel } from '../../../core/catalog'
-import { SocketMark } from '../../components/art'
-import { Pips, Text } from '../../components/atoms'
-import { Row, RowGroup, Section, Stepper } from '../../components/molecules'
-import { SkillPickerSheet } from '../compendium/shared/SkillPickerSheet'
+} from '../../../../core/builds'
+import { getSkill, SOCKET_TYPES, type SkillLevel } from '../../../../core/catalog'
+import { SocketMark } from '../../../components/art'
+import { Pips, Text } from '../../../components/atoms'
+import { Row, RowGroup, Section, Stepper } from '../../../components/molecules'
+import { SkillPickerSheet } from '../../compendium/shared/SkillPickerSheet'
 
 const SOCKET_LABELS = { weapon: 'Weapon slot', armor: 'Armor slot' }
 

@@ -7,16 +7,16 @@ import {
   listNewTalismans,
   parseTalismanList,
   type ListProblem,
-} from '../../../core/builds/talismans'
-import { Button } from '../../components/atoms'
-import { Notice, StatTile, TextField } from '../../components/molecules'
-import { ListPage } from '../../components/templates'
-import { pasteText } from '../../features/feedback/clipboard'
-import { showToast } from '../../features/feedback/toasts'
-import { formatCount } from '../../features/formatting/numbers'
-import { addTalismans, useInventoryStore } from '../../features/inventory/inventory-store'
-import type { ScreenProps } from '../../navigation/routes'
-import { useDiscardGuard } from '../shell/use-discard-guard'
+} from '../../../../core/builds/talismans'
+import { Button } from '../../../components/atoms'
+import { Notice, StatTile, TextField } from '../../../components/molecules'
+import { ListPage } from '../../../components/templates'
+import { pasteText } from '../../../features/feedback/clipboard'
+import { showToast } from '../../../features/feedback/toasts'
+import { formatCount } from '../../../features/formatting/numbers'
+import { addTalismans, useInventoryStore } from '../../../features/inventory/inventory-store'
+import type { ScreenProps } from '../../../navigation/routes'
+import { useDiscardGuard } from '../../shell/use-discard-guard'
 import { TalismanCard } from './TalismanCard'
 
 function ProblemNotice({ line, message }: ListProblem): ReactElement {

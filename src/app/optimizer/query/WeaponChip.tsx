@@ -1,11 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { type ReactElement } from 'react'
 
-import { findWeapon, WEAPON_TYPE_LABELS, WEAPON_TYPES } from '../../../core/catalog'
-import { WeaponGlyph } from '../../components/art'
-import { Chip } from '../../components/atoms'
-import { Select, type SheetOption } from '../../components/organisms'
-import type { WeaponChoice } from '../../features/optimizer/use-search-request'
+import { findWeapon, WEAPON_TYPE_LABELS, WEAPON_TYPES } from '../../../../core/catalog'
+import { WeaponGlyph } from '../../../components/art'
+import { Chip } from '../../../components/atoms'
+import { Select, type SheetOption } from '../../../components/organisms'
+import type { WeaponChoice } from '../../../features/optimizer/use-search-request'
 
 interface WeaponChipProps {
   choice: WeaponChoice

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { Badge, Touchable } from '../../components/atoms'
+import { Badge, Touchable } from '../../../components/atoms'
 
 interface AdditionChipProps {
   label: string

@@ -1,17 +1,17 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { createOutclassedCheck } from '../../../core/builds/talismans'
-import { listTalismans } from '../../../core/catalog'
-import { Button } from '../../components/atoms'
-import { PillTabs, SearchField } from '../../components/molecules'
-import { Page } from '../../components/templates'
+import { createOutclassedCheck } from '../../../../core/builds/talismans'
+import { listTalismans } from '../../../../core/catalog'
+import { Button } from '../../../components/atoms'
+import { PillTabs, SearchField } from '../../../components/molecules'
+import { Page } from '../../../components/templates'
 import {
   listOwnedTalismans,
   setCraftedOwned,
   useInventoryStore,
-} from '../../features/inventory/inventory-store'
-import type { ScreenProps } from '../../navigation/routes'
+} from '../../../features/inventory/inventory-store'
+import type { ScreenProps } from '../../../navigation/routes'
 import { AppraisedTalismanList } from './AppraisedTalismanList'
 import { CraftedTalismanList } from './CraftedTalismanList'
 import { TalismanBoxMenu } from './TalismanBoxMenu'

@@ -11,18 +11,18 @@ import {
   MAX_SOCKETS_PER_PIECE,
   PIECE_KINDS,
   type Loadout,
-} from '../../../core/builds'
-import { listTargetSkillIds } from '../../../core/optimizer'
-import { Row, RowGroup, Stepper, ToggleRow } from '../../components/molecules'
-import { Sheet, type SheetVisibility } from '../../components/organisms'
-import { updateInventory, useInventoryStore } from '../../features/inventory/inventory-store'
+} from '../../../../core/builds'
+import { listTargetSkillIds } from '../../../../core/optimizer'
+import { Row, RowGroup, Stepper, ToggleRow } from '../../../components/molecules'
+import { Sheet, type SheetVisibility } from '../../../components/organisms'
+import { updateInventory, useInventoryStore } from '../../../features/inventory/inventory-store'
 import {
   clearTargets,
   seedTargets,
   updateQuery,
   useQueryStore,
-} from '../../features/optimizer/query-store'
-import type { RootNavigation } from '../../navigation/routes'
+} from '../../../features/optimizer/query-store'
+import type { RootNavigation } from '../../../navigation/routes'
 
 const MAX_FREE_SLOTS = PIECE_KINDS.length * MAX_SOCKETS_PER_PIECE
 

@@ -1,25 +1,25 @@
 import Trash from 'lucide-react-native/icons/trash'
 import { useMemo, useState, type ReactElement } from 'react'
 
-import type { Talisman } from '../../../core/builds'
+import type { Talisman } from '../../../../core/builds'
 import {
   createOutclassedCheck,
   createSockets,
   getTalismanKey,
   listSocketSizes,
-} from '../../../core/builds/talismans'
-import { Button, IconButton } from '../../components/atoms'
-import { Notice } from '../../components/molecules'
-import { ScrollPage } from '../../components/templates'
-import { showToast } from '../../features/feedback/toasts'
+} from '../../../../core/builds/talismans'
+import { Button, IconButton } from '../../../components/atoms'
+import { Notice } from '../../../components/molecules'
+import { ScrollPage } from '../../../components/templates'
+import { showToast } from '../../../features/feedback/toasts'
 import {
   addTalismans,
   deleteTalismans,
   listOwnedTalismans,
   useInventoryStore,
-} from '../../features/inventory/inventory-store'
-import type { ScreenProps } from '../../navigation/routes'
-import { useDiscardGuard } from '../shell/use-discard-guard'
+} from '../../../features/inventory/inventory-store'
+import type { ScreenProps } from '../../../navigation/routes'
+import { useDiscardGuard } from '../../shell/use-discard-guard'
 import { TalismanCard } from './TalismanCard'
 import { TalismanSkillsField, TalismanSocketsField } from './TalismanFields'
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { Spinner, Text } from '../../components/atoms'
+import { Spinner, Text } from '../../../components/atoms'
 
 export function CheckingNote({ message }: { message: string }): ReactElement {
   return (

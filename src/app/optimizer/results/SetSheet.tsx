@@ -4,23 +4,23 @@ import PinOff from 'lucide-react-native/icons/pin-off'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { computeTotals, resolveLoadout, type Loadout } from '../../../core/builds'
-import type { Armor } from '../../../core/catalog'
-import { Button, IconButton, Text } from '../../components/atoms'
-import { RowGroup } from '../../components/molecules'
-import { Sheet } from '../../components/organisms'
-import { describePiece } from '../../features/builds/format'
-import { showToast } from '../../features/feedback/toasts'
-import { joinParts } from '../../features/formatting/text'
+import { computeTotals, resolveLoadout, type Loadout } from '../../../../core/builds'
+import type { Armor } from '../../../../core/catalog'
+import { Button, IconButton, Text } from '../../../components/atoms'
+import { RowGroup } from '../../../components/molecules'
+import { Sheet } from '../../../components/organisms'
+import { describePiece } from '../../../features/builds/format'
+import { showToast } from '../../../features/feedback/toasts'
+import { joinParts } from '../../../features/formatting/text'
 import {
   setArmorExcluded,
   setArmorPinned,
   useInventoryStore,
-} from '../../features/inventory/inventory-store'
-import type { SetSummary } from '../../features/optimizer/set-summary'
-import { BonusSection, SkillCard } from '../builds/editor/SkillTotals'
-import { PieceGlyph } from '../builds/parts/PieceGlyph'
-import { SocketMarks } from '../builds/parts/SocketMarks'
+} from '../../../features/inventory/inventory-store'
+import type { SetSummary } from '../../../features/optimizer/set-summary'
+import { BonusSection, SkillCard } from '../../builds/editor/SkillTotals'
+import { PieceGlyph } from '../../builds/parts/PieceGlyph'
+import { SocketMarks } from '../../builds/parts/SocketMarks'
 
 interface SetSheetProps {
   set: SetSummary | null

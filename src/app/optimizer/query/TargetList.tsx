@@ -3,12 +3,12 @@ import X from 'lucide-react-native/icons/x'
 import { memo, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { getSkill, type Skill } from '../../../core/catalog'
-import { getTargetLevel, listTargetSkillIds, MAX_SKILL_TARGETS } from '../../../core/optimizer'
-import { Icon, IconButton, Pips, Text, Touchable } from '../../components/atoms'
-import { RowGroup, Stepper } from '../../components/molecules'
-import { addTarget, updateTarget, useQueryStore } from '../../features/optimizer/query-store'
-import { SkillPickerSheet } from '../compendium/shared/SkillPickerSheet'
+import { getSkill, type Skill } from '../../../../core/catalog'
+import { getTargetLevel, listTargetSkillIds, MAX_SKILL_TARGETS } from '../../../../core/optimizer'
+import { Icon, IconButton, Pips, Text, Touchable } from '../../../components/atoms'
+import { RowGroup, Stepper } from '../../../components/molecules'
+import { addTarget, updateTarget, useQueryStore } from '../../../features/optimizer/query-store'
+import { SkillPickerSheet } from '../../compendium/shared/SkillPickerSheet'
 import { SuggestedSkills } from './SuggestedSkills'
 
 const TargetRow = memo(function TargetRow({ skill, level }: { skill: Skill; level: number }) {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import type { Talisman } from '../../../core/builds'
-import { Badge, Card, Text } from '../../components/atoms'
-import { formatSkillLevels } from '../../features/formatting/equipment'
-import { PieceGlyph } from '../builds/parts/PieceGlyph'
-import { SocketMarks } from '../builds/parts/SocketMarks'
+import type { Talisman } from '../../../../core/builds'
+import { Badge, Card, Text } from '../../../components/atoms'
+import { formatSkillLevels } from '../../../features/formatting/equipment'
+import { PieceGlyph } from '../../builds/parts/PieceGlyph'
+import { SocketMarks } from '../../builds/parts/SocketMarks'
 
 interface TalismanCardProps {
   talisman: Talisman

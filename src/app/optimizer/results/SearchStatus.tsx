@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import type { SkillLevel } from '../../../core/catalog'
-import type { Relaxation } from '../../../core/optimizer'
-import { Button, Card, ProgressBar, Text } from '../../components/atoms'
-import { Notice, Section } from '../../components/molecules'
-import { cancelSearches, useSetsStore } from '../../features/optimizer/search-stores'
+import type { SkillLevel } from '../../../../core/catalog'
+import type { Relaxation } from '../../../../core/optimizer'
+import { Button, Card, ProgressBar, Text } from '../../../components/atoms'
+import { Notice, Section } from '../../../components/molecules'
+import { cancelSearches, useSetsStore } from '../../../features/optimizer/search-stores'
 import {
   describeInterruption,
   formatAddition,
   formatResultsTitle,
   formatTargetsMet,
-} from '../../features/optimizer/wording'
+} from '../../../features/optimizer/wording'
 import { NoSolution } from './NoSolution'
 import { StillFits } from './StillFits'
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react'
 
-import { createCraftedTalisman } from '../../../core/builds'
-import { listTalismans } from '../../../core/catalog'
-import { filterByQuery } from '../../../core/catalog/search'
-import { TalismanGlyph } from '../../components/art'
-import { RowGroup, ToggleRow } from '../../components/molecules'
-import { PageList } from '../../components/templates'
-import { formatSkillLevels } from '../../features/formatting/equipment'
-import { setCraftedOwned, useInventoryStore } from '../../features/inventory/inventory-store'
+import { createCraftedTalisman } from '../../../../core/builds'
+import { listTalismans } from '../../../../core/catalog'
+import { filterByQuery } from '../../../../core/catalog/search'
+import { TalismanGlyph } from '../../../components/art'
+import { RowGroup, ToggleRow } from '../../../components/molecules'
+import { PageList } from '../../../components/templates'
+import { formatSkillLevels } from '../../../features/formatting/equipment'
+import { setCraftedOwned, useInventoryStore } from '../../../features/inventory/inventory-store'
+import { NoMatchView } from '../NoMatchView'
 import type { TalismanListProps } from './AppraisedTalismanList'
-import { NoMatchView } from './NoMatchView'
 
 export function CraftedTalismanList({ query, isOutclassed }: TalismanListProps): ReactElement {
   const unownedIds = useInventoryStore((inventory) => inventory.unownedCraftedIds)
