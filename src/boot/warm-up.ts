@@ -4,11 +4,11 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
 import { prepareSearch } from '../../core/catalog/search'
 import { getGearIndex } from '../../core/optimizer'
+import { scheduleSteps } from '../features/device/schedule-steps'
 import { formatClockTime } from '../features/formatting/dates'
 
 /** Leaves the first screen time to finish loading. */
 const START_DELAY_MS = 500
-const STEP_INTERVAL_MS = 100
 
 /** First uses that take a frame or more. With inline requires, naming an import loads it. */
 const STEPS = [
@@ -22,8 +22,5 @@ const STEPS = [
 
 /** Does the work that would otherwise delay a first tap. Returns a function that cancels the rest. */
 export function scheduleWarmUp(): () => void {
-  const timers = STEPS.map((runStep, index) =>
-    setTimeout(runStep, START_DELAY_MS + index * STEP_INTERVAL_MS),
-  )
-  return () => timers.forEach((timer) => clearTimeout(timer))
+  return scheduleSteps(STEPS, START_DELAY_MS)
 }

@@ -2,9 +2,8 @@ import { useEffect } from 'react'
 
 import { CATALOG_KINDS, listEntries, type CatalogKind } from '../../../core/catalog'
 import { prepareSearch } from '../../../core/catalog/search'
+import { scheduleSteps } from '../device/schedule-steps'
 import { buildPage } from './pages'
-
-const STEP_DELAY_MS = 50
 
 /** Building any one page loads the data and indexes that all pages of its kind share. */
 function preparePages(kind: CatalogKind): void {
@@ -17,7 +16,6 @@ export function useCatalogWarmUp(): void {
     const steps = [prepareSearch, preparePages].flatMap((prepare) =>
       CATALOG_KINDS.map((kind) => () => prepare(kind)),
     )
-    const timers = steps.map((runStep, index) => setTimeout(runStep, (index + 1) * STEP_DELAY_MS))
-    return () => timers.forEach((timer) => clearTimeout(timer))
+    return scheduleSteps(steps)
   }, [])
 }
