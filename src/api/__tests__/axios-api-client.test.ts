@@ -34,7 +34,7 @@ describe('the axios API client', () => {
     expect(await requestAccount([fail, replyWith(200, { id: 'a' })], 1_000)).toEqual({ id: 'a' })
   })
 
-  it('gives up after one retry when a captive portal answers', async () => {
+  it('rejects after one retry when a captive portal answers', async () => {
     const portalPage = replyWith(200, '<html>', 'text/html')
     await expect(requestAccount([portalPage, portalPage])).rejects.toMatchObject({
       code: 'unavailable',

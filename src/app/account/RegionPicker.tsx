@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { REGION_NAMES, REGIONS } from '../../../core/contract/hunter'
 import type { Region } from '../../../core/contract/hunter'
 import { Text, Touchable } from '../../components/atoms'
+import { FieldMessage } from '../../components/molecules'
 
 interface RegionPickerProps {
   value: Region | undefined
@@ -37,9 +38,7 @@ export function RegionPicker({ value, error, onChange }: RegionPickerProps): Rea
           )
         })}
       </View>
-      <Text role={error ? 'alert' : undefined} variant="caption" tone={error ? 'danger' : 'muted'}>
-        {error ?? 'Where you usually look for parties. Change it any time.'}
-      </Text>
+      <FieldMessage error={error} hint="Where you usually look for parties. Change it any time." />
     </View>
   )
 }

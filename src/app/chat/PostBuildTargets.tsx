@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react'
 import type { RoomIdentity } from '../../../core/contract/chat'
 import { Button, Icon, Spinner, Text } from '../../components/atoms'
 import { Row, RowGroup, Section } from '../../components/molecules'
-import { useSessionStore } from '../../features/account/session-store'
+import { useIsSignedIn } from '../../features/account/session-store'
 import { getRoomTitle } from '../../features/chat/format'
 import { postBuild } from '../../features/chat/post'
 import { usePostTargets } from '../../features/chat/use-post-targets'
@@ -79,7 +79,7 @@ function TargetList({ buildCode, capturePng, onPosted }: PostBuildTargetsProps):
 
 /** The share sheet's list of chats. Renders nothing for a guest. */
 export function PostBuildTargets(props: PostBuildTargetsProps): ReactElement | null {
-  const isSignedIn = useSessionStore((state) => state.status === 'signedIn')
+  const isSignedIn = useIsSignedIn()
   const isOffline = useIsOffline()
   if (!isSignedIn) return null
   return (

@@ -10,7 +10,7 @@ import { QuestLinks } from './parts/QuestLinks'
 import { RolledQuestCard } from './parts/RolledQuestCard'
 
 export function DailyHuntCard(): ReactElement {
-  const now = useServerTime(60_000)
+  const now = useServerTime()
   const [isOpen, setIsOpen] = useState(false)
   const quest = getDailyHunt(now)
   const timeLeft = formatHoursOrMinutes(getMsUntilNextUtcDay(now))

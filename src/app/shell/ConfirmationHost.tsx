@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 
-import { Button } from '../../components/atoms'
-import { Dialog } from '../../components/organisms'
+import { Dialog, DialogButtons } from '../../components/organisms'
 import { resolveConfirmation, useConfirmationStore } from '../../features/feedback/confirmation'
 
 export function ConfirmationHost(): ReactElement | null {
@@ -11,22 +9,13 @@ export function ConfirmationHost(): ReactElement | null {
   const cancelRequest = (): void => resolveConfirmation(false)
   return (
     <Dialog isVisible title={request.title} message={request.message} onClose={cancelRequest}>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          label={request.cancelLabel ?? 'Cancel'}
-          variant="outline"
-          size="compact"
-          onPress={cancelRequest}
-          className="grow"
-        />
-        <Button
-          label={request.confirmLabel}
-          variant={request.isDestructive ? 'danger' : 'primary'}
-          size="compact"
-          onPress={() => resolveConfirmation(true)}
-          className="grow"
-        />
-      </View>
+      <DialogButtons
+        submitLabel={request.confirmLabel}
+        cancelLabel={request.cancelLabel}
+        isDestructive={request.isDestructive}
+        onSubmit={() => resolveConfirmation(true)}
+        onCancel={cancelRequest}
+      />
     </Dialog>
   )
 }

@@ -24,11 +24,11 @@ function GuildPreview({ control }: Pick<GuildForm, 'control'>): ReactElement {
 
 export function CreateGuildScreen({ navigation }: ScreenProps<'CreateGuild'>): ReactElement {
   const { control, isDirty, isSubmitting, createGuild } = useGuildForm()
-  const markSaved = useDiscardGuard(isDirty)
+  const allowLeaving = useDiscardGuard(isDirty)
 
   function submitForm(): void {
     createGuild(() => {
-      markSaved()
+      allowLeaving()
       if (navigation.isFocused()) navigation.goBack()
     })
   }

@@ -1,4 +1,5 @@
 export { Dialog } from './Dialog/Dialog'
+export { DialogButtons } from './Dialog/DialogButtons'
 export { ModalHost } from './ModalPortal'
 export { Select } from './Select/Select'
 export { SelectChip } from './Select/SelectChip'

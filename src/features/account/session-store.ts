@@ -66,6 +66,10 @@ export function useUserId(): string | undefined {
   return useSessionStore((state) => state.account?.id)
 }
 
+export function useIsSignedIn(): boolean {
+  return useSessionStore((state) => state.status === 'signedIn')
+}
+
 /** Calls `listener` now, and whenever a hunter signs in or out. `userId` is null for a guest. */
 export function watchUserId(listener: (userId: string | null) => void): Unsubscribe {
   listener(getUserId() ?? null)

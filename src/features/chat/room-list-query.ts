@@ -5,7 +5,7 @@ import {
   type RoomList,
   type RoomSummary,
 } from '../../../core/contract/chat'
-import { useSessionStore } from '../account/session-store'
+import { useIsSignedIn } from '../account/session-store'
 import { callApi, invalidateApiQueries, queryClient } from '../connection'
 
 const QUERY_KEY = ['listRooms']
@@ -19,7 +19,7 @@ export const roomListQuery: UseQueryOptions<RoomList> = {
 }
 
 export function useRoomList(refetchInterval: number | false = false): UseQueryResult<RoomList> {
-  const enabled = useSessionStore((state) => state.status === 'signedIn')
+  const enabled = useIsSignedIn()
   return useQuery({ ...roomListQuery, enabled, refetchInterval })
 }
 

@@ -1,9 +1,9 @@
 import { useSyncExternalStore } from 'react'
 
+import { MINUTE_MS } from '../../../core/common/time'
 import { getServerTime } from '.'
 
 const POLL_INTERVAL_MS = 500
-const DEFAULT_INTERVAL_MS = 60_000
 
 /** Polling also picks up a corrected clock offset, and the time spent in the background. */
 function subscribeToClock(onChange: () => void): () => void {
@@ -12,7 +12,7 @@ function subscribeToClock(onChange: () => void): () => void {
 }
 
 /** The server's clock, rounded down to `intervalMs`. The caller renders once per interval. */
-export function useServerTime(intervalMs = DEFAULT_INTERVAL_MS): number {
+export function useServerTime(intervalMs = MINUTE_MS): number {
   return useSyncExternalStore(
     subscribeToClock,
     () => Math.floor(getServerTime() / intervalMs) * intervalMs,

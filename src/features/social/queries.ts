@@ -8,7 +8,7 @@ import type {
   SocialQueryName,
 } from '../../../core/contract/social'
 import { canInviteToGuild } from '../../../core/social/guild-roles'
-import { useSessionStore, useUserId } from '../account/session-store'
+import { useIsSignedIn, useUserId } from '../account/session-store'
 import { invalidateApiQueries, onServerEvent, useApiQuery } from '../connection'
 import { getOwnRole } from './guild-view'
 import { listReceivedInvites } from './relations'
@@ -21,7 +21,7 @@ export function useSocialQuery<Name extends SocialQueryName>(
   name: Name,
   { isPolling = false } = {},
 ): UseQueryResult<RouteOutput<Name>> {
-  const enabled = useSessionStore((state) => state.status === 'signedIn')
+  const enabled = useIsSignedIn()
   return useApiQuery(name, {} as RouteInput<Name>, {
     enabled,
     staleTime: REFRESH_INTERVAL_MS,

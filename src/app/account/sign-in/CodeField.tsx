@@ -2,7 +2,8 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { CODE_LENGTH } from '../../../../core/contract/accounts'
-import { Input, Text, useAnnouncement } from '../../../components/atoms'
+import { Input, Text } from '../../../components/atoms'
+import { FieldMessage } from '../../../components/molecules'
 import { extractCodeDigits } from '../../../features/account/code-input'
 
 const DIGIT_STYLE = {
@@ -19,7 +20,6 @@ interface CodeFieldProps {
 }
 
 export function CodeField({ value, error, onChange }: CodeFieldProps): ReactElement {
-  useAnnouncement(error)
   return (
     <View className="gap-1.5">
       <Text variant="label">Code</Text>
@@ -34,9 +34,7 @@ export function CodeField({ value, error, onChange }: CodeFieldProps): ReactElem
         className={`h-16 rounded-input border bg-surface ${error ? 'border-danger' : 'border-brand'}`}
         style={DIGIT_STYLE}
       />
-      <Text role={error ? 'alert' : undefined} variant="caption" tone={error ? 'danger' : 'muted'}>
-        {error ?? `Type or paste the ${CODE_LENGTH} digits.`}
-      </Text>
+      <FieldMessage error={error} hint={`Type or paste the ${CODE_LENGTH} digits.`} />
     </View>
   )
 }

@@ -38,12 +38,12 @@ export function NewAccountScreen({ navigation }: ScreenProps<'NewAccount'>): Rea
     control,
     name: 'acceptsRules',
   }).field
-  const markSaved = useDiscardGuard(isDirty)
+  const allowLeaving = useDiscardGuard(isDirty)
 
   const submit = handleSubmit(async (fields) => {
     try {
       await submitNewAccount(fields)
-      markSaved()
+      allowLeaving()
       if (navigation.isFocused()) navigation.pop(SIGN_IN_STACK_DEPTH)
     } catch (error) {
       const fieldName = hasErrorCode(error, 'text_not_allowed') ? 'displayName' : 'root'

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Button, Card, Icon, Text, Touchable } from '../../../components/atoms'
+import { FieldMessage } from '../../../components/molecules'
 import type { RootNavigation } from '../../../navigation/routes'
 
 interface RulesConsentProps {
@@ -30,11 +31,7 @@ export function RulesConsent({ isAccepted, error, onChange }: RulesConsentProps)
         />
         <View className="flex-1">
           <Text variant="label">I accept the community rules</Text>
-          {error ? (
-            <Text role="alert" variant="caption" tone="danger">
-              {error}
-            </Text>
-          ) : null}
+          <FieldMessage error={error} />
         </View>
       </Touchable>
       <View className="flex-row border-t border-border">

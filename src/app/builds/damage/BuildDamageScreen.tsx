@@ -19,7 +19,8 @@ import { useDraftLoadout } from '../../../features/builds/draft-store'
 import { HeadlineFigures } from '../parts/HeadlineFigures'
 import { MissingEquipmentPage } from '../parts/MissingEquipmentPage'
 import { WeaponFigures } from '../parts/WeaponFigures'
-import { ConditionSwitch, ContributionRow } from './ContributionRow'
+import { ConditionSwitch } from './ConditionSwitch'
+import { ContributionRow } from './ContributionRow'
 import { HitCalculator } from './HitCalculator'
 
 export function BuildDamageScreen(): ReactElement {

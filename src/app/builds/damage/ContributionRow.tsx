@@ -1,31 +1,12 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { isSwitchEnabled } from '../../../../core/builds'
 import type { SkillContribution, SkillEffect } from '../../../../core/builds'
 import { Text } from '../../../components/atoms'
-import { Row, ToggleRow } from '../../../components/molecules'
-import { useDamageSwitchesStore } from '../../../features/builds/damage-switches-store'
+import { Row } from '../../../components/molecules'
 import { describeEffect, describeUnmetRequirement } from '../../../features/builds/damage-text'
 import { formatSigned } from '../../../features/formatting/numbers'
-
-interface ConditionSwitchProps {
-  switchId: string
-  title: string
-  subtitle?: string
-  leading?: ReactElement
-}
-
-export function ConditionSwitch({ switchId, ...labelProps }: ConditionSwitchProps): ReactElement {
-  const { switches, changeSwitch } = useDamageSwitchesStore()
-  return (
-    <ToggleRow
-      {...labelProps}
-      isChecked={isSwitchEnabled(switches, switchId)}
-      onChange={(isChecked) => changeSwitch(switchId, isChecked)}
-    />
-  )
-}
+import { ConditionSwitch } from './ConditionSwitch'
 
 interface EffectRowProps {
   skillEffect: SkillEffect

@@ -18,13 +18,14 @@ import { formatCount } from '../../../features/formatting/numbers'
 import type { ScreenProps } from '../../../navigation/routes'
 import { ShareBuildSheet } from '../../sharing/ShareBuildSheet'
 import { HeadlineFigures } from '../parts/HeadlineFigures'
+import { BonusSection } from './BonusSection'
 import { BuildNameDialog } from './BuildNameDialog'
 import { DamageSection } from './DamageSection'
 import { DecorationSection } from './DecorationSection'
 import { DefenseSection } from './DefenseSection'
 import { EditorTools } from './EditorTools'
 import { EquipmentCard } from './EquipmentCard'
-import { BonusSection, SkillCard } from './SkillTotals'
+import { SkillCard } from './SkillCard'
 
 export function BuildEditorScreen({ navigation }: ScreenProps<'BuildEditor'>): ReactElement {
   const { draft, undoStack, undoEdit, renameDraft } = useDraftStore()

@@ -1,13 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
-import { View } from 'react-native'
 import { object } from 'yup'
 
 import { buildNameSchema } from '../../../../core/builds'
-import { Button } from '../../../components/atoms'
 import { FormTextField } from '../../../components/molecules'
-import { Dialog } from '../../../components/organisms'
+import { Dialog, DialogButtons } from '../../../components/organisms'
 
 const formSchema = object({ name: buildNameSchema })
 
@@ -40,10 +38,7 @@ function BuildNameForm({
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <View className="flex-row gap-2.5">
-        <Button label="Cancel" variant="outline" className="flex-1" onPress={onClose} />
-        <Button label={submitLabel} className="flex-1" onPress={submitForm} />
-      </View>
+      <DialogButtons submitLabel={submitLabel} onSubmit={submitForm} onCancel={onClose} />
     </>
   )
 }

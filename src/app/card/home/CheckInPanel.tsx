@@ -10,15 +10,13 @@ import { useServerTime } from '../../../features/connection/use-server-time'
 import { CheckInTile } from './CheckInTile'
 import { RewardWeek } from './RewardWeek'
 
-const COUNTDOWN_INTERVAL_MS = 60_000
-
 interface CheckInPanelProps {
   history: CheckInHistory
   onStreakPress?: () => void
 }
 
 export function CheckInPanel({ history, onStreakPress }: CheckInPanelProps): ReactElement {
-  const view = getCheckInView(history, useServerTime(COUNTDOWN_INTERVAL_MS))
+  const view = getCheckInView(history, useServerTime())
   const tone = view.isStreakActive ? 'accent' : 'muted'
   return (
     <View className="z-10 gap-2">

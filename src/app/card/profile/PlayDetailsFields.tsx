@@ -4,7 +4,7 @@ import { View } from 'react-native'
 
 import { PLATFORM_NAMES, PLATFORMS } from '../../../../core/contract/hunter'
 import { Chip, Text } from '../../../components/atoms'
-import { FormTextField, ToggleRow } from '../../../components/molecules'
+import { FieldMessage, FormTextField, ToggleRow } from '../../../components/molecules'
 import type { ProfileControl } from '../../../features/card/use-profile-form'
 
 /** What decides whom a hunter can play with: rank, platform and crossplay. */
@@ -34,11 +34,7 @@ export function PlayDetailsFields({ control }: { control: ProfileControl }): Rea
             />
           ))}
         </View>
-        {platformError ? (
-          <Text role="alert" variant="caption" tone="danger">
-            {platformError}
-          </Text>
-        ) : null}
+        <FieldMessage error={platformError} />
         <ToggleRow
           title="Crossplay"
           subtitle="As set in the game’s options"

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 
-import { Button } from '../../../components/atoms'
-import { Dialog } from '../../../components/organisms'
+import { Dialog, DialogButtons } from '../../../components/organisms'
 import { closeProfilePrompt, useProfilePromptStore } from '../../../features/card/profile-prompt'
 import { useProfileForm } from '../../../features/card/use-profile-form'
 import type { AccountProps } from '../../account/AccountGate'
@@ -15,22 +13,12 @@ function PlayDetailsForm({ account }: AccountProps): ReactElement {
   return (
     <>
       <PlayDetailsFields control={control} />
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          label="Cancel"
-          variant="outline"
-          size="compact"
-          onPress={closeProfilePrompt}
-          className="grow"
-        />
-        <Button
-          label="Continue"
-          size="compact"
-          isBusy={isSubmitting}
-          onPress={() => saveProfile(closeProfilePrompt)}
-          className="grow"
-        />
-      </View>
+      <DialogButtons
+        submitLabel="Continue"
+        isSubmitting={isSubmitting}
+        onSubmit={() => saveProfile(closeProfilePrompt)}
+        onCancel={closeProfilePrompt}
+      />
     </>
   )
 }

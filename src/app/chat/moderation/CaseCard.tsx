@@ -48,7 +48,7 @@ export function CaseCard({ moderationCase, onMute, onOpenImage }: CaseCardProps)
   const message = context.find(({ id }) => id === messageId)
   const uploadId = message?.uploadId
   const now = useServerTime()
-  const decide = useMutation({
+  const deciding = useMutation({
     mutationFn: (decision: Decision) => decideCase(moderationCase, decision),
   })
 
@@ -58,8 +58,8 @@ export function CaseCard({ moderationCase, onMute, onOpenImage }: CaseCardProps)
         label={label}
         variant={decision === 'ban' ? 'danger' : 'outline'}
         size="compact"
-        isDisabled={decide.isPending}
-        onPress={() => (decision === 'mute' ? onMute(moderationCase) : decide.mutate(decision))}
+        isDisabled={deciding.isPending}
+        onPress={() => (decision === 'mute' ? onMute(moderationCase) : deciding.mutate(decision))}
         className={message ? 'grow basis-[40%]' : 'grow'}
       />
     )

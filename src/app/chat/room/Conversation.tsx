@@ -15,8 +15,6 @@ import { ImageSheet } from './ImageSheet'
 import { MessageActions } from './MessageActions'
 import { MessageList } from './MessageList'
 
-const DAY_CHECK_INTERVAL_MS = 60_000
-
 interface ConversationProps extends Timeline {
   room: RoomDetails
   account: Account
@@ -30,7 +28,7 @@ export function Conversation({
   account,
 }: ConversationProps): ReactElement {
   const outbox = useOutboxStore((state) => state.entries)
-  const now = useServerTime(DAY_CHECK_INTERVAL_MS)
+  const now = useServerTime()
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null)
   const [uploadId, setUploadId] = useState<string | null>(null)
   const [unreadRange] = useState(() => ({

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { MonsterArtCard } from '../../../components/art'
 import { Icon, Text } from '../../../components/atoms'
+import { FieldMessage } from '../../../components/molecules'
 import { getQuestView, type QuestView } from '../../../features/hunt/format'
 import { QuestPickerSheet, type QuestPickerOptions } from './QuestPickerSheet'
 
@@ -38,11 +39,7 @@ export function QuestField({ questId, error, ...pickerOptions }: QuestFieldProps
           <Icon source={ChevronDown} size={16} tone="brand" />
         </View>
       </MonsterArtCard>
-      {error ? (
-        <Text role="alert" variant="caption" tone="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldMessage error={error} />
       <QuestPickerSheet
         isVisible={isPicking}
         onClose={() => setIsPicking(false)}

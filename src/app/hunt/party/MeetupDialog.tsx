@@ -7,10 +7,9 @@ import { meetupFormSchema } from '../../../../core/contract/hunt'
 import type { Party } from '../../../../core/hunts'
 import { Button, Chip } from '../../../components/atoms'
 import { FormTextField } from '../../../components/molecules'
-import { Dialog, type SheetVisibility } from '../../../components/organisms'
+import { Dialog, DialogButtons, type SheetVisibility } from '../../../components/organisms'
 import { updateParty } from '../../../features/hunt/party/party-actions'
 import { MEETUP_LABELS } from '../../../features/hunt/party/party-view'
-import { DialogButtons } from './DialogButtons'
 
 const KIND_OPTIONS = [
   { value: 'lobby', label: 'In a lobby' },

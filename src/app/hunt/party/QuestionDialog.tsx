@@ -9,9 +9,8 @@ import { questionFormSchema } from '../../../../core/contract/hunt'
 import { VOTE_DURATION_MS } from '../../../../core/hunts'
 import { Chip } from '../../../components/atoms'
 import { FormTextField } from '../../../components/molecules'
-import { Dialog, type SheetVisibility } from '../../../components/organisms'
+import { Dialog, DialogButtons, type SheetVisibility } from '../../../components/organisms'
 import { updateParty } from '../../../features/hunt/party/party-actions'
-import { DialogButtons } from './DialogButtons'
 
 const SUGGESTED_QUESTIONS = ['Ready?', 'Capture it?', 'One more?', 'Take a break?']
 

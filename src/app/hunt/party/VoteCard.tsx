@@ -3,6 +3,7 @@ import ThumbsUp from 'lucide-react-native/icons/thumbs-up'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { SECOND_MS } from '../../../../core/common/time'
 import { VOTE_DURATION_MS, type Vote } from '../../../../core/hunts'
 import { Button, Card, ProgressBar, Text } from '../../../components/atoms'
 import { useIsOffline } from '../../../features/connection'
@@ -18,7 +19,7 @@ const BALLOTS = [
 ] as const
 
 export function VoteCard({ party, userId, vote }: PartyProps & { vote: Vote }): ReactElement {
-  const remainingMs = Math.min(VOTE_DURATION_MS, vote.endsAt - useServerTime(1_000))
+  const remainingMs = Math.min(VOTE_DURATION_MS, vote.endsAt - useServerTime(SECOND_MS))
   const isOffline = useIsOffline()
   const voting = usePartyMutation('castVote')
   return (

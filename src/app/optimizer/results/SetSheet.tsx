@@ -18,7 +18,8 @@ import {
   useInventoryStore,
 } from '../../../features/inventory/inventory-store'
 import type { SetSummary } from '../../../features/optimizer/set-summary'
-import { BonusSection, SkillCard } from '../../builds/editor/SkillTotals'
+import { BonusSection } from '../../builds/editor/BonusSection'
+import { SkillCard } from '../../builds/editor/SkillCard'
 import { PieceGlyph } from '../../builds/parts/PieceGlyph'
 import { SocketMarks } from '../../builds/parts/SocketMarks'
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
+import { SECOND_MS } from '../../../../core/common/time'
 import type { ReceivedInvite } from '../../../../core/contract/social'
 import { getPartyCapacity, type PartyPreview } from '../../../../core/hunts'
 import { Text } from '../../../components/atoms'
@@ -19,7 +20,7 @@ interface PartyInviteFooterProps {
 export function PartyInviteFooter({ invite, party }: PartyInviteFooterProps): ReactElement {
   const navigation = useNavigation()
   const requireProfile = useRequireHunterProfile()
-  const timeLeft = formatTimer(invite.expiresAt - useServerTime(1_000))
+  const timeLeft = formatTimer(invite.expiresAt - useServerTime(SECOND_MS))
   const isFull = party.members.length >= getPartyCapacity(party.questId)
   const { displayName } = invite.sender
   return (

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { Input, Text, useAnnouncement, type InputProps } from '../../atoms'
+import { Input, Text, type InputProps } from '../../atoms'
+import { FieldMessage } from './FieldMessage'
 
 export interface TextFieldProps extends InputProps {
   label: string
@@ -20,7 +21,6 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false)
   const validBorderClass = isFocused ? 'border-brand' : 'border-border-strong'
-  useAnnouncement(error)
   return (
     <View className={`gap-1.5 ${className}`}>
       <Text variant="label">{label}</Text>
@@ -38,16 +38,7 @@ export function TextField({
         }}
         {...inputProps}
       />
-      {error ? (
-        <Text role="alert" variant="caption" tone="danger">
-          {error}
-        </Text>
-      ) : null}
-      {hint && !error ? (
-        <Text variant="caption" tone="muted">
-          {hint}
-        </Text>
-      ) : null}
+      <FieldMessage error={error} hint={hint} />
     </View>
   )
 }

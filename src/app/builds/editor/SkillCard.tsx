@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import type { BonusTotal, SkillTotal } from '../../../../core/builds'
+import type { SkillTotal } from '../../../../core/builds'
 import { SkillGlyph } from '../../../components/art'
-import { Badge, Card, Pips, Text, useDeferredTail } from '../../../components/atoms'
-import { Row, RowGroup, Section } from '../../../components/molecules'
+import { Card, Pips, Text, useDeferredTail } from '../../../components/atoms'
 
 /** More pips than this past the cap would crowd out the skill's name. */
 const MAX_WASTED_PIPS = 2
@@ -37,41 +36,5 @@ export function SkillCard({ skills }: { skills: readonly SkillTotal[] }): ReactE
         </View>
       ))}
     </Card>
-  )
-}
-
-function describeBonus({ activeTier, nextTier }: BonusTotal): string {
-  const parts = [
-    activeTier && `${activeTier.name} is active`,
-    nextTier && `${nextTier.name} at ${nextTier.pieceCount} pieces`,
-  ]
-  return parts.filter(Boolean).join('\n')
-}
-
-export function BonusSection({ bonuses }: { bonuses: readonly BonusTotal[] }): ReactElement | null {
-  if (bonuses.length === 0) return null
-  return (
-    <Section title="Set and group bonuses">
-      <RowGroup>
-        {bonuses.map((bonus) => {
-          const { skill, pieceCount, activeTier, nextTier } = bonus
-          return (
-            <Row
-              key={skill.id}
-              title={skill.name}
-              subtitle={describeBonus(bonus)}
-              trailing={
-                <Badge
-                  label={
-                    nextTier ? `${pieceCount} of ${nextTier.pieceCount}` : `${pieceCount} pieces`
-                  }
-                  tone={activeTier ? 'brand' : 'muted'}
-                />
-              }
-            />
-          )
-        })}
-      </RowGroup>
-    </Section>
   )
 }

@@ -1,26 +1,37 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { Button } from '../../../components/atoms'
+import { Button } from '../../atoms'
 
 interface DialogButtonsProps {
   submitLabel: string
-  isSubmitting: boolean
+  cancelLabel?: string
+  isDestructive?: boolean
+  isSubmitting?: boolean
   onSubmit: () => void
   onCancel: () => void
 }
 
 export function DialogButtons({
   submitLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
   isSubmitting,
   onSubmit,
   onCancel,
 }: DialogButtonsProps): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button label="Cancel" variant="outline" size="compact" onPress={onCancel} className="grow" />
+      <Button
+        label={cancelLabel}
+        variant="outline"
+        size="compact"
+        onPress={onCancel}
+        className="grow"
+      />
       <Button
         label={submitLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
         size="compact"
         isBusy={isSubmitting}
         onPress={onSubmit}
