@@ -4,6 +4,7 @@ import { existsSync } from 'node:fs'
 import { networkInterfaces } from 'node:os'
 import { join } from 'node:path'
 import { parseArgs } from 'node:util'
+
 import { startDevServer } from './server/dev-server'
 import { startSimulation } from './simulation'
 

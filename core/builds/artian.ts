@@ -1,5 +1,11 @@
-import { getArtianRules, REINFORCEMENT_KINDS, REINFORCEMENT_LEVELS } from '../catalog'
-import type { ReinforcementKind, Weapon, WeaponElement } from '../catalog'
+import {
+  getArtianRules,
+  REINFORCEMENT_KINDS,
+  REINFORCEMENT_LEVELS,
+  type ReinforcementKind,
+  type Weapon,
+  type WeaponElement,
+} from '../catalog'
 import type { ArtianRolls, Reinforcement } from './types'
 
 export const DEFAULT_ARTIAN_ROLLS: ArtianRolls = {

@@ -7,12 +7,21 @@ import {
   findWeapon,
   getArmor,
   getArmorSet,
+  type Armor,
+  type ArmorPart,
+  type Decoration,
+  type Weapon,
 } from '../catalog'
-import type { Armor, ArmorPart, Decoration, Weapon } from '../catalog'
 import { DEFAULT_ARTIAN_ROLLS, normalizeArtianRolls } from './artian'
 import { createCraftedTalisman, sortDecorations } from './loadout'
-import { canFitDecoration, isSameSocket, listFreeSockets, resolveLoadout } from './resolve'
-import type { ResolvedPiece, ResolvedSocket } from './resolve'
+import {
+  canFitDecoration,
+  isSameSocket,
+  listFreeSockets,
+  resolveLoadout,
+  type ResolvedPiece,
+  type ResolvedSocket,
+} from './resolve'
 import type {
   ArtianRolls,
   Loadout,

@@ -16,15 +16,13 @@ import {
   MAX_SOCKETS_PER_PIECE,
   MAX_TALISMAN_SKILLS,
   PIECE_KINDS,
-} from './types'
-import type {
-  ArtianRolls,
-  Build,
-  Loadout,
-  PlacedDecoration,
-  Reinforcement,
-  Socket,
-  Talisman,
+  type ArtianRolls,
+  type Build,
+  type Loadout,
+  type PlacedDecoration,
+  type Reinforcement,
+  type Socket,
+  type Talisman,
 } from './types'
 
 type Predicate = (value: unknown) => boolean

@@ -1,5 +1,4 @@
-import { findRecipe, getMaterial, listUpgradePath } from '../catalog'
-import type { Material } from '../catalog'
+import { findRecipe, getMaterial, listUpgradePath, type Material } from '../catalog'
 import { resolveLoadout } from './resolve'
 import type { Loadout } from './types'
 

@@ -5,8 +5,13 @@ import {
   findSkill,
   findTalisman,
   findWeapon,
+  type Armor,
+  type Decoration,
+  type Equipment,
+  type SkillLevel,
+  type SocketType,
+  type Weapon,
 } from '../catalog'
-import type { Armor, Decoration, Equipment, SkillLevel, SocketType, Weapon } from '../catalog'
 import type { Loadout, PieceKind, Socket, SocketAddress, Talisman } from './types'
 
 export const APPRAISED_TALISMAN_NAME = 'Appraised Talisman'

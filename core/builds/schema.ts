@@ -1,4 +1,5 @@
 import { mixed, string } from 'yup'
+
 import { BUILD_NAME_PATTERN, isBuild, isLoadout } from './guards'
 import { MAX_BUILD_NAME_LENGTH } from './types'
 

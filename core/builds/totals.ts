@@ -1,7 +1,13 @@
-import { ELEMENTS, getSkill } from '../catalog'
-import type { Armor, BonusTier, Element, Skill, SkillLevel } from '../catalog'
-import { resolveLoadout } from './resolve'
-import type { ResolvedLoadout, ResolvedSocket } from './resolve'
+import {
+  ELEMENTS,
+  getSkill,
+  type Armor,
+  type BonusTier,
+  type Element,
+  type Skill,
+  type SkillLevel,
+} from '../catalog'
+import { resolveLoadout, type ResolvedLoadout, type ResolvedSocket } from './resolve'
 import type { Loadout } from './types'
 
 /** Uncapped levels by skill id. For a set bonus or group skill, the number of pieces. */

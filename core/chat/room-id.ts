@@ -1,5 +1,4 @@
-import { REGIONS } from '../contract/hunter'
-import type { Region } from '../contract/hunter'
+import { REGIONS, type Region } from '../contract/hunter'
 
 export const WORLD_ROOM_ID = 'world'
 export const PUBLIC_ROOM_IDS: readonly string[] = [WORLD_ROOM_ID, ...REGIONS]

@@ -1,7 +1,7 @@
 import { boolean, object, string } from 'yup'
+
 import { ALLOWS_BANNED, defineRoute, emptySchema } from './define'
-import { displayNameSchema, regionSchema } from './hunter'
-import type { Account } from './hunter'
+import { displayNameSchema, regionSchema, type Account } from './hunter'
 import { uuidSchema } from './schemas'
 
 export const CODE_LENGTH = 8

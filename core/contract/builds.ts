@@ -1,4 +1,5 @@
 import { array, object } from 'yup'
+
 import { buildSchema } from '../builds/schema'
 import type { Build } from '../builds/types'
 import { ALLOWS_BANNED, defineRoute } from './define'

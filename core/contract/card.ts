@@ -1,4 +1,5 @@
 import { boolean, object, string } from 'yup'
+
 import type { NamedLoadout } from '../builds/types'
 import { WEAPON_TYPES } from '../catalog/enums'
 import { COSMETIC_SLOTS } from '../progression/cosmetics'
@@ -10,8 +11,9 @@ import {
   platformSchema,
   regionSchema,
   toHunterSummary,
+  type Account,
+  type HunterSummary,
 } from './hunter'
-import type { Account, HunterSummary } from './hunter'
 import { textSchema, uuidSchema } from './schemas'
 
 const MAX_ID_LENGTH = 64

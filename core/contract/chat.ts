@@ -1,4 +1,5 @@
 import { object, string } from 'yup'
+
 import { MAX_BUILD_CODE_LENGTH } from '../builds/code'
 import { parseRoomId } from '../chat/room-id'
 import { ALLOWS_BANNED, defineClientEvent, defineRoute } from './define'

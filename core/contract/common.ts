@@ -1,4 +1,5 @@
 import { object, string } from 'yup'
+
 import { defineClientEvent, emptySchema } from './define'
 
 /** Refusals that any route or socket event can give, with their HTTP statuses. */

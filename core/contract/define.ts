@@ -1,5 +1,4 @@
-import { object } from 'yup'
-import type { AnyObjectSchema, InferType } from 'yup'
+import { object, type AnyObjectSchema, type InferType } from 'yup'
 
 export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
 export type RouteAccess = 'public' | 'hunter' | 'moderator'

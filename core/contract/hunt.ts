@@ -1,4 +1,5 @@
 import { boolean, object, string } from 'yup'
+
 import { WEAPON_TYPES } from '../catalog/enums'
 import { getQuestMinRank } from '../hunts/quests'
 import type {

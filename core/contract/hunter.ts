@@ -1,4 +1,5 @@
 import { string } from 'yup'
+
 import type { WeaponType } from '../catalog/enums'
 import { integerSchema, textSchema } from './schemas'
 

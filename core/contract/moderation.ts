@@ -1,4 +1,5 @@
 import { object, string } from 'yup'
+
 import type { Message } from './chat'
 import { defineRoute, emptySchema } from './define'
 import type { HunterSummary } from './hunter'

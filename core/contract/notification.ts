@@ -1,5 +1,4 @@
-import { object, string } from 'yup'
-import type { ObjectSchema } from 'yup'
+import { object, string, type ObjectSchema } from 'yup'
 
 export const NOTIFICATION_KINDS = ['partyInvite', 'directMessage', 'friendRequest'] as const
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number]

@@ -1,4 +1,5 @@
 import { number } from 'yup'
+
 import { hunterRankSchema, MAX_HUNTER_RANK } from './hunter'
 
 const RANK_MESSAGE = `Enter a rank from 1 to ${MAX_HUNTER_RANK}.`

@@ -1,5 +1,5 @@
-import { number, string } from 'yup'
-import type { NumberSchema, StringSchema } from 'yup'
+import { number, string, type NumberSchema, type StringSchema } from 'yup'
+
 import {
   countCharacters,
   countRenderedCharacters,

@@ -1,4 +1,5 @@
 import { object, string } from 'yup'
+
 import type { GuildMembership } from '../social/guild-roles'
 import { defineRoute, emptySchema } from './define'
 import type { HunterSummary } from './hunter'

@@ -1,5 +1,4 @@
-import { findQuest, listQuests } from '../catalog'
-import type { Quest } from '../catalog'
+import { findQuest, listQuests, type Quest } from '../catalog'
 import { memoize } from '../common/memoize'
 import { DAY_MS } from '../common/time'
 import { getBandIndex, getCompatibleRanks } from './rank-bands'

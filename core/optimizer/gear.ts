@@ -9,8 +9,12 @@ import type {
 } from '../catalog'
 import { createGroupLookup, createTable } from '../catalog/lookups'
 import { memoizeByKey } from '../common/memoize'
-import { countSockets, DEFENSE_WEIGHT, FREE_SIZE_WEIGHT } from './scoring/sockets'
-import type { SocketCounts } from './scoring/sockets'
+import {
+  countSockets,
+  DEFENSE_WEIGHT,
+  FREE_SIZE_WEIGHT,
+  type SocketCounts,
+} from './scoring/sockets'
 import type { OwnedTalisman, SearchCatalog } from './types'
 
 /** A weapon, armor piece or talisman, reduced to what a search reads. */

@@ -1,7 +1,6 @@
 import { listArmor, listDecorations, listSkills, listWeapons } from '../catalog'
 import { memoize } from '../common/memoize'
-import { createGearIndex } from './gear'
-import type { GearIndex } from './gear'
+import { createGearIndex, type GearIndex } from './gear'
 
 export { createRelaxationSearch } from './suggestions/relaxations'
 export type { Relaxation } from './suggestions/relaxations'

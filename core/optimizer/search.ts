@@ -4,8 +4,11 @@ import { prepareArmorSide, searchArmor } from './stages/armor-search'
 import { assembleSet } from './stages/assembly'
 import { createKits, prepareWeaponSide } from './stages/kits'
 import { createPool } from './stages/pool'
-import { createArmorRequirements, hasTargetOverCap } from './stages/requirements'
-import type { RequirementMap } from './stages/requirements'
+import {
+  createArmorRequirements,
+  hasTargetOverCap,
+  type RequirementMap,
+} from './stages/requirements'
 import { substitutePieces } from './stages/substitution'
 import type { FoundSet, Query, Steps, Task } from './types'
 

@@ -1,5 +1,12 @@
-import { BANNERS, EFFECTS, HALOS, THEMES } from './cosmetic-definitions'
-import type { CosmeticDefinition, Milestone, MilestoneKind } from './cosmetic-definitions'
+import {
+  BANNERS,
+  EFFECTS,
+  HALOS,
+  THEMES,
+  type CosmeticDefinition,
+  type Milestone,
+  type MilestoneKind,
+} from './cosmetic-definitions'
 
 export const COSMETIC_SLOTS = ['theme', 'effect', 'halo', 'banner'] as const
 export type CosmeticSlot = (typeof COSMETIC_SLOTS)[number]

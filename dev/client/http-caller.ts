@@ -1,10 +1,8 @@
-import { Agent, request } from 'node:http'
-import type { IncomingMessage } from 'node:http'
+import { Agent, request, type IncomingMessage } from 'node:http'
 import { text } from 'node:stream/consumers'
-import { routes } from '../../core/contract'
-import type { RouteInput, RouteName, RouteOutput } from '../../core/contract'
-import { ApiError } from '../../core/contract/errors'
-import type { ErrorBody } from '../../core/contract/errors'
+
+import { routes, type RouteInput, type RouteName, type RouteOutput } from '../../core/contract'
+import { ApiError, type ErrorBody } from '../../core/contract/errors'
 import { buildHttpRequest } from '../../core/contract/wire'
 
 export type ApiCaller = <Name extends RouteName>(

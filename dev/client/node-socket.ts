@@ -1,5 +1,6 @@
 import { EventEmitter, once } from 'node:events'
 import { WebSocket } from 'ws'
+
 import type {
   ClientEventInput,
   ClientEventName,
@@ -8,8 +9,12 @@ import type {
   ServerEvents,
 } from '../../core/contract'
 import { ApiError } from '../../core/contract/errors'
-import { getSocketUrl } from '../../core/contract/wire'
-import type { EventFrame, ReplyFrame, ServerFrame } from '../../core/contract/wire'
+import {
+  getSocketUrl,
+  type EventFrame,
+  type ReplyFrame,
+  type ServerFrame,
+} from '../../core/contract/wire'
 
 export interface NodeSocket {
   webSocket: WebSocket

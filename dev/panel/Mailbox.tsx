@@ -1,10 +1,8 @@
 import { setStringAsync } from 'expo-clipboard'
-import { useEffect, useState } from 'react'
-import type { ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { Text } from 'react-native'
 
-import { fetchMailedCodes } from './panel-api'
-import type { MailedCode } from './panel-api'
+import { fetchMailedCodes, type MailedCode } from './panel-api'
 import { PanelButton, PanelSection, panelText } from './PanelControls'
 
 const POLL_INTERVAL_MS = 1_000

@@ -5,8 +5,7 @@ import { beginSession, useSessionStore } from '../../src/features/account/sessio
 import { signOut } from '../../src/features/account/sign-out'
 import { getServices } from '../../src/services'
 import { readPageSetting } from '../phone/page-settings'
-import { TEST_LOGIN_NAMES } from '../seed/test-logins'
-import type { TestLoginName } from '../seed/test-logins'
+import { TEST_LOGIN_NAMES, type TestLoginName } from '../seed/test-logins'
 import { createTestSession, reseedServer } from './panel-api'
 
 export async function signInAs(name: TestLoginName): Promise<void> {

@@ -1,7 +1,11 @@
 import { create } from 'zustand'
 
-import { getThreadId, notificationLinkSchema } from '../../core/contract/notification'
-import type { AddressedNotification, NotificationLink } from '../../core/contract/notification'
+import {
+  getThreadId,
+  notificationLinkSchema,
+  type AddressedNotification,
+  type NotificationLink,
+} from '../../core/contract/notification'
 import type { Notifier } from '../../src/native/ports'
 import { usePhoneConditions } from './conditions'
 import { readPageSetting } from './page-settings'

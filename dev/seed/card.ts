@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto'
-import type { Loadout } from '../../core/builds'
-import { EMPTY_LOADOUT, equipCatalogItem } from '../../core/builds'
+
+import { EMPTY_LOADOUT, equipCatalogItem, type Loadout } from '../../core/builds'
 import { sumBy } from '../../core/common/collections'
-import { COSMETIC_ITEMS, getLevel } from '../../core/progression'
-import type { CosmeticId, CosmeticSlot } from '../../core/progression'
+import {
+  COSMETIC_ITEMS,
+  getLevel,
+  type CosmeticId,
+  type CosmeticSlot,
+} from '../../core/progression'
 import { updateHunter } from '../../server/src/accounts/hunters'
 import type { SeedContext, SeededHunter } from './seed-context'
 

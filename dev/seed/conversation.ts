@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import type { Message } from '../../core/contract/chat'
 import { sendMessage } from '../../server/src/chat/send'
 import type { Context } from '../../server/src/kernel/context'

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto'
+
 import { DAY_MS } from '../../core/common/time'
 import { HUNTER_ID_ALPHABET, HUNTER_ID_LENGTH } from '../../core/contract/hunter'
 import { getUtcDate } from '../../core/progression/utc-day'
@@ -13,8 +14,7 @@ import { seedHunt } from './hunt'
 import { seedModeration } from './moderation'
 import type { SeedContext, SeededHunter, SeededHunterFields } from './seed-context'
 import { seedSocial } from './social'
-import { TEST_LOGINS } from './test-logins'
-import type { TestLoginName } from './test-logins'
+import { TEST_LOGINS, type TestLoginName } from './test-logins'
 
 /** The same at each start, so that a phone still holds a test login's builds after a restart. */
 function deriveIdentity(displayName: string): Record<'id' | 'hunterId' | 'email', string> {

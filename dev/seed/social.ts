@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import { getGuildRoomId } from '../../core/chat/room-id'
 import { hasErrorCode } from '../../core/contract/errors'
 import type { Context } from '../../server/src/kernel/context'

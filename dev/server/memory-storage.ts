@@ -1,4 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks'
+
 import type { Storage, Stores } from '../../server/src/kernel/storage'
 import { MemoryDatabase } from './memory-database'
 import { createMemoryAccountsStores } from './stores/accounts'

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify'
+
 import { ApiError } from '../../core/contract/errors'
 import { createSession } from '../../server/src/accounts/sessions'
 import type { Mail } from '../../server/src/kernel/ports'

@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto'
+
 import { getDirectRoomId } from '../../core/chat/room-id'
 import { ApiError } from '../../core/contract/errors'
 import { sendMessage } from '../../server/src/chat/send'

@@ -1,12 +1,18 @@
 import { setTimeout as sleep } from 'node:timers/promises'
+
 import type { WeaponType } from '../../core/catalog'
 import { ApiError } from '../../core/contract/errors'
 import type { NodeSocket } from '../client/node-socket'
 import type { SeedContext, SeededHunter } from '../seed/seed-context'
 import { formatSimulatedName } from './names'
 import { acceptInvites, actInParty, answerMessage } from './party-behavior'
-import { createFollowerRole, createHostRole, createJoinerRole, scoutQueue } from './roles'
-import type { Role } from './roles'
+import {
+  createFollowerRole,
+  createHostRole,
+  createJoinerRole,
+  scoutQueue,
+  type Role,
+} from './roles'
 
 const STEP_INTERVAL_MS = 400
 

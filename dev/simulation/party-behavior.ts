@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto'
+
 import { parseRoomId } from '../../core/chat/room-id'
 import type { Message } from '../../core/contract/chat'
 import type { Party } from '../../core/hunts'

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
+
 import type { WeaponType } from '../../core/catalog'
 import type { RouteInput } from '../../core/contract'
-import { MAX_HUNTER_RANK } from '../../core/contract/hunter'
-import type { HunterSummary } from '../../core/contract/hunter'
+import { MAX_HUNTER_RANK, type HunterSummary } from '../../core/contract/hunter'
 import { MAX_PARTY_SIZE, rollQuest } from '../../core/hunts'
 
 /** Every test login has at least this rank. */

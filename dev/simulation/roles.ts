@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto'
-import { findPostRefusal, getPartyCapacity } from '../../core/hunts'
-import type { SearchCriteria, Ticket } from '../../core/hunts'
+
+import {
+  findPostRefusal,
+  getPartyCapacity,
+  type SearchCriteria,
+  type Ticket,
+} from '../../core/hunts'
 import type { SeededHunter } from '../seed/seed-context'
 import { isSimulated } from './names'
-import { buildPostInput } from './post-input'
-import type { PostWording } from './post-input'
+import { buildPostInput, type PostWording } from './post-input'
 
 /** What a simulated hunter does in a step without a party. */
 export type Role = (hunter: SeededHunter, ticket: Ticket | null) => Promise<unknown>

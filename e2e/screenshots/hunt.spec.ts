@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import { getPartyRoomId } from '../../core/chat/room-id'
 import { createParty, createTicketInput } from '../../test/server/parties'
 import { expect, test } from '../support/backend'

@@ -1,8 +1,7 @@
 import { LOCALE_IDS, MONSTER_VARIANTS } from '../../core/catalog/enums'
 import type { LocaleId, MonsterVariant, Rank, Recipe, SkillLevel } from '../../core/catalog/types'
 import { capitalize } from '../../core/common/strings'
-import { parseEnum } from './source'
-import type { Source } from './source'
+import { parseEnum, type Source } from './source'
 
 /** Source id to level or amount. */
 export type SourceCounts = Record<string, number>

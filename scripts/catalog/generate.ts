@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
+
 import { toRecipe } from './conversions'
 import { convertDecorations, convertTalismans } from './converters/accessories'
 import { convertArmor } from './converters/armor'
@@ -12,10 +13,8 @@ import { convertQuests } from './converters/quests'
 import { convertSkills, convertSkillTranslations } from './converters/skills'
 import { convertHornMelodies } from './converters/weapon-traits'
 import { convertWeapons } from './converters/weapons'
-import { createIdRegistry } from './id-registry'
-import type { Serials } from './id-registry'
-import { createSource } from './source'
-import type { Source } from './source'
+import { createIdRegistry, type Serials } from './id-registry'
+import { createSource, type Source } from './source'
 
 const PROJECT_ROOT = join(__dirname, '../..')
 const DEFAULT_SOURCE_DIRECTORY = join(PROJECT_ROOT, '../shared/game-data')

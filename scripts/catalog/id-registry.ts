@@ -1,5 +1,4 @@
-import { formatId } from '../../core/catalog/ids'
-import type { IdPrefix } from '../../core/catalog/ids'
+import { formatId, type IdPrefix } from '../../core/catalog/ids'
 
 /** Source key to serial, per prefix. Entries are only ever added, so a serial is never reused. */
 export type Serials = Partial<Record<IdPrefix, Record<string, number>>>

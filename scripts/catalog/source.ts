@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
+
 import type { IdRegistry } from './id-registry'
 
 export interface Source {

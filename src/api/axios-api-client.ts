@@ -2,8 +2,7 @@ import axios from 'axios'
 import type { AxiosRequestConfig } from 'axios'
 
 import { routes } from '../../core/contract'
-import { ApiError, hasErrorCode } from '../../core/contract/errors'
-import type { ErrorBody } from '../../core/contract/errors'
+import { ApiError, hasErrorCode, type ErrorBody } from '../../core/contract/errors'
 import { buildHttpRequest } from '../../core/contract/wire'
 import type { ApiClient } from './api-client'
 

@@ -1,7 +1,6 @@
 import type { ClientEventInput, ClientEventName, ClientEventOutput } from '../../core/contract'
 import { ApiError } from '../../core/contract/errors'
-import { getSocketUrl } from '../../core/contract/wire'
-import type { ReplyFrame, ServerFrame } from '../../core/contract/wire'
+import { getSocketUrl, type ReplyFrame, type ServerFrame } from '../../core/contract/wire'
 import type { SocketClient, SocketConnection, SocketListener } from './socket-client'
 
 const REPLY_TIMEOUT_MS = 10_000

@@ -1,7 +1,6 @@
 import { array, object, string } from 'yup'
 
-import { loadoutSchema } from '../../core/builds'
-import type { Loadout } from '../../core/builds'
+import { loadoutSchema, type Loadout } from '../../core/builds'
 import { defineStoredValue } from './stored-value'
 
 export interface Draft {

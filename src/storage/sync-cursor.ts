@@ -1,7 +1,6 @@
 import { number } from 'yup'
 
-import { defineStoredValue } from './stored-value'
-import type { StoredValue } from './stored-value'
+import { defineStoredValue, type StoredValue } from './stored-value'
 
 export function getStoredSyncCursor(userId: string): StoredValue<number> {
   return defineStoredValue({

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import { createBuildsStore } from '../../src/features/builds/create-builds-store'
-import type { BuildsStore } from '../../src/features/builds/create-builds-store'
-import { syncBuilds } from '../../src/features/sync/sync-builds'
-import type { SyncSession } from '../../src/features/sync/sync-builds'
+
+import { createBuildsStore, type BuildsStore } from '../../src/features/builds/create-builds-store'
+import { syncBuilds, type SyncSession } from '../../src/features/sync/sync-builds'
 import type { KeyValueStore } from '../../src/storage/key-value-store'
 import { createMemoryKeyValueStore } from './memory-key-value-store'
 

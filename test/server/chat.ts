@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
+
 import type { Message } from '../../core/contract/chat'
-import { toHunterSummary } from '../../core/contract/hunter'
-import type { HunterSummary } from '../../core/contract/hunter'
+import { toHunterSummary, type HunterSummary } from '../../core/contract/hunter'
 import type { NodeSocket } from '../../dev/client/node-socket'
 import { appendMessage } from '../../server/src/chat/rooms'
 import type { TestBackend } from './backend'

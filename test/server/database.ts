@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto'
-import { Client } from 'pg'
-import type { QueryResultRow } from 'pg'
+import { Client, type QueryResultRow } from 'pg'
+
 import { connectDatabase, migrateDatabase } from '../../server/src/database/connect'
 import { waitUntil } from './wait-until'
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import type { RouteInput } from '../../core/contract'
 import type { Party } from '../../core/hunts'
 import type { ApiCaller } from '../../dev/client/http-caller'

@@ -1,8 +1,7 @@
-import { spawn } from 'node:child_process'
-import type { ChildProcess } from 'node:child_process'
+import { spawn, type ChildProcess } from 'node:child_process'
 import { join } from 'node:path'
-import { startSmtpListener } from './smtp-listener'
-import type { SmtpListener } from './smtp-listener'
+
+import { startSmtpListener, type SmtpListener } from './smtp-listener'
 import { waitUntil } from './wait-until'
 
 const SERVER_DIRECTORY = join(__dirname, '../../server')

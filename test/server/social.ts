@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import type { InviteKind, ReceivedInvite } from '../../core/contract/social'
 import type { ApiCaller } from '../../dev/client/http-caller'
 import { findOrCreateHunter } from '../../server/src/accounts/hunters'

@@ -1,7 +1,5 @@
-import { startBackend } from './backend'
-import type { BackendOptions, TestBackend } from './backend'
-import { createTestDatabase } from './database'
-import type { TestDatabase } from './database'
+import { startBackend, type BackendOptions, type TestBackend } from './backend'
+import { createTestDatabase, type TestDatabase } from './database'
 
 /** `backend` is filled before each test, with empty storage, so read it only inside tests. */
 type DefineTests = (backend: TestBackend) => void

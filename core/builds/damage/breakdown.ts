@@ -1,9 +1,7 @@
-import { getDamageRules, getSkill } from '../../catalog'
-import type { Skill } from '../../catalog'
+import { getDamageRules, getSkill, type Skill } from '../../catalog'
 import { getSkillLevel } from '../totals'
 import { evaluateDamage, getHandicraftSkill } from './damage'
-import { listSkillEffects } from './effects'
-import type { DamageInput, SkillEffect } from './effects'
+import { listSkillEffects, type DamageInput, type SkillEffect } from './effects'
 
 export interface SkillContribution {
   skill: Skill

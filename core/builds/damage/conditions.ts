@@ -1,5 +1,4 @@
-import { getDamageRules, listDamageModifiers } from '../../catalog'
-import type { DamageModifier } from '../../catalog'
+import { getDamageRules, listDamageModifiers, type DamageModifier } from '../../catalog'
 import { createGroupLookup } from '../../catalog/lookups'
 import { memoize } from '../../common/memoize'
 

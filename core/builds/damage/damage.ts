@@ -5,15 +5,17 @@ import {
   getTopSharpnessColor,
   SHARPNESS_COLORS,
   STATUSES,
+  type SharpnessColor,
+  type Skill,
+  type Weapon,
+  type WeaponElement,
 } from '../../catalog'
-import type { SharpnessColor, Skill, Weapon, WeaponElement } from '../../catalog'
 import { applyArtianRolls } from '../artian'
 import { resolveLoadout } from '../resolve'
 import { getSkillLevel, sumSkillPoints } from '../totals'
 import type { Loadout } from '../types'
 import type { DamageSwitches } from './conditions'
-import { combineEffects } from './effects'
-import type { CombinedEffect, DamageInput } from './effects'
+import { combineEffects, type CombinedEffect, type DamageInput } from './effects'
 
 export const MAX_AFFINITY = 100
 

@@ -1,10 +1,12 @@
-import { getDamageRules, getSkill } from '../../catalog'
-import type { DamageEffect, DamageModifier } from '../../catalog'
+import { getDamageRules, getSkill, type DamageEffect, type DamageModifier } from '../../catalog'
 import type { RolledWeapon } from '../artian'
-import { getSkillLevel } from '../totals'
-import type { SkillPoints } from '../totals'
-import { isSwitchEnabled, listModifiersOfSkill, POWERCHARM_SWITCH_ID } from './conditions'
-import type { DamageSwitches } from './conditions'
+import { getSkillLevel, type SkillPoints } from '../totals'
+import {
+  isSwitchEnabled,
+  listModifiersOfSkill,
+  POWERCHARM_SWITCH_ID,
+  type DamageSwitches,
+} from './conditions'
 
 export const POWERCHARM_ATTACK = 6
 

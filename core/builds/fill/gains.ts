@@ -1,11 +1,9 @@
 // Stage 1: reduce each skill to what its extra levels add to the factors of effective raw.
 // Effective raw never falls when one of these factors rises, which every later prune relies on.
-import { getSkill } from '../../catalog'
-import type { Decoration } from '../../catalog'
+import { getSkill, type Decoration } from '../../catalog'
 import { listModifiersOfSkill } from '../damage/conditions'
 import { evaluateDamage, getHandicraftSkill } from '../damage/damage'
-import { combineEffects } from '../damage/effects'
-import type { DamageInput } from '../damage/effects'
+import { combineEffects, type DamageInput } from '../damage/effects'
 
 export interface RawFactors {
   flatAttack: number

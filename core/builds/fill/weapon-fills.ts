@@ -1,8 +1,7 @@
 // Stage 3: a depth-first search over the weapon sockets, whose decorations can give two skills.
 import type { Decoration } from '../../catalog'
 import { sumBy } from '../../common/collections'
-import { addGain, computeGain } from './gains'
-import type { Candidate, GainTables, RawFactors } from './gains'
+import { addGain, computeGain, type Candidate, type GainTables, type RawFactors } from './gains'
 
 interface SkillState {
   gains: readonly RawFactors[]

@@ -1,6 +1,5 @@
 import type { CatalogKind } from '../types'
-import { getIndex } from './search-index'
-import type { IndexEntry } from './search-index'
+import { getIndex, type IndexEntry } from './search-index'
 
 /** Match tiers, best first. */
 const EXACT = 0

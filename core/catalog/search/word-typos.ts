@@ -1,4 +1,5 @@
 import Fuse from 'fuse.js'
+
 import { createRecord } from '../../common/collections'
 import { memoize } from '../../common/memoize'
 import { CATALOG_KINDS } from '../enums'

@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+
 import { findPeerId, getDirectRoomId, getGuildRoomId, parseRoomId } from '../room-id'
 
 const SEEDED = { seed: 7 }

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { object } from 'yup'
+
 import { clientEvents, errorStatuses, routes } from '..'
 import { commonErrors } from '../common'
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+
 import { errorStatuses, routes } from '..'
 import * as accounts from '../accounts'
 import * as builds from '../builds'

@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+
 import { emailFormSchema } from '../accounts'
 import { displayNameSchema } from '../hunter'
 import { isStorableText } from '../text'

@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+
 import { listBrokenRules } from '../../../test/hunts/party-rules'
 import { getPartyCapacity, getQuestMinRank, listWidenings, matchTickets } from '..'
 import {

@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+
 import { listQuests } from '../../catalog'
 import { DAY_MS } from '../../common/time'
 import { getBandIndex, getDailyHunt, rollQuest } from '..'

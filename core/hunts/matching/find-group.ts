@@ -1,8 +1,7 @@
 import type { BlockCheck } from '../compatibility'
 import { getPartyCapacity, getQuestMinRank, MAX_PARTY_SIZE } from '../quests'
 import type { WaitingTicket } from './rules'
-import { comparePositions, getOldest } from './ticket-pool'
-import type { QueueEntry, TicketPool } from './ticket-pool'
+import { comparePositions, getOldest, type QueueEntry, type TicketPool } from './ticket-pool'
 
 /** Bounds the search among hunters who have blocked one another. */
 const MAX_CANDIDATES = 12

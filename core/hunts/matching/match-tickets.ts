@@ -1,7 +1,6 @@
 import { groupBy } from '../../common/collections'
 import { findGroup } from './find-group'
-import { canFillSeat, SMALL_PARTY_DELAY_MS } from './rules'
-import type { Queue, WaitingTicket } from './rules'
+import { canFillSeat, SMALL_PARTY_DELAY_MS, type Queue, type WaitingTicket } from './rules'
 import { indexTickets } from './ticket-pool'
 
 export interface MatchResult<Ticket> {

@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '../../common/time'
 import type { Region } from '../../contract/hunter'
-import { canPlayTogether, isWithinOneBand } from '../compatibility'
-import type { BlockCheck } from '../compatibility'
+import { canPlayTogether, isWithinOneBand, type BlockCheck } from '../compatibility'
 import { getPartyCapacity, getQuestMinRank } from '../quests'
 import { getCompatibleRanks } from '../rank-bands'
 import type { Player, RankRange, SearchCriteria } from '../types'

@@ -1,7 +1,6 @@
 import { groupBy, sumBy } from '../../common/collections'
 import type { Ticket, WidenedCriteria, Widening } from '../types'
-import { areTicketsCompatible, canFillSeat } from './rules'
-import type { Queue, WaitingTicket } from './rules'
+import { areTicketsCompatible, canFillSeat, type Queue, type WaitingTicket } from './rules'
 
 const MAX_WIDENINGS = 3
 const MIN_WAIT_SAMPLES = 3

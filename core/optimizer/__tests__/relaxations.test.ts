@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+
 import { findSkillByName } from '../../catalog'
 import { createGearIndex } from '../gear'
 import {

@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+
 import cases from '../../../bench/optimizer/cases.json'
 import { getSkill, listArmor, listDecorations, listWeapons } from '../../catalog'
 import { createGearIndex } from '../gear'

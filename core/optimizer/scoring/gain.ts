@@ -1,7 +1,6 @@
 import type { Gear } from '../gear'
 import type { Candidate } from '../stages/candidates'
-import { getOptimisticScore } from './running-totals'
-import type { RunningTotals } from './running-totals'
+import { getOptimisticScore, type RunningTotals } from './running-totals'
 
 /** The most that some gear can improve each of the running totals. Levels past a target add less. */
 export interface Gain extends RunningTotals {

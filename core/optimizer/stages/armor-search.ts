@@ -1,6 +1,5 @@
 // Stage 7: the depth-first search over undominated armor, for one kit.
-import { ZERO_GAIN } from '../scoring/gain'
-import type { Gain } from '../scoring/gain'
+import { ZERO_GAIN, type Gain } from '../scoring/gain'
 import type { Ranking } from '../scoring/ranking'
 import {
   createTotals,
@@ -9,14 +8,12 @@ import {
   scoreTotals,
   UNEQUIP,
   updateTotals,
+  type RunningTotals,
 } from '../scoring/running-totals'
-import type { RunningTotals } from '../scoring/running-totals'
 import { FREE_SIZE_WEIGHT, getFreeSize } from '../scoring/sockets'
 import type { Steps } from '../types'
-import { createBounds } from './bounds'
-import type { BoundNode } from './bounds'
-import { selectUndominated } from './candidates'
-import type { Candidate, Goal } from './candidates'
+import { createBounds, type BoundNode } from './bounds'
+import { selectUndominated, type Candidate, type Goal } from './candidates'
 import type { Kit } from './kits'
 import type { Pool } from './pool'
 import type { RequirementMap } from './requirements'

@@ -1,8 +1,6 @@
 // Stage 9: puts the decorations of a ranked set into actual sockets.
-import { ARMOR_PARTS } from '../../catalog'
-import type { Decoration } from '../../catalog'
-import { NO_TALISMAN } from '../gear'
-import type { Gear } from '../gear'
+import { ARMOR_PARTS, type Decoration } from '../../catalog'
+import { NO_TALISMAN, type Gear } from '../gear'
 import type { RankedSet } from '../scoring/ranking'
 import { DEFENSE_WEIGHT, FREE_SIZE_WEIGHT } from '../scoring/sockets'
 import { findGrant } from './candidates'

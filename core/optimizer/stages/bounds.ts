@@ -3,8 +3,14 @@
 // Bonuses, and skills with too few decorations, must come from the gear itself. They force weak
 // pieces into a set, so a bound that ignored them would prune little. The bounds therefore form a
 // graph, with a node for each part and each combination of such levels still missing.
-import { createZeroGain, raiseBound, rankByGain, ZERO_GAIN } from '../scoring/gain'
-import type { Choice, Gain } from '../scoring/gain'
+import {
+  createZeroGain,
+  raiseBound,
+  rankByGain,
+  ZERO_GAIN,
+  type Choice,
+  type Gain,
+} from '../scoring/gain'
 import type { Steps } from '../types'
 import type { Candidate } from './candidates'
 import type { Requirement, RequirementMap } from './requirements'

@@ -4,14 +4,10 @@ import type { Gear } from '../gear'
 import { rankByGain } from '../scoring/gain'
 import { SOCKET_MASK_BITS } from '../scoring/sockets'
 import type { Steps, Targets } from '../types'
-import { addToFrontier, createCandidate } from './candidates'
-import type { Candidate, Goal } from './candidates'
-import { forEachInSteps } from './pool'
-import type { Pool } from './pool'
-import { createRequirement, createWeaponRequirements } from './requirements'
-import type { RequirementMap } from './requirements'
-import { createWeaponSolver } from './weapon-side'
-import type { WeaponFill } from './weapon-side'
+import { addToFrontier, createCandidate, type Candidate, type Goal } from './candidates'
+import { forEachInSteps, type Pool } from './pool'
+import { createRequirement, createWeaponRequirements, type RequirementMap } from './requirements'
+import { createWeaponSolver, type WeaponFill } from './weapon-side'
 
 export type Kit = Candidate<{
   talisman: Gear

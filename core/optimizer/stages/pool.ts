@@ -1,7 +1,6 @@
 // Stage 1: the gear that a query allows.
 import { ARMOR_PARTS } from '../../catalog'
-import { appendBonuses, createGear, NO_TALISMAN } from '../gear'
-import type { Gear, GearIndex } from '../gear'
+import { appendBonuses, createGear, NO_TALISMAN, type Gear, type GearIndex } from '../gear'
 import type { Query, Steps } from '../types'
 
 export interface Pool {

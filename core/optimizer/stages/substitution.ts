@@ -4,8 +4,7 @@
 // undominated pieces without ever lowering the score. So every set above the cutoff is reached by
 // walking those replacements backward from a ranked set, through sets that are all above the cutoff.
 import { memoizeByKey } from '../../common/memoize'
-import { rankByGain } from '../scoring/gain'
-import type { Choice } from '../scoring/gain'
+import { rankByGain, type Choice } from '../scoring/gain'
 import type { Ranking } from '../scoring/ranking'
 import {
   createTotals,
@@ -14,8 +13,8 @@ import {
   scoreTotals,
   UNEQUIP,
   updateTotals,
+  type RunningTotals,
 } from '../scoring/running-totals'
-import type { RunningTotals } from '../scoring/running-totals'
 import type { Steps } from '../types'
 import type { Candidate } from './candidates'
 import type { Kit } from './kits'

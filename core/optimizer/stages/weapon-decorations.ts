@@ -1,6 +1,5 @@
 import type { Decoration } from '../../catalog'
-import { coversGrants, createCandidate } from './candidates'
-import type { Candidate } from './candidates'
+import { coversGrants, createCandidate, type Candidate } from './candidates'
 import type { Pool } from './pool'
 import type { RequirementMap } from './requirements'
 

@@ -1,15 +1,24 @@
 // Stage 4: the best weapon and weapon decorations for what a talisman contributes to them.
 import type { Decoration } from '../../catalog'
 import type { Gear } from '../gear'
-import { createTotals, EQUIP, UNEQUIP, updateTotals } from '../scoring/running-totals'
-import type { RunningTotals } from '../scoring/running-totals'
+import {
+  createTotals,
+  EQUIP,
+  UNEQUIP,
+  updateTotals,
+  type RunningTotals,
+} from '../scoring/running-totals'
 import { FREE_SIZE_WEIGHT, getFreeSize } from '../scoring/sockets'
-import { createCandidate, findGrant, getSignature, selectUndominated } from './candidates'
-import type { Goal } from './candidates'
+import {
+  createCandidate,
+  findGrant,
+  getSignature,
+  selectUndominated,
+  type Goal,
+} from './candidates'
 import type { Pool } from './pool'
 import type { Requirement, RequirementMap } from './requirements'
-import { selectDecorations, sumLevels } from './weapon-decorations'
-import type { OwnedDecoration } from './weapon-decorations'
+import { selectDecorations, sumLevels, type OwnedDecoration } from './weapon-decorations'
 
 export interface WeaponFill {
   weapon: Gear

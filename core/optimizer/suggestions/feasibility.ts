@@ -1,11 +1,14 @@
 // Answers "is there any valid set?" for many small variations of one query.
-import { createFirstSetRanking } from '../scoring/ranking'
-import type { RankedSet } from '../scoring/ranking'
-import { prepareArmorSide, searchArmor, selectParts } from '../stages/armor-search'
-import type { ArmorSide } from '../stages/armor-search'
+import { createFirstSetRanking, type RankedSet } from '../scoring/ranking'
+import { prepareArmorSide, searchArmor, selectParts, type ArmorSide } from '../stages/armor-search'
 import { selectUndominated } from '../stages/candidates'
-import { createKits, prepareWeaponSide, selectTalismans } from '../stages/kits'
-import type { Kit, WeaponSide } from '../stages/kits'
+import {
+  createKits,
+  prepareWeaponSide,
+  selectTalismans,
+  type Kit,
+  type WeaponSide,
+} from '../stages/kits'
 import type { Pool } from '../stages/pool'
 import {
   createArmorRequirements,

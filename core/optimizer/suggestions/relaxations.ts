@@ -1,6 +1,5 @@
 import type { GearIndex } from '../gear'
-import { createPool } from '../stages/pool'
-import type { Pool } from '../stages/pool'
+import { createPool, type Pool } from '../stages/pool'
 import { getTargetLevel, listTargetSkillIds, setTargetLevel } from '../targets'
 import type { Query, Steps, Targets, Task } from '../types'
 import { findAnySet, narrowPool } from './feasibility'

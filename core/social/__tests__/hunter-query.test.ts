@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+
 import { discordNameSchema } from '../../contract/card'
 import { HUNTER_ID_ALPHABET, HUNTER_ID_LENGTH } from '../../contract/hunter'
 import { parseHunterQuery } from '../hunter-query'

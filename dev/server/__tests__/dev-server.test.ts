@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import axios from 'axios'
+
 import { createTestDatabase } from '../../../test/server/database'
 import { createApiCaller } from '../../client/http-caller'
 import { startDevServer } from '../dev-server'

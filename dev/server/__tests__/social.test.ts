@@ -1,4 +1,5 @@
 import axios from 'axios'
+
 import { waitUntil } from '../../../test/server/wait-until'
 import { createApiCaller } from '../../client/http-caller'
 import { startDevServer } from '../dev-server'

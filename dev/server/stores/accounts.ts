@@ -1,5 +1,4 @@
-import { toHunterSummary } from '../../../core/contract/hunter'
-import type { Account } from '../../../core/contract/hunter'
+import { toHunterSummary, type Account } from '../../../core/contract/hunter'
 import type {
   AccountsStores,
   BlockStore,
@@ -14,8 +13,7 @@ import type {
   SessionRow,
   SignInAttemptRow,
 } from '../../../server/src/accounts/tables'
-import { defineTable } from '../memory-database'
-import type { MemoryDatabase } from '../memory-database'
+import { defineTable, type MemoryDatabase } from '../memory-database'
 
 export const huntersTable = defineTable<Account>((row) => row.id)
 const sessionsTable = defineTable<SessionRow>(

@@ -1,7 +1,6 @@
 import type { BuildsStores } from '../../../server/src/builds/stores'
 import type { BuildRow, BuildTotalsRow } from '../../../server/src/builds/tables'
-import { defineTable } from '../memory-database'
-import type { MemoryDatabase } from '../memory-database'
+import { defineTable, type MemoryDatabase } from '../memory-database'
 import { huntersTable } from './accounts'
 
 const buildsTable = defineTable<BuildRow>(

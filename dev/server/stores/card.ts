@@ -1,7 +1,6 @@
 import type { CardStores } from '../../../server/src/card/stores'
 import type { PaidHuntCountRow, PurchaseRow } from '../../../server/src/card/tables'
-import { defineTable } from '../memory-database'
-import type { MemoryDatabase } from '../memory-database'
+import { defineTable, type MemoryDatabase } from '../memory-database'
 import { huntersTable } from './accounts'
 
 const purchasesTable = defineTable<PurchaseRow>(

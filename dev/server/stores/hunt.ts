@@ -1,5 +1,10 @@
-import { comparePosts, isRankInRange, matchesPostFilter } from '../../../core/hunts'
-import type { PostDetails, Ticket } from '../../../core/hunts'
+import {
+  comparePosts,
+  isRankInRange,
+  matchesPostFilter,
+  type PostDetails,
+  type Ticket,
+} from '../../../core/hunts'
 import { formatTicketKey } from '../../../server/src/hunt/matchmaker/admission'
 import type {
   HuntStores,
@@ -10,8 +15,7 @@ import type {
   TicketStore,
 } from '../../../server/src/hunt/stores'
 import type { HuntRecordRow, PartyMemberRow, PartyRow } from '../../../server/src/hunt/tables'
-import { defineTable } from '../memory-database'
-import type { MemoryDatabase } from '../memory-database'
+import { defineTable, type MemoryDatabase } from '../memory-database'
 import { blocksTable, huntersTable } from './accounts'
 import { presenceTable } from './kernel'
 

@@ -1,7 +1,6 @@
 import type { KernelStores } from '../../../server/src/kernel/stores'
 import type { PresenceRow, RateLimitRow } from '../../../server/src/kernel/tables'
-import { defineTable } from '../memory-database'
-import type { MemoryDatabase } from '../memory-database'
+import { defineTable, type MemoryDatabase } from '../memory-database'
 
 const rateLimitsTable = defineTable<RateLimitRow>((row) => row.key)
 export const presenceTable = defineTable<PresenceRow>((row) => row.userId)

@@ -5,8 +5,7 @@ import type {
   ReportStore,
 } from '../../../server/src/moderation/stores'
 import type { ActionRow, ReportRow } from '../../../server/src/moderation/tables'
-import { defineTable } from '../memory-database'
-import type { MemoryDatabase } from '../memory-database'
+import { defineTable, type MemoryDatabase } from '../memory-database'
 import { huntersTable } from './accounts'
 import { messagesTable } from './chat-tables'
 

@@ -11,8 +11,7 @@ import type {
   GuildRow,
   InviteRow,
 } from '../../../server/src/social/tables'
-import { defineTable } from '../memory-database'
-import type { MemoryDatabase } from '../memory-database'
+import { defineTable, type MemoryDatabase } from '../memory-database'
 import { huntersTable } from './accounts'
 
 const friendshipsTable = defineTable<FriendshipRow>(

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { startSimulation } from '..'
+
 import { getPartyRoomId } from '../../../core/chat/room-id'
 import { startBackend } from '../../../test/server/backend'
 import { createParty, createTicketInput } from '../../../test/server/parties'
 import { waitUntil } from '../../../test/server/wait-until'
+import { startSimulation } from '..'
 import { isSimulated } from '../names'
 
 describe('simulated hunters', () => {

@@ -1,9 +1,13 @@
 import { ICON_COLORS, SOCKET_TYPES } from '../../../core/catalog/enums'
 import type { CraftedTalisman, Decoration } from '../../../core/catalog/types'
-import { compareNames, toRank, toSkillLevels } from '../conversions'
-import type { SourceCounts, SourceRecipe } from '../conversions'
-import { parseEnum } from '../source'
-import type { Source } from '../source'
+import {
+  compareNames,
+  toRank,
+  toSkillLevels,
+  type SourceCounts,
+  type SourceRecipe,
+} from '../conversions'
+import { parseEnum, type Source } from '../source'
 
 interface SourceDecoration {
   game_id: number

@@ -7,11 +7,16 @@ import type {
   Element,
   Skill,
 } from '../../../core/catalog/types'
-import { compareNames, toRank, toSkillLevels, toSockets } from '../conversions'
-import type { SourceCounts, SourceRecipe } from '../conversions'
+import {
+  compareNames,
+  toRank,
+  toSkillLevels,
+  toSockets,
+  type SourceCounts,
+  type SourceRecipe,
+} from '../conversions'
 import { findOriginMonsterId } from '../gear-origins'
-import { requireValue } from '../source'
-import type { Source } from '../source'
+import { requireValue, type Source } from '../source'
 
 interface SourcePiece {
   kind: ArmorPart

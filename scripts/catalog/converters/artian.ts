@@ -9,8 +9,7 @@ import type {
 } from '../../../core/catalog/types'
 import { createRecord } from '../../../core/common/collections'
 import { toDisplayName } from '../conversions'
-import { requireValue } from '../source'
-import type { Source } from '../source'
+import { requireValue, type Source } from '../source'
 
 interface SourceArtianRow {
   game_id: number

@@ -7,8 +7,7 @@ import type {
 } from '../../../core/catalog/types'
 import { toSlug } from '../conversions'
 import { CONDITIONS, REQUIRED_ELEMENTS, UNMODELED_SKILL_NAMES } from '../damage-conditions'
-import { requireValue } from '../source'
-import type { Source } from '../source'
+import { requireValue, type Source } from '../source'
 
 type SourceEffect = Record<string, number>
 

@@ -1,9 +1,7 @@
 import { ICON_COLORS, MATERIAL_ICONS } from '../../../core/catalog/enums'
 import type { Material } from '../../../core/catalog/types'
-import { compareNames } from '../conversions'
-import type { SourceRecipe } from '../conversions'
-import { parseEnum } from '../source'
-import type { Source } from '../source'
+import { compareNames, type SourceRecipe } from '../conversions'
+import { parseEnum, type Source } from '../source'
 import { readLargeMonsters } from './monster-details'
 
 interface SourceItem {

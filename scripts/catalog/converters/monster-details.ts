@@ -9,8 +9,7 @@ import type {
 } from '../../../core/catalog/types'
 import { createRecord, groupBy } from '../../../core/common/collections'
 import { compareNames, toSlug, toStatusKey } from '../conversions'
-import { requireValue } from '../source'
-import type { Source } from '../source'
+import { requireValue, type Source } from '../source'
 
 interface SourceSusceptibility {
   element?: string

@@ -9,10 +9,8 @@ import type {
 } from '../../../core/catalog/types'
 import { sumBy } from '../../../core/common/collections'
 import { compareNames, toLocaleId, toSlug, toVariant } from '../conversions'
-import { parseEnum, requireValue } from '../source'
-import type { Source } from '../source'
-import { readLargeMonsters } from './monster-details'
-import type { SourceMonster } from './monster-details'
+import { parseEnum, requireValue, type Source } from '../source'
+import { readLargeMonsters, type SourceMonster } from './monster-details'
 
 interface SourceEncounter {
   variant: string

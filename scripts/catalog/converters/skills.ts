@@ -1,8 +1,7 @@
 import { SKILL_CATEGORIES, SKILL_KINDS } from '../../../core/catalog/enums'
 import type { Skill, SkillTranslation } from '../../../core/catalog/types'
 import { compareNames } from '../conversions'
-import { parseEnum } from '../source'
-import type { Source } from '../source'
+import { parseEnum, type Source } from '../source'
 
 interface SourceSkill {
   game_id: number

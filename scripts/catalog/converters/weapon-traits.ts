@@ -1,7 +1,6 @@
 import type { HornMelody, HornNote, WeaponTraits } from '../../../core/catalog/types'
 import { toDisplayName } from '../conversions'
-import { requireValue } from '../source'
-import type { Source } from '../source'
+import { requireValue, type Source } from '../source'
 
 export interface SourceTraits {
   phial?: string | { kind: string; raw?: number }

@@ -5,15 +5,19 @@ import {
   WEAPON_TYPES,
 } from '../../../core/catalog/enums'
 import type { CatalogRecord, SharpnessColor, Weapon, WeaponType } from '../../../core/catalog/types'
-import { toDisplayName, toRank, toSkillLevels, toSockets, toStatusKey } from '../conversions'
-import type { SourceCounts, SourceRecipe } from '../conversions'
+import {
+  toDisplayName,
+  toRank,
+  toSkillLevels,
+  toSockets,
+  toStatusKey,
+  type SourceCounts,
+  type SourceRecipe,
+} from '../conversions'
 import { findOriginMonsterId } from '../gear-origins'
-import { parseEnum, requireValue } from '../source'
-import type { Source } from '../source'
-import { readArtianTable } from './artian'
-import type { SourceArtianType } from './artian'
-import { createTraitsConverter } from './weapon-traits'
-import type { SourceTraits } from './weapon-traits'
+import { parseEnum, requireValue, type Source } from '../source'
+import { readArtianTable, type SourceArtianType } from './artian'
+import { createTraitsConverter, type SourceTraits } from './weapon-traits'
 
 interface SourceWeapon extends SourceTraits {
   /** Unique only within `kind`. */

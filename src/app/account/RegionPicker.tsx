@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { REGION_NAMES, REGIONS } from '../../../core/contract/hunter'
-import type { Region } from '../../../core/contract/hunter'
+import { REGION_NAMES, REGIONS, type Region } from '../../../core/contract/hunter'
 import { Text, Touchable } from '../../components/atoms'
 import { FieldMessage } from '../../components/molecules'
 

@@ -1,6 +1,16 @@
 import { Portal, PortalProvider } from '@gorhom/portal'
-import { createContext, Fragment, useContext, useEffect, useId, useState } from 'react'
-import type { Dispatch, ReactElement, ReactNode, SetStateAction } from 'react'
+import {
+  createContext,
+  Fragment,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react'
 import { View } from 'react-native'
 
 const SetModalCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {})

@@ -4,10 +4,10 @@ import {
   getSkillLevel,
   resolveLoadout,
   sumSkillPoints,
+  type Build,
+  type DamageSwitches,
 } from '../../../core/builds'
-import type { Build, DamageSwitches } from '../../../core/builds'
-import { findWeapon, getSkill, WEAPON_TYPE_LABELS } from '../../../core/catalog'
-import type { WeaponType } from '../../../core/catalog'
+import { findWeapon, getSkill, WEAPON_TYPE_LABELS, type WeaponType } from '../../../core/catalog'
 import { sortByKey } from '../../../core/common/collections'
 import { memoizeByIdentity } from '../../../core/common/memoize'
 import { removeAccents } from '../../../core/common/strings'

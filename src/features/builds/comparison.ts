@@ -1,15 +1,16 @@
 import { dequal } from 'dequal'
 
-import { computeDamage, computeTotals, resolveLoadout } from '../../../core/builds'
-import type {
-  Damage,
-  DamageSwitches,
-  Loadout,
-  LoadoutTotals,
-  ResolvedPiece,
+import {
+  computeDamage,
+  computeTotals,
+  resolveLoadout,
+  type Damage,
+  type DamageSwitches,
+  type Loadout,
+  type LoadoutTotals,
+  type ResolvedPiece,
 } from '../../../core/builds'
-import { ELEMENT_LABELS, ELEMENTS, WEAPON_ELEMENTS } from '../../../core/catalog'
-import type { Skill } from '../../../core/catalog'
+import { ELEMENT_LABELS, ELEMENTS, WEAPON_ELEMENTS, type Skill } from '../../../core/catalog'
 import { getDisplayedElement } from '../formatting/equipment'
 import { formatCount, formatSigned } from '../formatting/numbers'
 

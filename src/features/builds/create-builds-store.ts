@@ -1,11 +1,14 @@
 import pLimit from 'p-limit'
-import { create } from 'zustand'
-import type { StoreApi, UseBoundStore } from 'zustand'
+import { create, type StoreApi, type UseBoundStore } from 'zustand'
 
-import { buildSchema, extractLoadout } from '../../../core/builds'
-import type { Build, NamedLoadout } from '../../../core/builds'
-import { archiveBuildRecords, readBuildRecords, writeBuildRecords } from '../../storage/builds'
-import type { BuildRecord, RecordChanges } from '../../storage/builds'
+import { buildSchema, extractLoadout, type Build, type NamedLoadout } from '../../../core/builds'
+import {
+  archiveBuildRecords,
+  readBuildRecords,
+  writeBuildRecords,
+  type BuildRecord,
+  type RecordChanges,
+} from '../../storage/builds'
 import type { KeyValueStore } from '../../storage/key-value-store'
 
 export type BuildRecords = ReadonlyMap<string, BuildRecord>

@@ -1,7 +1,6 @@
 import { create } from 'zustand'
 
-import { setSwitch } from '../../../core/builds'
-import type { DamageSwitches } from '../../../core/builds'
+import { setSwitch, type DamageSwitches } from '../../../core/builds'
 import { storedDamageSwitches } from '../../storage/builds-damage-switches'
 import { showToastOnFailure } from '../feedback/toasts'
 

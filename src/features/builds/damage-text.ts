@@ -1,13 +1,20 @@
-import { computeDamageBreakdown, createDamageInput, listModifiers } from '../../../core/builds'
-import type {
-  Damage,
-  DamageSwitches,
-  Loadout,
-  SkillEffect,
-  SkillPoints,
+import {
+  computeDamageBreakdown,
+  createDamageInput,
+  listModifiers,
+  type Damage,
+  type DamageSwitches,
+  type Loadout,
+  type SkillEffect,
+  type SkillPoints,
 } from '../../../core/builds'
-import { ELEMENT_LABELS, getSkill, listDecorations } from '../../../core/catalog'
-import type { DamageEffect, DamageModifier } from '../../../core/catalog'
+import {
+  ELEMENT_LABELS,
+  getSkill,
+  listDecorations,
+  type DamageEffect,
+  type DamageModifier,
+} from '../../../core/catalog'
 import { getDisplayedElement } from '../formatting/equipment'
 import { formatNumber, formatSigned } from '../formatting/numbers'
 

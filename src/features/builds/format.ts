@@ -1,12 +1,20 @@
-import { computeTotals, MAX_BUILD_NAME_LENGTH, resolveLoadout } from '../../../core/builds'
-import type { Loadout, PieceKind, ResolvedPiece } from '../../../core/builds'
+import {
+  computeTotals,
+  MAX_BUILD_NAME_LENGTH,
+  resolveLoadout,
+  type Loadout,
+  type PieceKind,
+  type ResolvedPiece,
+} from '../../../core/builds'
 import {
   ARMOR_PART_LABELS,
   ELEMENT_LABELS,
   GOGMA_FOCUS_LABELS,
   WEAPON_TYPE_LABELS,
+  type ReinforcementKind,
+  type Weapon,
+  type WeaponElement,
 } from '../../../core/catalog'
-import type { ReinforcementKind, Weapon, WeaponElement } from '../../../core/catalog'
 import { formatSkillLevels, getDisplayedElement } from '../formatting/equipment'
 import { joinParts } from '../formatting/text'
 

@@ -10,8 +10,12 @@ import {
   equipWeapon,
   getArmorSocketSizes,
   setDecoration,
+  type Loadout,
+  type PieceKind,
+  type ResolvedSocket,
+  type Socket,
+  type Talisman,
 } from '../../../core/builds'
-import type { Loadout, PieceKind, ResolvedSocket, Socket, Talisman } from '../../../core/builds'
 import {
   getSkill,
   listArmorOfPart,
@@ -19,14 +23,12 @@ import {
   listTalismans,
   listWeapons,
   listWeaponsOfType,
-} from '../../../core/catalog'
-import type {
-  ArmorPart,
-  Equipment,
-  IconColor,
-  Rank,
-  SocketType,
-  WeaponType,
+  type ArmorPart,
+  type Equipment,
+  type IconColor,
+  type Rank,
+  type SocketType,
+  type WeaponType,
 } from '../../../core/catalog'
 import { formatSkillLevels } from '../formatting/equipment'
 import { formatNumber } from '../formatting/numbers'

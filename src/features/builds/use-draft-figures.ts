@@ -1,8 +1,7 @@
 import { useMemo } from 'react'
 
 import { computeDamage } from '../../../core/builds'
-import { computeFigures } from './comparison'
-import type { LoadoutFigures } from './comparison'
+import { computeFigures, type LoadoutFigures } from './comparison'
 import { useDamageSwitches } from './damage-switches-store'
 import { useDraftLoadout, useDraftStore } from './draft-store'
 

@@ -6,8 +6,7 @@ import { useSessionStore } from '../account/session-store'
 import { handleSessionRefusal } from './call-api'
 import { useConnectionStore } from './connection-store'
 import { queryClient, reloadQueries } from './queries'
-import { createReconnectingSocket } from './reconnecting-socket'
-import type { ReconnectingSocket } from './reconnecting-socket'
+import { createReconnectingSocket, type ReconnectingSocket } from './reconnecting-socket'
 import { dispatchServerEvent, onServerEvent } from './server-events'
 
 let socket: ReconnectingSocket | null = null

@@ -1,11 +1,13 @@
-import { QueryClient, useMutation, useQuery } from '@tanstack/react-query'
-import type {
-  QueryFilters,
-  Updater,
-  UseMutationOptions,
-  UseMutationResult,
-  UseQueryOptions,
-  UseQueryResult,
+import {
+  QueryClient,
+  useMutation,
+  useQuery,
+  type QueryFilters,
+  type Updater,
+  type UseMutationOptions,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
 } from '@tanstack/react-query'
 
 import type { RouteInput, RouteName, RouteOutput } from '../../../core/contract'

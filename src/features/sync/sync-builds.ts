@@ -1,7 +1,6 @@
 import type { Build } from '../../../core/builds/types'
 import type { RouteInput, RouteName, RouteOutput } from '../../../core/contract'
-import { SYNC_PAGE_SIZE } from '../../../core/contract/builds'
-import type { BuildChanges } from '../../../core/contract/builds'
+import { SYNC_PAGE_SIZE, type BuildChanges } from '../../../core/contract/builds'
 import { hasErrorCode } from '../../../core/contract/errors'
 import type { BuildRecord, RecordChanges } from '../../storage/builds'
 import type { StoredValue } from '../../storage/stored-value'

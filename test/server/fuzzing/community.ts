@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import sharp from 'sharp'
+
 import { getDirectRoomId, getGuildRoomId, getPartyRoomId } from '../../../core/chat/room-id'
 import { createBuild } from '../../builds/loadouts'
 import { ENDGAME_BUILD_CODE } from '../../fixtures/endgame-build'

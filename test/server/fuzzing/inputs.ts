@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 import { object } from 'yup'
+
 import { parseInput } from '../../../server/src/kernel/parse-input'
 import { createBuild } from '../../builds/loadouts'
 import { ENDGAME_BUILD_CODE } from '../../fixtures/endgame-build'

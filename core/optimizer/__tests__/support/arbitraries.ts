@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+
 import { ARMOR_PARTS } from '../../../catalog'
 
 function createSkill(id, kind, maxLevel, pieceCounts = []) {

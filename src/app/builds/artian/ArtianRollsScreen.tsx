@@ -6,16 +6,16 @@ import {
   equipWeapon,
   resolveLoadout,
   updateArtianRolls,
+  type ArtianRolls,
 } from '../../../../core/builds'
-import type { ArtianRolls } from '../../../../core/builds'
 import {
   ELEMENT_LABELS,
   getArtianRules,
   getSkill,
   listWeaponsOfType,
   WEAPON_ELEMENTS,
+  type Weapon,
 } from '../../../../core/catalog'
-import type { Weapon } from '../../../../core/catalog'
 import { ElementMark } from '../../../components/art'
 import { Chip } from '../../../components/atoms'
 import { Row, RowGroup, Section, Stepper, ToggleRow } from '../../../components/molecules'

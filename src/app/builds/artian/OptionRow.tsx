@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { Row } from '../../../components/molecules'
-import { Select } from '../../../components/organisms'
-import type { SheetOption } from '../../../components/organisms'
+import { Select, type SheetOption } from '../../../components/organisms'
 
 interface OptionRowProps<Value> {
   title: string

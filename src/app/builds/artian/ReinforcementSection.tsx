@@ -6,10 +6,9 @@ import {
   canAddReinforcement,
   getReinforcementValue,
   listReinforcementOptions,
+  type Reinforcement,
 } from '../../../../core/builds'
-import type { Reinforcement } from '../../../../core/builds'
-import { getArtianRules } from '../../../../core/catalog'
-import type { Weapon } from '../../../../core/catalog'
+import { getArtianRules, type Weapon } from '../../../../core/catalog'
 import { groupBy } from '../../../../core/common/collections'
 import { Chip, Text } from '../../../components/atoms'
 import { RowGroup, Section } from '../../../components/molecules'

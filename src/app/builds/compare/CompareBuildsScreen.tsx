@@ -1,10 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import { useState } from 'react'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { resolveLoadout } from '../../../../core/builds'
-import type { NamedLoadout } from '../../../../core/builds'
+import { resolveLoadout, type NamedLoadout } from '../../../../core/builds'
 import { Card, Icon, Text } from '../../../components/atoms'
 import { ScrollPage } from '../../../components/templates'
 import { useBuildsStore } from '../../../features/builds/builds-store'

@@ -1,6 +1,5 @@
 import Columns2 from 'lucide-react-native/icons/columns-2'
-import { useDeferredValue, useState } from 'react'
-import type { ReactElement } from 'react'
+import { useDeferredValue, useState, type ReactElement } from 'react'
 
 import { EmptyView, SearchField } from '../../../components/molecules'
 import { ListPage } from '../../../components/templates'

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { resolveLoadout } from '../../../../core/builds'
-import type { Loadout, ResolvedPiece } from '../../../../core/builds'
+import { resolveLoadout, type Loadout, type ResolvedPiece } from '../../../../core/builds'
 import { Badge, Deferred, Text, Touchable } from '../../../components/atoms'
 import { RowGroup, Section } from '../../../components/molecules'
-import { compareLoadouts, computeFigures } from '../../../features/builds/comparison'
-import type { ComparedFigure } from '../../../features/builds/comparison'
+import {
+  compareLoadouts,
+  computeFigures,
+  type ComparedFigure,
+} from '../../../features/builds/comparison'
 import { useDamageSwitches } from '../../../features/builds/damage-switches-store'
 import { describePiece, PIECE_LABELS } from '../../../features/builds/format'
 import { formatNumber, formatSigned } from '../../../features/formatting/numbers'

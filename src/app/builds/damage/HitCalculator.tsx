@@ -2,11 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup'
 import type { ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { View } from 'react-native'
-import { number, object } from 'yup'
-import type { NumberSchema } from 'yup'
+import { number, object, type NumberSchema } from 'yup'
 
-import { computeHit } from '../../../../core/builds'
-import type { Damage, HitInput } from '../../../../core/builds'
+import { computeHit, type Damage, type HitInput } from '../../../../core/builds'
 import { FormTextField, Section, StatTile } from '../../../components/molecules'
 import { formatNumber } from '../../../features/formatting/numbers'
 

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
-import { resolveLoadout } from '../../../../core/builds'
-import type { Damage } from '../../../../core/builds'
+import { resolveLoadout, type Damage } from '../../../../core/builds'
 import { Row, RowGroup, Section } from '../../../components/molecules'
 import { useDamageSwitches } from '../../../features/builds/damage-switches-store'
 import { listUncountedSkillNames } from '../../../features/builds/damage-text'

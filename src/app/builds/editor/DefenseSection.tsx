@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { setTranscended } from '../../../../core/builds'
-import type { LoadoutTotals } from '../../../../core/builds'
+import { setTranscended, type LoadoutTotals } from '../../../../core/builds'
 import { ELEMENT_LABELS, ELEMENTS } from '../../../../core/catalog'
 import { ElementMark } from '../../../components/art'
 import { Text } from '../../../components/atoms'

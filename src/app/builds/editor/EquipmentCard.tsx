@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import Plus from 'lucide-react-native/icons/plus'
-import { useState } from 'react'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { listFreeSockets, resolveLoadout } from '../../../../core/builds'

@@ -4,8 +4,13 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 
-import { removePiece, resolveLoadout, setDecoration } from '../../../../core/builds'
-import type { ResolvedPiece, ResolvedSocket } from '../../../../core/builds'
+import {
+  removePiece,
+  resolveLoadout,
+  setDecoration,
+  type ResolvedPiece,
+  type ResolvedSocket,
+} from '../../../../core/builds'
 import { SocketMark } from '../../../components/art'
 import { Row, RowGroup } from '../../../components/molecules'
 import { Sheet } from '../../../components/organisms'

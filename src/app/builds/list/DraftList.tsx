@@ -1,6 +1,5 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line'
-import { useState } from 'react'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import { Button } from '../../../components/atoms'
 import { RowGroup } from '../../../components/molecules'

@@ -1,8 +1,6 @@
-import { useMemo } from 'react'
-import type { ReactElement, ReactNode } from 'react'
+import { useMemo, type ReactElement, type ReactNode } from 'react'
 
-import { summarizeBuild } from '../../../../core/builds'
-import type { Build } from '../../../../core/builds'
+import { summarizeBuild, type Build } from '../../../../core/builds'
 import { useDamageSwitches } from '../../../features/builds/damage-switches-store'
 import { BuildSummaryCard } from '../BuildSummaryCard'
 

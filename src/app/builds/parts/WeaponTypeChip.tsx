@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { WEAPON_TYPE_LABELS, WEAPON_TYPES } from '../../../../core/catalog'
-import type { WeaponType } from '../../../../core/catalog'
+import { WEAPON_TYPE_LABELS, WEAPON_TYPES, type WeaponType } from '../../../../core/catalog'
 import { WeaponGlyph } from '../../../components/art'
 import { SelectChip } from '../../../components/organisms'
 

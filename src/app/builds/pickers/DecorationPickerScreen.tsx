@@ -1,5 +1,4 @@
-import { useMemo, useState } from 'react'
-import type { ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 
 import { isSameSocket, listSockets } from '../../../../core/builds'
 import { getDraftLoadout } from '../../../features/builds/draft-store'

@@ -1,6 +1,5 @@
 import PackageOpen from 'lucide-react-native/icons/package-open'
-import { useMemo, useState } from 'react'
-import type { ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 
 import { resolveLoadout } from '../../../../core/builds'
 import { IconButton } from '../../../components/atoms'

@@ -1,13 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import X from 'lucide-react-native/icons/x'
-import { useMemo, useState } from 'react'
-import type { ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 
-import { getSkill, RANK_LABELS, RANKS } from '../../../../core/catalog'
-import type { Rank } from '../../../../core/catalog'
+import { getSkill, RANK_LABELS, RANKS, type Rank } from '../../../../core/catalog'
 import { Chip } from '../../../components/atoms'
-import { SelectChip } from '../../../components/organisms'
-import type { SheetOption } from '../../../components/organisms'
+import { SelectChip, type SheetOption } from '../../../components/organisms'
 import type {
   PickerFilters,
   PickerItemKind,

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { DecorationGlyph } from '../../../components/art'
-import { Card, Text } from '../../../components/atoms'
-import type { Tone } from '../../../components/atoms'
-import { computeFigures, listSwapChanges } from '../../../features/builds/comparison'
-import type { LoadoutFigures } from '../../../features/builds/comparison'
+import { Card, Text, type Tone } from '../../../components/atoms'
+import {
+  computeFigures,
+  listSwapChanges,
+  type LoadoutFigures,
+} from '../../../features/builds/comparison'
 import { useDamageSwitches } from '../../../features/builds/damage-switches-store'
 import type { PickerOption } from '../../../features/builds/picker-options'
 import { PieceGlyph } from '../parts/PieceGlyph'

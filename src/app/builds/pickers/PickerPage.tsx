@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useCallback, useDeferredValue, useMemo, useState } from 'react'
-import type { ReactElement, ReactNode } from 'react'
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 
 import type { Loadout } from '../../../../core/builds'
 import { ChipRow, EmptyView, SearchField } from '../../../components/molecules'
-import { ListPage } from '../../../components/templates'
-import type { PageProps } from '../../../components/templates'
+import { ListPage, type PageProps } from '../../../components/templates'
 import { computeFigures } from '../../../features/builds/comparison'
 import { useDamageSwitches } from '../../../features/builds/damage-switches-store'
 import { useDraftStore } from '../../../features/builds/draft-store'
@@ -14,8 +19,9 @@ import {
   DEFAULT_PICKER_FILTERS,
   filterPickerOptions,
   sortPickerOptions,
+  type PickerFilters,
+  type PickerItemKind,
 } from '../../../features/builds/picker-filters'
-import type { PickerFilters, PickerItemKind } from '../../../features/builds/picker-filters'
 import type { PickerOption } from '../../../features/builds/picker-options'
 import { PickerFilterChips } from './PickerFilterChips'
 import { PickerOptionCard } from './PickerOptionCard'
