@@ -12,7 +12,7 @@ import {
   type SocketType,
   type Weapon,
 } from '../catalog'
-import type { Loadout, PieceKind, Socket, SocketAddress, Talisman } from './types'
+import type { Loadout, PieceKind, Socket, SocketAddress } from './types'
 
 export const APPRAISED_TALISMAN_NAME = 'Appraised Talisman'
 

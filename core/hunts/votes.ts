@@ -23,7 +23,7 @@ export function castBallot(vote: Vote, userId: string, isYes: boolean): Vote {
  * Counts a pending vote against the current members: a leaver's ballot is dropped and a joiner may
  * vote. It closes as soon as a majority is reached or out of reach, and fails at `endsAt`.
  */
-export function tallyVote(vote: Vote, memberIds: readonly string[], now: number): Vote {
+export function countBallots(vote: Vote, memberIds: readonly string[], now: number): Vote {
   if (vote.result !== 'pending') return vote
   if (now >= vote.endsAt) return { ...vote, result: 'failed' }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 
+import appConfig from '../../app.json'
 import { encodeBuildCode } from '../../core/builds/code'
 import { getDirectRoomId, getGuildRoomId } from '../../core/chat/room-id'
 import { MAX_MESSAGES_PER_MINUTE } from '../../core/contract/chat'
@@ -117,7 +118,7 @@ test('direct room', async ({ backend, openPhone }) => {
   await wren.call('uploadImage', {
     id: uploadId,
     roomId,
-    pngBase64: readFileSync(require('../../app.json').expo.icon, 'base64'),
+    pngBase64: readFileSync(appConfig.expo.icon, 'base64'),
   })
   await socket.request('send', {
     clientId: randomUUID(),

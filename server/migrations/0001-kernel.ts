@@ -1,5 +1,4 @@
-import { sql } from 'kysely'
-import type { Kysely } from 'kysely'
+import { sql, type Kysely } from 'kysely'
 
 // Both tables are unlogged: they are written constantly, and a crash may empty them without harm.
 export async function up(database: Kysely<unknown>): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Migration } from 'kysely'
+
 import * as kernel from './0001-kernel'
 import * as accounts from './0002-accounts'
 import * as builds from './0003-builds'

@@ -1,22 +1,18 @@
 import { EventEmitter } from 'node:events'
 import type { FastifyInstance } from 'fastify'
-import { closeHttpApp, createHttpApp } from './http/app'
-import type { HttpOptions } from './http/app'
+
+import { closeHttpApp, createHttpApp, type HttpOptions } from './http/app'
 import { registerRoutes } from './http/routes'
 import type { Bus, Topic } from './kernel/bus'
-import { createContext } from './kernel/context'
-import type { ServerContext } from './kernel/context'
-import { callHooks } from './kernel/module'
-import type { AnyModule } from './kernel/module'
+import { createContext, type ServerContext } from './kernel/context'
+import { callHooks, type AnyModule } from './kernel/module'
 import type { Clock, Mailer, PushSender } from './kernel/ports'
 import type { Storage } from './kernel/storage'
-import { createTaskRunner } from './kernel/task-runner'
-import type { TaskRunner } from './kernel/task-runner'
+import { createTaskRunner, type TaskRunner } from './kernel/task-runner'
 import { createModules } from './modules'
 import { Hub } from './realtime/hub'
 import { PRESENCE_REFRESH_MS, refreshPresence } from './realtime/module'
-import { attachSocketServer } from './realtime/socket-server'
-import type { SocketServer } from './realtime/socket-server'
+import { attachSocketServer, type SocketServer } from './realtime/socket-server'
 
 const SWEEP_INTERVAL_MS = 1_000
 const PURGE_INTERVAL_MS = 60_000

@@ -1,6 +1,5 @@
 import { isIP } from 'node:net'
-import { number, object, string, ValidationError } from 'yup'
-import type { InferType } from 'yup'
+import { number, object, string, ValidationError, type InferType } from 'yup'
 
 const ADDRESS_WITH_OPTIONAL_NAME = /^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/
 
@@ -30,7 +29,7 @@ const settingsSchema = object({
   ),
 })
 
-export type Settings = InferType<typeof settingsSchema>
+type Settings = InferType<typeof settingsSchema>
 
 const EXPECTED_VALUES: Record<keyof Settings, string> = {
   DATABASE_URL: 'a URL such as postgres://user:password@host:5432/whetstone',

@@ -1,8 +1,8 @@
-import { castBallot, tallyVote } from '..'
+import { castBallot, countBallots } from '..'
 
 const createVote = (yes, no) => ({ yes: [...yes], no: [...no], endsAt: 60_000, result: 'pending' })
 
-describe('tallyVote', () => {
+describe('countBallots', () => {
   it.each([
     ['a', 'a', '', 'passed'],
     ['ab', 'a', '', 'pending'],
@@ -13,24 +13,24 @@ describe('tallyVote', () => {
     ['abcd', '', 'cd', 'failed'],
     ['abcd', 'abc', '', 'passed'],
   ])('with members %j, yes from %j and no from %j, is %s', (members, yes, no, expected) => {
-    expect(tallyVote(createVote(yes, no), [...members], 0).result).toBe(expected)
+    expect(countBallots(createVote(yes, no), [...members], 0).result).toBe(expected)
   })
 
   it('drops the ballot of a member who left', () => {
-    expect(tallyVote(createVote('ad', ''), [...'abc'], 0)).toMatchObject({
+    expect(countBallots(createVote('ad', ''), [...'abc'], 0)).toMatchObject({
       yes: ['a'],
       result: 'pending',
     })
   })
 
   it('cannot be passed by a departure after its deadline', () => {
-    expect(tallyVote(createVote('a', ''), ['a'], 60_000).result).toBe('failed')
+    expect(countBallots(createVote('a', ''), ['a'], 60_000).result).toBe('failed')
   })
 
   it('keeps a closed result when the members change', () => {
-    const passedVote = tallyVote(createVote('ab', ''), [...'abc'], 0)
+    const passedVote = countBallots(createVote('ab', ''), [...'abc'], 0)
 
-    expect(tallyVote(passedVote, [...'abcd'], 1)).toBe(passedVote)
+    expect(countBallots(passedVote, [...'abcd'], 1)).toBe(passedVote)
   })
 })
 

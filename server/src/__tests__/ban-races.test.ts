@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import { createParty, createPostInput, createTicketInput } from '../../../test/server/parties'
 import { createGuild, getReceivedInvite } from '../../../test/server/social'
 import { describeOnPostgres } from '../../../test/server/suite'

@@ -1,6 +1,7 @@
 import { isBuiltin } from 'node:module'
 import { join } from 'node:path'
 import { build } from 'esbuild'
+
 import { dependencies } from '../../package.json'
 
 // A deployment installs this workspace alone, so a package that only the app declares is missing.

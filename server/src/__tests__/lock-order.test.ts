@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import { insertMessages } from '../../../test/server/chat'
 import { createParty } from '../../../test/server/parties'
 import { describeOnPostgres } from '../../../test/server/suite'

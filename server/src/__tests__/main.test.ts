@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import { createApiCaller } from '../../../dev/client/http-caller'
 import { createBuild } from '../../../test/builds/loadouts'
 import { startBackend } from '../../../test/server/backend'

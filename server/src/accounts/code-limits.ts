@@ -1,8 +1,8 @@
+import { HOUR_MS } from '../../../core/common/time'
 import type { Context } from '../kernel/context'
 import { enforceRateLimit } from '../kernel/rate-limit'
 import { hashToken } from './sessions'
 
-const HOUR_MS = 60 * 60_000
 const PER_CLIENT = { limit: 30, windowMs: HOUR_MS }
 const PER_EMAIL = { limit: 10, windowMs: HOUR_MS }
 const PER_CLIENT_AND_EMAIL = { limit: 5, windowMs: HOUR_MS / 4 }

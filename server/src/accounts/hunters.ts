@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto'
+
 import { ApiError } from '../../../core/contract/errors'
-import { HUNTER_ID_ALPHABET, HUNTER_ID_LENGTH } from '../../../core/contract/hunter'
-import type { Account } from '../../../core/contract/hunter'
+import { HUNTER_ID_ALPHABET, HUNTER_ID_LENGTH, type Account } from '../../../core/contract/hunter'
 import type { Context, ServerContext } from '../kernel/context'
 import type { HunterChanges } from './stores'
 
@@ -9,7 +9,7 @@ const MAX_HUNTER_ID_ATTEMPTS = 10
 
 export type NewHunter = Pick<Account, 'email' | 'displayName' | 'region'> & HunterChanges
 
-export function generateHunterId(): string {
+function generateHunterId(): string {
   const pickCharacter = (): string =>
     HUNTER_ID_ALPHABET.charAt(randomInt(HUNTER_ID_ALPHABET.length))
   return Array.from({ length: HUNTER_ID_LENGTH }, pickCharacter).join('')

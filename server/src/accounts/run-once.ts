@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '../../../core/common/time'
 import type { Context } from '../kernel/context'
 
-const RECEIPT_LIFETIME_MS = 10 * 60_000
+const RECEIPT_LIFETIME_MS = 10 * MINUTE_MS
 
 /**
  * Makes a write safe to repeat: runs `work` in a transaction the first time that the hunter sends

@@ -1,9 +1,10 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto'
+
+import { DAY_MS } from '../../../core/common/time'
 import { ApiError } from '../../../core/contract/errors'
 import type { Account } from '../../../core/contract/hunter'
 import type { Context } from '../kernel/context'
 
-const DAY_MS = 24 * 60 * 60_000
 /** A session expires after this long without use. */
 export const SESSION_LIFETIME_MS = 90 * DAY_MS
 

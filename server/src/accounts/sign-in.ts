@@ -1,4 +1,6 @@
 import { createHmac, randomInt } from 'node:crypto'
+
+import { HOUR_MS, MINUTE_MS } from '../../../core/common/time'
 import type { RouteInput, RouteOutput } from '../../../core/contract'
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../../../core/contract/accounts'
 import { ApiError } from '../../../core/contract/errors'
@@ -11,8 +13,8 @@ import { composeCodeMail } from './code-mail'
 import { findOrCreateHunter } from './hunters'
 import { authenticate, createSession, generateToken, hashToken } from './sessions'
 
-const MAX_CODE_TRIES = 5
-const PROFILE_STEP_LIFETIME_MS = 60 * 60_000
+const MAX_CODE_ATTEMPTS = 5
+const PROFILE_STEP_LIFETIME_MS = HOUR_MS
 
 function computeHmac(key: string, message: string): string {
   return createHmac('sha256', key).update(message).digest('base64url')
@@ -40,7 +42,7 @@ export async function sendCode(
       tokenKey: generateToken(),
       tokenHash: null,
       needsProfile: false,
-      expiresAt: tx.clock.now() + CODE_LIFETIME_MINUTES * 60_000,
+      expiresAt: tx.clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS,
     })
     return null
   })
@@ -65,7 +67,7 @@ export async function verifyCode(
     if (
       !attempt ||
       attempt.expiresAt <= tx.clock.now() ||
-      attempt.failedTryCount >= MAX_CODE_TRIES
+      attempt.failedTryCount >= MAX_CODE_ATTEMPTS
     ) {
       throw new ApiError('code_expired')
     }
@@ -73,7 +75,7 @@ export async function verifyCode(
       const failedTryCount = attempt.failedTryCount + 1
       await signInAttempts.update(attempt.idHash, { failedTryCount })
       // Returned rather than thrown, so that the failed try is committed.
-      return new ApiError(failedTryCount < MAX_CODE_TRIES ? 'code_incorrect' : 'code_expired')
+      return new ApiError(failedTryCount < MAX_CODE_ATTEMPTS ? 'code_incorrect' : 'code_expired')
     }
 
     const account = (await hunters.findByEmail(attempt.email)) ?? null

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util'
+
 import type { Build } from '../../../core/builds/types'
 import type { RouteInput, RouteOutput } from '../../../core/contract'
 import { MAX_SYNCED_BUILDS, SYNC_PAGE_SIZE } from '../../../core/contract/builds'

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../core/common/time'
 import type { cardRoutes } from '../../../core/contract/card'
 import { deleteAccount, exportAccountData } from '../accounts/hunters'
 import type { ServerContext } from '../kernel/context'
@@ -8,7 +9,7 @@ import { getPaidHuntsToday } from './hunt-rewards'
 import { getHunterCard, updateProfile } from './profile'
 import { buyCosmetic, equipCosmetic, listPurchasedIds } from './shop'
 
-const EXPORT_RATE_LIMIT = { limit: 10, windowMs: 60 * 60_000 }
+const EXPORT_RATE_LIMIT = { limit: 10, windowMs: HOUR_MS }
 
 export function createCardModule(context: ServerContext): ServerModule<typeof cardRoutes> {
   return {

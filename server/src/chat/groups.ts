@@ -1,9 +1,8 @@
-import { getGuildRoomId, getPartyRoomId } from '../../../core/chat/room-id'
-import type { GroupKind } from '../../../core/chat/room-id'
+import { getGuildRoomId, getPartyRoomId, type GroupKind } from '../../../core/chat/room-id'
 import type { RoomIdentity } from '../../../core/contract/chat'
 import { GUILD_AUTHORITY } from '../../../core/social/guild-roles'
 import type { Context } from '../kernel/context'
-import { listGuildMembers } from '../social/guild-reads'
+import { listGuildMembers } from '../social/guilds/guild-reads'
 
 export interface RoomMember {
   userId: string

@@ -1,8 +1,7 @@
 import { parseRoomId } from '../../../core/chat/room-id'
 import { ApiError } from '../../../core/contract/errors'
 import type { Context } from '../kernel/context'
-import { listGroupMembers } from './groups'
-import type { RoomMember } from './groups'
+import { listGroupMembers, type RoomMember } from './groups'
 import type { MessageRow } from './tables'
 
 /** Null for a public room. Members are read on every use, so a removal takes effect at once. */

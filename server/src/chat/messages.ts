@@ -3,7 +3,7 @@ import type { HunterSummary } from '../../../core/contract/hunter'
 import type { Context } from '../kernel/context'
 import type { MessageRow } from './tables'
 
-export type FindHunter = (userId: string | null | undefined) => HunterSummary | null
+type FindHunter = (userId: string | null | undefined) => HunterSummary | null
 
 /** Reads the hunters in one query. The look-up answers null for a missing id or a deleted account. */
 export async function loadHunters(

@@ -1,4 +1,5 @@
 import { isPublicRoom } from '../../../core/chat/room-id'
+import { DAY_MS } from '../../../core/common/time'
 import type { chatClientEvents, chatRoutes } from '../../../core/contract/chat'
 import type { ServerContext } from '../kernel/context'
 import type { ServerModule } from '../kernel/module'
@@ -11,7 +12,7 @@ import { sendMessage } from './send'
 import { getImage, uploadImage } from './uploads'
 
 /** A disbanded group's messages are kept this long, so that reports about them can be reviewed. */
-export const CLOSED_ROOM_RETENTION_MS = 30 * 24 * 60 * 60_000
+export const CLOSED_ROOM_RETENTION_MS = 30 * DAY_MS
 
 export function createChatModule(
   context: ServerContext,

@@ -1,8 +1,7 @@
 import type { Message } from '../../../core/contract/chat'
 import { defineTopic } from '../kernel/bus'
 import type { Context, ServerContext } from '../kernel/context'
-import { encodeEvent } from '../realtime/connection'
-import type { Connection } from '../realtime/connection'
+import { encodeEvent, type Connection } from '../realtime/connection'
 import { loadHunters, toMessage } from './messages'
 import type { MessageRow } from './tables'
 
@@ -15,7 +14,7 @@ export interface Delivery {
   blockerIds: string[]
 }
 
-export interface PublicFeed {
+interface PublicFeed {
   /** Every message committed after this resolves will reach `connection`. */
   subscribe(connection: Connection, roomId: string): Promise<void>
   reset: () => void

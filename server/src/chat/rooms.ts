@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto'
+
 import type { Message, MessageStatus } from '../../../core/contract/chat'
 import { ApiError } from '../../../core/contract/errors'
 import type { HunterSummary } from '../../../core/contract/hunter'
 import type { Context } from '../kernel/context'
 import { listRoomMembers } from './members'
 import { loadHunters, toMessage } from './messages'
-import { getRoomChannel, prepareDelivery, publicMessageTopic } from './public-feed'
-import type { Delivery } from './public-feed'
+import { getRoomChannel, prepareDelivery, publicMessageTopic, type Delivery } from './public-feed'
 import type { MessageRow } from './tables'
 
 type NewMessage = Pick<MessageRow, 'id' | 'roomId' | 'kind' | 'body'> &

@@ -1,11 +1,14 @@
 import { decodeBuildCode, encodeBuildCode } from '../../../core/builds/code'
 import { findPeerId, isPublicRoom } from '../../../core/chat/room-id'
+import { HOUR_MS, MINUTE_MS } from '../../../core/common/time'
 import type { ClientEventInput } from '../../../core/contract'
-import { MAX_MESSAGES_PER_MINUTE, MESSAGE_INTERVAL_MS } from '../../../core/contract/chat'
-import type { Message } from '../../../core/contract/chat'
+import {
+  MAX_MESSAGES_PER_MINUTE,
+  MESSAGE_INTERVAL_MS,
+  type Message,
+} from '../../../core/contract/chat'
 import { ApiError, hasErrorCode } from '../../../core/contract/errors'
-import { toHunterSummary } from '../../../core/contract/hunter'
-import type { Account } from '../../../core/contract/hunter'
+import { toHunterSummary, type Account } from '../../../core/contract/hunter'
 import { lockHunter } from '../accounts/hunters'
 import type { Context } from '../kernel/context'
 import { enforceRateLimit } from '../kernel/rate-limit'
@@ -20,9 +23,9 @@ export const MAX_STRANGER_CONVERSATIONS_PER_HOUR = 10
 
 const SEND_LIMITS = [
   { limit: 1, windowMs: MESSAGE_INTERVAL_MS },
-  { limit: MAX_MESSAGES_PER_MINUTE, windowMs: 60_000 },
+  { limit: MAX_MESSAGES_PER_MINUTE, windowMs: MINUTE_MS },
 ]
-const STRANGER_LIMITS = [{ limit: MAX_STRANGER_CONVERSATIONS_PER_HOUR, windowMs: 60 * 60_000 }]
+const STRANGER_LIMITS = [{ limit: MAX_STRANGER_CONVERSATIONS_PER_HOUR, windowMs: HOUR_MS }]
 
 async function assertNotMuted(tx: Context, sender: Account, roomId: string): Promise<void> {
   const [mute] = isPublicRoom(roomId)

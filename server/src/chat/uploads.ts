@@ -1,8 +1,9 @@
 import sharp from 'sharp'
+
 import { isPublicRoom } from '../../../core/chat/room-id'
+import { DAY_MS, MINUTE_MS } from '../../../core/common/time'
 import type { RouteInput } from '../../../core/contract'
-import { MAX_UPLOAD_BYTES } from '../../../core/contract/chat'
-import type { UploadedImage } from '../../../core/contract/chat'
+import { MAX_UPLOAD_BYTES, type UploadedImage } from '../../../core/contract/chat'
 import { ApiError } from '../../../core/contract/errors'
 import type { Account } from '../../../core/contract/hunter'
 import type { Context } from '../kernel/context'
@@ -12,14 +13,14 @@ import type { UploadRow } from './tables'
 
 export const MAX_UPLOAD_PIXELS = 8_000_000
 export const MAX_UPLOADS_PER_MINUTE = 10
-export const UNUSED_UPLOAD_LIFETIME_MS = 24 * 60 * 60_000
+export const UNUSED_UPLOAD_LIFETIME_MS = DAY_MS
 
 const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex')
 /** Higher levels take much longer, and shrink a build card by only a few percent. */
 const PNG_COMPRESSION_LEVEL = 3
 const UPLOAD_LIMITS = [
-  { limit: MAX_UPLOADS_PER_MINUTE, windowMs: 60_000 },
-  { limit: 60, windowMs: 24 * 60 * 60_000 },
+  { limit: MAX_UPLOADS_PER_MINUTE, windowMs: MINUTE_MS },
+  { limit: 60, windowMs: DAY_MS },
 ]
 
 /** Keeps only the pixels, so that metadata and appended bytes never reach another phone. */

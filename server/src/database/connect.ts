@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, Migrator, PostgresDialect } from 'kysely'
 import { Pool, TypeOverrides, types } from 'pg'
+
 import { migrations } from '../../migrations'
 import type { Database, Tables } from './tables'
 

@@ -1,5 +1,4 @@
-import { sql } from 'kysely'
-import type { RawBuilder } from 'kysely'
+import { sql, type RawBuilder } from 'kysely'
 
 /** For `where(column, '=', anyOf(values))`. Unlike `in`, it is one parameter and may be empty. */
 export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {

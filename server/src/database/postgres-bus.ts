@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { setImmediate as waitForNextTurn } from 'node:timers/promises'
 import { Client } from 'pg'
+
 import type { Bus, BusListener, BusMessage } from '../kernel/bus'
 import { CONNECT_TIMEOUT_MS } from './connect'
-import { createNoticeDecoder, encodeNotices } from './notices'
-import type { Batch } from './notices'
+import { createNoticeDecoder, encodeNotices, type Batch } from './notices'
 
 export const BUS_CHANNEL = 'whetstone_bus'
 const HEARTBEAT_INTERVAL_MS = 1_000

@@ -1,14 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { sql } from 'kysely'
+
 import { createAccountsStores } from '../accounts/postgres-stores'
 import { createBuildsStores } from '../builds/postgres-stores'
 import { createCardStores } from '../card/postgres-stores'
 import { createChatStores } from '../chat/postgres-stores'
 import { createHuntStores } from '../hunt/postgres-stores'
 import { createKernelStores } from '../kernel/postgres-stores'
+import type { Storage, Stores } from '../kernel/storage'
 import { createModerationStores } from '../moderation/postgres-stores'
 import { createSocialStores } from '../social/postgres-stores'
-import type { Storage, Stores } from '../kernel/storage'
 import { isTransactionConflict } from './errors'
 import type { Database } from './tables'
 

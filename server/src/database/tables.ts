@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely'
+
 import type { AccountsTables } from '../accounts/tables'
 import type { BuildsTables } from '../builds/tables'
 import type { CardTables } from '../card/tables'

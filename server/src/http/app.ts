@@ -1,12 +1,18 @@
 import cors from '@fastify/cors'
 import helmet from '@fastify/helmet'
 import rateLimit from '@fastify/rate-limit'
-import { fastify, LogController } from 'fastify'
-import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify'
+import {
+  fastify,
+  LogController,
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+} from 'fastify'
+
+import { SECOND_MS } from '../../../core/common/time'
 import { errorStatuses } from '../../../core/contract'
 import { ApiError } from '../../../core/contract/errors'
-import { createLoggerOptions } from '../kernel/logger'
-import type { LogOptions } from '../kernel/logger'
+import { createLoggerOptions, type LogOptions } from '../kernel/logger'
 import { toApiError } from '../kernel/to-api-error'
 
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024
@@ -16,7 +22,7 @@ const IDLE_CHECK_INTERVAL_MS = 50
 
 export interface HttpOptions {
   log: LogOptions
-  /** Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
+  /** Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies?: string
   /** Browser origins that may call the API. The phone app needs none. */
   corsOrigin?: RegExp
@@ -24,7 +30,7 @@ export interface HttpOptions {
 
 function sendError(reply: FastifyReply, error: ApiError): void {
   const { retryAfterMs } = error.details
-  if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / 1000))
+  if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / SECOND_MS))
   reply.code(errorStatuses[error.code]).send({ error: error.toBody() })
 }
 

@@ -1,13 +1,12 @@
 import { normalizeIP } from '@fastify/rate-limit'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
-import { routes } from '../../../core/contract'
-import type { RouteName } from '../../../core/contract'
+
+import { routes, type RouteName } from '../../../core/contract'
 import type { Route } from '../../../core/contract/define'
 import { ApiError } from '../../../core/contract/errors'
 import { hasRequestBody } from '../../../core/contract/wire'
 import { assertNotBanned } from '../accounts/hunters'
-import { authenticate } from '../accounts/sessions'
-import type { Caller } from '../accounts/sessions'
+import { authenticate, type Caller } from '../accounts/sessions'
 import type { Context } from '../kernel/context'
 import type { AnyModule, PublicRequest } from '../kernel/module'
 import { parseInput } from '../kernel/parse-input'
@@ -54,7 +53,7 @@ function registerRoute(
         keyGenerator: (request) => getCaller(request)?.hunter.id ?? normalizeIP(request.ip),
       },
     },
-    // Authorizing here refuses a stranger before the body is read.
+    // Authorizing here refuses an unauthenticated caller before the body is read.
     async onRequest(request) {
       if (route.access === 'public') return
       request.setDecorator('caller', await authorize(context, route, request))

@@ -1,23 +1,24 @@
 import { randomUUID } from 'node:crypto'
+
+import { MINUTE_MS } from '../../../core/common/time'
 import type { RouteInput } from '../../../core/contract'
 import { ApiError } from '../../../core/contract/errors'
 import type { PostPage } from '../../../core/contract/hunt'
-import { findPostRefusal, getQuestMinRank, POST_LIFETIME_MS } from '../../../core/hunts'
-import type { Party } from '../../../core/hunts'
+import { findPostRefusal, getQuestMinRank, POST_LIFETIME_MS, type Party } from '../../../core/hunts'
 import { runOnce } from '../accounts/run-once'
 import type { Context } from '../kernel/context'
 import { enforceRateLimit } from '../kernel/rate-limit'
 import { assertTextAllowed } from '../moderation/text-filter'
 import { listBlockPartnerIds } from './blocks'
 import { assertForming, assertQuestFits, requirePlayer } from './guards'
-import { joinParty, prepareToSeat } from './membership'
-import { requireOwnParty } from './party-reads'
-import { buildParty } from './party-record'
-import { loadMemberSummaries, toLfgPost, toPartyPreview } from './party-views'
-import { saveParty } from './save-party'
+import { joinParty, prepareToSeat } from './party/membership'
+import { requireOwnParty } from './party/party-reads'
+import { buildParty } from './party/party-record'
+import { loadMemberSummaries, toLfgPost, toPartyPreview } from './party/party-views'
+import { saveParty } from './party/save-party'
 
 export const POST_PAGE_SIZE = 20
-const POST_RATE_LIMITS = [{ limit: 20, windowMs: 10 * 60_000 }]
+const POST_RATE_LIMITS = [{ limit: 20, windowMs: 10 * MINUTE_MS }]
 
 /** Posts by a hunter on either side of a block with the viewer are left out. */
 export async function listPosts(

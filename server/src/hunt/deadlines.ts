@@ -1,9 +1,10 @@
+import { HOUR_MS } from '../../../core/common/time'
 import type { Context } from '../kernel/context'
-import { saveParty } from './save-party'
+import { saveParty } from './party/save-party'
 
-export const PARTY_IDLE_LIMIT_MS = 6 * 60 * 60_000
+export const PARTY_IDLE_LIMIT_MS = 6 * HOUR_MS
 /** Ended tickets answer replayed requests and give the usual wait. */
-const TICKET_RETENTION_MS = 60 * 60_000
+const TICKET_RETENTION_MS = HOUR_MS
 
 /** Fails votes that ran out of time and takes expired posts off the board. */
 export async function sweepParties(context: Context): Promise<void> {

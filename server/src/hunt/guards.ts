@@ -1,8 +1,7 @@
 import { findQuest } from '../../../core/catalog'
 import { ApiError } from '../../../core/contract/errors'
 import type { Account } from '../../../core/contract/hunter'
-import { getLowestRank, getPartyCapacity, isGroupQuest } from '../../../core/hunts'
-import type { Player } from '../../../core/hunts'
+import { getLowestRank, getPartyCapacity, isGroupQuest, type Player } from '../../../core/hunts'
 import type { PartyRecord } from './stores'
 
 export function requirePlayer({ id, hunterRank, platform, crossplay }: Account): Player {

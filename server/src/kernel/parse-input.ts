@@ -1,4 +1,5 @@
 import { ValidationError } from 'yup'
+
 import type { Operation } from '../../../core/contract/define'
 import { ApiError } from '../../../core/contract/errors'
 import { isStorableText } from '../../../core/contract/text'

@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify'
+
 import { ApiError } from '../../../core/contract/errors'
 import { isDatabaseOutage, isMissingReference } from '../database/errors'
 

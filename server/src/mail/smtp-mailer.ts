@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer'
+
 import type { Mailer } from '../kernel/ports'
 
 // Shorter than the app's request timeout, so that the hunter hears of the failure.

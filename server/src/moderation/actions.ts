@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto'
+
+import { MINUTE_MS } from '../../../core/common/time'
 import type { RouteInput } from '../../../core/contract'
 import { ApiError } from '../../../core/contract/errors'
 import type { Account } from '../../../core/contract/hunter'
 import { listProtectedUserIds, requireRoomAccess } from '../chat/members'
 import type { MessageRow } from '../chat/tables'
 import type { Context } from '../kernel/context'
-import { applyState, lockSubject } from './subject'
-import type { Subject } from './subject'
+import { applyState, lockSubject, type Subject } from './subject'
 import type { ActionRow, ModeratedState } from './tables'
-
-const MINUTE_MS = 60_000
 
 type ActionFields = Pick<ActionRow, 'id' | 'kind' | 'actorId'> & { muteMinutes?: number }
 

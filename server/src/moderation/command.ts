@@ -1,10 +1,10 @@
 import Fastify from 'fastify'
+
 import type { Account } from '../../../core/contract/hunter'
 import { connectDatabase } from '../database/connect'
 import { createPostgresBus } from '../database/postgres-bus'
 import { createPostgresStorage } from '../database/postgres-storage'
-import { createContext } from '../kernel/context'
-import type { Context } from '../kernel/context'
+import { createContext, type Context } from '../kernel/context'
 import { createTaskRunner } from '../kernel/task-runner'
 import { setRole } from './actions'
 

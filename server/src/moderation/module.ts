@@ -19,7 +19,7 @@ export function createModerationModule(
       listModerationLog: ({ input }) => listModerationLog(context, input.beforeSerial),
     },
     async deleteAccount(tx, hunter, { eraseMessages }) {
-      // Text that stays on show, or hidden, still needs its review.
+      // Text that stays visible, or hidden, still needs its review.
       if (!eraseMessages) await tx.stores.reports.detachSender(hunter.id)
     },
     async exportData(hunter) {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely'
+
 import type { ReportReason } from '../../../core/contract/moderation'
 import type { Database } from '../database/tables'
 import type { ActionStore, ModerationStores, ReportStore } from './stores'

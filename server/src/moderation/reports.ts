@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto'
+
+import { HOUR_MS } from '../../../core/common/time'
 import type { RouteInput } from '../../../core/contract'
 import { ApiError } from '../../../core/contract/errors'
 import { REPORTS_TO_HIDE } from '../../../core/contract/moderation'
@@ -6,12 +8,11 @@ import { requireMessageAccess } from '../chat/members'
 import { setMessageStatus } from '../chat/rooms'
 import type { Context } from '../kernel/context'
 import { enforceRateLimit } from '../kernel/rate-limit'
-import { lockSubject } from './subject'
-import type { SubjectIds } from './subject'
+import { lockSubject, type SubjectIds } from './subject'
 
 type ReportInput = RouteInput<'createReport'>
 
-const REPORT_LIMITS = [{ limit: 30, windowMs: 60 * 60_000 }]
+const REPORT_LIMITS = [{ limit: 30, windowMs: HOUR_MS }]
 
 async function resolveSubjectIds(
   tx: Context,

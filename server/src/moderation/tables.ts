@@ -1,4 +1,5 @@
 import type { Generated } from 'kysely'
+
 import type { MessageStatus } from '../../../core/contract/chat'
 import type { Account } from '../../../core/contract/hunter'
 import type { ModerationActionKind, ReportReason } from '../../../core/contract/moderation'

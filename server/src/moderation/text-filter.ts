@@ -1,5 +1,11 @@
-import { DataSet, englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity'
-import type { EnglishProfaneWord } from 'obscenity'
+import {
+  DataSet,
+  englishDataset,
+  englishRecommendedTransformers,
+  RegExpMatcher,
+  type EnglishProfaneWord,
+} from 'obscenity'
+
 import { ApiError } from '../../../core/contract/errors'
 
 /** The slurs among the library's phrases. Ordinary swearing is left to reports. */

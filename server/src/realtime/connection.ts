@@ -1,8 +1,9 @@
 import type { WebSocket } from 'ws'
+
 import type { ServerEventName, ServerEvents } from '../../../core/contract'
 import { SESSION_ENDED_CLOSE_CODE } from '../../../core/contract/common'
 
-export const MAX_BACKLOG_BYTES = 1024 * 1024
+const MAX_BACKLOG_BYTES = 1024 * 1024
 const TEXT_FRAME = { binary: false }
 
 /** Serializes an event once, for any number of `Connection.sendFrame` calls. */

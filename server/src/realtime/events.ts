@@ -1,6 +1,5 @@
 import type { ServerEventName, ServerEvents } from '../../../core/contract'
-import { defineTopic } from '../kernel/bus'
-import type { BusMessage, Topic } from '../kernel/bus'
+import { defineTopic, type BusMessage, type Topic } from '../kernel/bus'
 
 /** Reaches sockets and subscribers on every process. */
 export interface Events {

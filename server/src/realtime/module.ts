@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../core/common/time'
 import type { ServerContext } from '../kernel/context'
 import type { AnyModule } from '../kernel/module'
 import { encodeEvent } from './connection'
@@ -5,7 +6,7 @@ import { channelFrameTopic, disconnectTopic, hunterFrameTopic } from './events'
 
 /** A connected hunter's `lastSeenAt` is at most this old. */
 export const PRESENCE_REFRESH_MS = 10_000
-const PRESENCE_RETENTION_MS = 7 * 24 * 60 * 60_000
+const PRESENCE_RETENTION_MS = 7 * DAY_MS
 
 function deliverBusMessages({ hub, subscribe }: ServerContext): void {
   subscribe(hunterFrameTopic, ({ userIds, frame }) => {

@@ -1,12 +1,12 @@
 import type { Server as HttpServer } from 'node:http'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { WebSocketServer } from 'ws'
+
 import { SOCKET_PATH } from '../../../core/contract/common'
 import type { ServerContext } from '../kernel/context'
 import type { AnyModule } from '../kernel/module'
 import type { TaskRunner } from '../kernel/task-runner'
-import { SocketSession } from './socket-session'
-import type { SocketHandler } from './socket-session'
+import { SocketSession, type SocketHandler } from './socket-session'
 
 export const MAX_FRAME_BYTES = 16 * 1024
 export const HEARTBEAT_BATCH_SIZE = 50

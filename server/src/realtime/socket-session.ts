@@ -1,14 +1,18 @@
 import type { WebSocket } from 'ws'
-import { clientEvents } from '../../../core/contract'
-import type { ClientEventInput, ClientEventName, ClientEventOutput } from '../../../core/contract'
+
+import {
+  clientEvents,
+  type ClientEventInput,
+  type ClientEventName,
+  type ClientEventOutput,
+} from '../../../core/contract'
 import { SESSION_ENDED_CLOSE_CODE } from '../../../core/contract/common'
 import { ApiError, hasErrorCode } from '../../../core/contract/errors'
 import type { ClientFrame, ReplyFrame } from '../../../core/contract/wire'
 import { assertNotBanned } from '../accounts/hunters'
 import { authenticate } from '../accounts/sessions'
 import type { ServerContext } from '../kernel/context'
-import { callHooks } from '../kernel/module'
-import type { SocketRequest } from '../kernel/module'
+import { callHooks, type SocketRequest } from '../kernel/module'
 import { parseInput } from '../kernel/parse-input'
 import { toApiError } from '../kernel/to-api-error'
 import { Connection, writeFrame } from './connection'

@@ -2,10 +2,10 @@ import type { HunterSummary } from '../../../core/contract/hunter'
 import type { Context } from '../kernel/context'
 import { listBlockedHunters } from './blocks'
 import { listFriends } from './friends'
-import { leaveGuild, transferOwnedGuild } from './guild-membership'
-import { findOwnGuild } from './guild-reads'
-import { listInvites } from './invite-list'
-import { closeInvites } from './invites'
+import { leaveGuild, transferOwnedGuild } from './guilds/guild-membership'
+import { findOwnGuild } from './guilds/guild-reads'
+import { listInvites } from './invites/invite-list'
+import { closeInvites } from './invites/invites'
 
 /** A banned hunter can neither follow up on an invite nor run a guild. Everything else is kept. */
 export async function suspendSocialActivity(tx: Context, userId: string): Promise<void> {

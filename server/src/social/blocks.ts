@@ -5,7 +5,7 @@ import { refreshRooms } from '../chat/rooms'
 import type { Context } from '../kernel/context'
 import { removeFriend } from './friends'
 import { lockHunterPair } from './hunters'
-import { closeInvites } from './invites'
+import { closeInvites } from './invites/invites'
 
 function refreshBlocker(context: Context, blockerId: string): void {
   context.events.sendToHunters([blockerId], 'social.refresh', ['listBlockedHunters', 'listInvites'])

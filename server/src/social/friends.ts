@@ -1,9 +1,8 @@
 import { ApiError } from '../../../core/contract/errors'
-import { MAX_FRIENDS } from '../../../core/contract/social'
-import type { HunterWithPresence } from '../../../core/contract/social'
+import { MAX_FRIENDS, type HunterWithPresence } from '../../../core/contract/social'
 import type { Context } from '../kernel/context'
 import { listHuntersWithPresence } from './hunters'
-import { closeInvites, findPendingInvite, prepareToInvite, sendInvite } from './invites'
+import { closeInvites, findPendingInvite, prepareToInvite, sendInvite } from './invites/invites'
 
 async function assertRoomForFriend(
   { stores }: Context,

@@ -1,6 +1,6 @@
+import { MINUTE_MS } from '../../../core/common/time'
 import { ApiError } from '../../../core/contract/errors'
-import { toHunterSummary } from '../../../core/contract/hunter'
-import type { Account } from '../../../core/contract/hunter'
+import { toHunterSummary, type Account } from '../../../core/contract/hunter'
 import type { HunterMatch, HunterWithPresence } from '../../../core/contract/social'
 import { parseHunterQuery } from '../../../core/social/hunter-query'
 import { assertNotBanned } from '../accounts/hunters'
@@ -9,7 +9,7 @@ import { enforceRateLimit } from '../kernel/rate-limit'
 import { PRESENCE_REFRESH_MS } from '../realtime/module'
 
 const MAX_DISCORD_MATCHES = 100
-const SEARCH_RATE_LIMITS = [{ limit: 90, windowMs: 60_000 }]
+const SEARCH_RATE_LIMITS = [{ limit: 90, windowMs: MINUTE_MS }]
 const ONLINE_WINDOW_MS = 2 * PRESENCE_REFRESH_MS
 
 export async function findHunters(

@@ -4,15 +4,20 @@ import type { ServerModule } from '../kernel/module'
 import { exportSocialData, prepareAccountDeletion } from './account-data'
 import { blockHunter, listBlockedHunters, unblockHunter } from './blocks'
 import { listFriends, removeFriend, requestFriend } from './friends'
-import { disbandGuild, inviteToGuild, removeGuildMember, setGuildRole } from './guild-management'
-import { createGuild, leaveGuild } from './guild-membership'
-import { findOwnGuild } from './guild-reads'
+import {
+  disbandGuild,
+  inviteToGuild,
+  removeGuildMember,
+  setGuildRole,
+} from './guilds/guild-management'
+import { createGuild, leaveGuild } from './guilds/guild-membership'
+import { findOwnGuild } from './guilds/guild-reads'
 import { findHunters } from './hunters'
-import { acceptInvite, declineInvite } from './invite-answers'
-import { listInvites } from './invite-list'
-import { closeInvites, expireInvites, purgeInvites } from './invites'
+import { acceptInvite, declineInvite } from './invites/invite-answers'
+import { listInvites } from './invites/invite-list'
+import { closeInvites, expireInvites, purgeInvites } from './invites/invites'
+import { inviteToParty } from './invites/party-invites'
 import { deliverNotification } from './notifications'
-import { inviteToParty } from './party-invites'
 
 export function createSocialModule(context: ServerContext): ServerModule<typeof socialRoutes> {
   return {

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto'
+
+import { MINUTE_MS } from '../../../../core/common/time'
 import { createApiCaller } from '../../../../dev/client/http-caller'
 import { describeOnEachStore, describeOnPostgres } from '../../../../test/server/suite'
 import { findOrCreateHunter } from '../hunters'
 
 const EMAIL = 'alma@example.test'
 const PROFILE = { displayName: 'Alma', region: 'EU', acceptsRules: true }
-const MINUTE_MS = 60_000
 
 function createSignInSteps(backend) {
   async function requestCode(email = EMAIL, call = backend.call) {
@@ -13,24 +14,25 @@ function createSignInSteps(backend) {
     await call('signIn', { email, attemptId })
     return { attemptId, code: /^\d{8}$/m.exec(backend.mails.at(-1).text)[0] }
   }
-  const verify = (attempt) => backend.call('verifyCode', { requestId: randomUUID(), ...attempt })
+  const verifyCode = (attempt) =>
+    backend.call('verifyCode', { requestId: randomUUID(), ...attempt })
   const verifyWrongCode = (attempt) =>
-    verify({
+    verifyCode({
       ...attempt,
       code: attempt.code.replace(/\d/, (digit) => (Number(digit) + 1) % 10),
     }).catch((error) => error.code)
   async function signUp(profile = {}) {
-    const { token } = await verify(await requestCode())
+    const { token } = await verifyCode(await requestCode())
     return {
       token,
       account: await backend.call('createAccount', { ...PROFILE, ...profile, token }),
     }
   }
-  return { requestCode, verify, verifyWrongCode, signUp }
+  return { requestCode, verifyCode, verifyWrongCode, signUp }
 }
 
 describeOnEachStore('signing up', (backend) => {
-  const { requestCode, verify, signUp } = createSignInSteps(backend)
+  const { requestCode, verifyCode, signUp } = createSignInSteps(backend)
 
   it('issues a hunter ID and a session', async () => {
     const { token } = await signUp({ displayName: ' ハンター ' })
@@ -67,7 +69,7 @@ describeOnEachStore('signing up', (backend) => {
   })
 
   it('grants no session before the account exists', async () => {
-    const { token } = await verify(await requestCode())
+    const { token } = await verifyCode(await requestCode())
     await expect(createApiCaller(backend.url, token)('getAccount')).rejects.toMatchObject({
       code: 'unauthorized',
     })
@@ -81,8 +83,8 @@ describeOnEachStore('signing up', (backend) => {
   })
 
   it('creates one account when two phones and a repeat race', async () => {
-    const first = await verify(await requestCode())
-    const second = await verify(await requestCode())
+    const first = await verifyCode(await requestCode())
+    const second = await verifyCode(await requestCode())
     const accounts = await Promise.all(
       [first, first, second].map(({ token }) =>
         backend.call('createAccount', { ...PROFILE, token }),
@@ -93,12 +95,12 @@ describeOnEachStore('signing up', (backend) => {
 })
 
 describeOnEachStore('sign-in codes', (backend) => {
-  const { requestCode, verify, verifyWrongCode } = createSignInSteps(backend)
+  const { requestCode, verifyCode, verifyWrongCode } = createSignInSteps(backend)
 
   it('accepts an address in any case and a code with spaces', async () => {
     const { id } = await backend.createHunter({ email: EMAIL })
     const attempt = await requestCode('  Alma@Example.TEST ')
-    const { token } = await verify({ ...attempt, code: attempt.code.replace(/\d{4}/g, ' $&') })
+    const { token } = await verifyCode({ ...attempt, code: attempt.code.replace(/\d{4}/g, ' $&') })
     expect(await createApiCaller(backend.url, token)('getAccount')).toMatchObject({ id })
   })
 
@@ -118,36 +120,36 @@ describeOnEachStore('sign-in codes', (backend) => {
 
   it('works once', async () => {
     const attempt = await requestCode()
-    await verify(attempt)
-    await expect(verify(attempt)).rejects.toMatchObject({ code: 'code_expired' })
+    await verifyCode(attempt)
+    await expect(verifyCode(attempt)).rejects.toMatchObject({ code: 'code_expired' })
   })
 
   it('expires after exactly 10 minutes', async () => {
     const [first, second] = [await requestCode(), await requestCode()]
     await backend.advanceTime(10 * MINUTE_MS - 1)
-    await verify(first)
+    await verifyCode(first)
     await backend.advanceTime(1)
-    await expect(verify(second)).rejects.toMatchObject({ code: 'code_expired' })
+    await expect(verifyCode(second)).rejects.toMatchObject({ code: 'code_expired' })
   })
 
   it('accepts the right code on the fifth try', async () => {
     const attempt = await requestCode()
     await Promise.all(Array.from({ length: 4 }, () => verifyWrongCode(attempt)))
-    expect(await verify(attempt)).toHaveProperty('token')
+    expect(await verifyCode(attempt)).toHaveProperty('token')
   })
 
   it('allows five tries however many race', async () => {
     const attempt = await requestCode()
     const codes = await Promise.all(Array.from({ length: 12 }, () => verifyWrongCode(attempt)))
     expect(codes.filter((code) => code === 'code_incorrect')).toHaveLength(4)
-    await expect(verify(attempt)).rejects.toMatchObject({ code: 'code_expired' })
+    await expect(verifyCode(attempt)).rejects.toMatchObject({ code: 'code_expired' })
   })
 
   it('survives a stranger using up the tries of their own attempt', async () => {
     const ownAttempt = await requestCode()
     const strangerAttempt = await requestCode()
     await Promise.all(Array.from({ length: 5 }, () => verifyWrongCode(strangerAttempt)))
-    expect(await verify(ownAttempt)).toHaveProperty('token')
+    expect(await verifyCode(ownAttempt)).toHaveProperty('token')
   })
 
   it('mails once for a repeated request', async () => {
@@ -159,12 +161,12 @@ describeOnEachStore('sign-in codes', (backend) => {
   it('returns the same session for a repeated verification', async () => {
     await backend.createHunter({ email: EMAIL })
     const request = { ...(await requestCode()), requestId: randomUUID() }
-    expect(await verify(request)).toEqual(await verify(request))
+    expect(await verifyCode(request)).toEqual(await verifyCode(request))
   })
 
   it('signs in a banned hunter, who may want to export or delete the account', async () => {
     await backend.createHunter({ email: EMAIL, bannedAt: 1 })
-    expect((await verify(await requestCode())).account).toMatchObject({ bannedAt: 1 })
+    expect((await verifyCode(await requestCode())).account).toMatchObject({ bannedAt: 1 })
   })
 })
 
@@ -214,7 +216,7 @@ describeOnPostgres(
 )
 
 describeOnPostgres('sign-in without a proxy', (backend) => {
-  const { requestCode, verify } = createSignInSteps(backend)
+  const { requestCode, verifyCode } = createSignInSteps(backend)
 
   it('ignores X-Forwarded-For', async () => {
     const requestAs = (index) =>
@@ -229,7 +231,7 @@ describeOnPostgres('sign-in without a proxy', (backend) => {
   it('stores no code, token or client address', async () => {
     await backend.createHunter({ email: EMAIL })
     const attempt = await requestCode()
-    const { token } = await verify(attempt)
+    const { token } = await verifyCode(attempt)
     const tables = ['sign_in_attempts', 'sessions', 'rate_limits']
     const dump = JSON.stringify(
       await Promise.all(tables.map((table) => backend.database.query(`table ${table}`))),

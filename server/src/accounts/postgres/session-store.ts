@@ -1,4 +1,5 @@
 import DataLoader from 'dataloader'
+
 import { anyOf } from '../../database/expressions'
 import type { Database } from '../../database/tables'
 import type { SessionStore, SessionWithHunter } from '../stores'

@@ -9,51 +9,51 @@ describeOnEachStore('build sync routes', (backend) => {
     hunter = await backend.createHunter()
   })
 
-  const push = (fields, cursor = 0) =>
+  const pushChanges = (fields, cursor = 0) =>
     hunter.call('pushBuilds', { builds: [{ ...build, ...fields }], cursor })
   const pullNames = async (cursor = 0) =>
     (await hunter.call('pullBuilds', { cursor })).builds.map(({ name }) => name)
 
   it('returns a build exactly as it was sent', async () => {
-    await push()
+    await pushChanges()
     expect((await hunter.call('pullBuilds')).builds).toEqual([build])
   })
 
   it('keeps the latest updatedAt, whatever the order of arrival', async () => {
-    await push()
-    await push({ name: 'Latest', updatedAt: 400 })
-    await push({ name: 'Stale', updatedAt: 300 })
+    await pushChanges()
+    await pushChanges({ name: 'Latest', updatedAt: 400 })
+    await pushChanges({ name: 'Stale', updatedAt: 300 })
     expect(await pullNames()).toEqual(['Latest'])
   })
 
   it('accepts an edit of the stored version even with an earlier updatedAt', async () => {
-    const { cursor } = await push()
-    await push({ name: 'Edited', updatedAt: 100 }, cursor)
+    const { cursor } = await pushChanges()
+    await pushChanges({ name: 'Edited', updatedAt: 100 }, cursor)
     expect(await pullNames()).toEqual(['Edited'])
   })
 
   it('does not let an updatedAt in the future beat later edits', async () => {
-    await push({ updatedAt: Date.UTC(3000, 0) })
-    await push({ name: 'Later', updatedAt: backend.clock.now() + 1 })
+    await pushChanges({ updatedAt: Date.UTC(3000, 0) })
+    await pushChanges({ name: 'Later', updatedAt: backend.clock.now() + 1 })
     expect(await pullNames()).toEqual(['Later'])
   })
 
   it('does not let a stale copy undo a deletion', async () => {
     const deletions = [{ id: build.id, updatedAt: 300 }]
     await hunter.call('pushBuilds', { builds: [], deletions })
-    await push()
+    await pushChanges()
     expect(await hunter.call('pullBuilds')).toMatchObject({ builds: [], deletions })
   })
 
   it('records no change for a repeated request', async () => {
-    const { cursor } = await push()
-    await push()
+    const { cursor } = await pushChanges()
+    await pushChanges()
     expect(await pullNames(cursor)).toEqual([])
   })
 
   it('does not move the cursor past another phone’s change', async () => {
-    await push()
-    const { cursor } = await push(createBuild({ name: 'Second' }))
+    await pushChanges()
+    const { cursor } = await pushChanges(createBuild({ name: 'Second' }))
     expect(await pullNames(cursor)).toEqual(['Original', 'Second'])
   })
 
@@ -61,14 +61,14 @@ describeOnEachStore('build sync routes', (backend) => {
     await hunter.call('pushBuilds', {
       builds: Array.from({ length: SYNC_PAGE_SIZE }, () => createBuild()),
     })
-    await push()
+    await pushChanges()
     const { cursor, hasMore } = await hunter.call('pullBuilds')
     expect([hasMore, await pullNames(cursor)]).toEqual([true, ['Original']])
   })
 
   it('keeps hunters apart when they use the same build id', async () => {
     const stranger = await backend.createHunter()
-    await push()
+    await pushChanges()
     await stranger.call('pushBuilds', { builds: [], deletions: [{ id: build.id, updatedAt: 900 }] })
     expect([await pullNames(), (await stranger.call('pullBuilds')).builds]).toEqual([
       ['Original'],
@@ -77,19 +77,19 @@ describeOnEachStore('build sync routes', (backend) => {
   })
 
   it('refuses a new build past the account’s limit, and still accepts an edit', async () => {
-    const { cursor } = await push()
+    const { cursor } = await pushChanges()
     await backend.stores.builds.putTotals({
       userId: hunter.id,
       latestRevision: cursor,
       rowCount: MAX_SYNCED_BUILDS,
     })
-    await expect(push(createBuild())).rejects.toMatchObject({ code: 'build_limit_reached' })
-    await push({ name: 'Edited' }, cursor)
+    await expect(pushChanges(createBuild())).rejects.toMatchObject({ code: 'build_limit_reached' })
+    await pushChanges({ name: 'Edited' }, cursor)
     expect(await pullNames()).toEqual(['Edited'])
   })
 
   it('refuses a malformed build', async () => {
-    await expect(push({ armorIds: [] })).rejects.toMatchObject({
+    await expect(pushChanges({ armorIds: [] })).rejects.toMatchObject({
       code: 'invalid_request',
       details: { field: 'builds[0]' },
     })

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import sharp from 'sharp'
+
 import { encodeBuildCode } from '../../../../core/builds/code'
 import { getDirectRoomId } from '../../../../core/chat/room-id'
 import { createBuild } from '../../../../test/builds/loadouts'
@@ -18,7 +19,7 @@ const IDENTITY = {
 /** Creates a hunter who has used every feature, and the friend who did most of it with them. */
 async function createActiveHunter(backend) {
   const hunter = await backend.createHunter({ ...IDENTITY, currency: 50, role: 'mod' })
-  const [friend, stranger, rival] = await backend.createHunters(3)
+  const [friend, stranger, reportedHunter] = await backend.createHunters(3)
   const build = createBuild()
   await backend.call('signIn', { email: hunter.email, attemptId: randomUUID() })
   await hunter.call('pushBuilds', { cursor: 0, builds: [build], deletions: [] })
@@ -28,14 +29,14 @@ async function createActiveHunter(backend) {
   await makeFriends(hunter, [friend])
   await createGuild([hunter, friend])
   await hunter.call('requestFriend', { userId: stranger.id })
-  await hunter.call('createReport', { userId: rival.id, reason: 'spam' })
+  await hunter.call('createReport', { userId: reportedHunter.id, reason: 'spam' })
   await hunter.call('decideCase', {
     id: randomUUID(),
-    subjectId: rival.id,
+    subjectId: reportedHunter.id,
     decision: 'mute',
     muteMinutes: 1,
   })
-  await hunter.call('blockHunter', { userId: rival.id })
+  await hunter.call('blockHunter', { userId: reportedHunter.id })
 
   await hunter.call('startSearch', createTicketInput())
   const { id: partyId } = await createParty([hunter, friend])

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import { DAY_MS } from '../../../../core/common/time'
 import { getMsUntilNextUtcDay, getUtcDate } from '../../../../core/progression'
 import { describeOnEachStore } from '../../../../test/server/suite'

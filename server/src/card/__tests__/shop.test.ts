@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import { COSMETIC_ITEMS, findCosmetic } from '../../../../core/progression'
 import { describeOnEachStore } from '../../../../test/server/suite'
 

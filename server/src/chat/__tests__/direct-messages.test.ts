@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import { getDirectRoomId } from '../../../../core/chat/room-id'
 import { insertMessages, listDeliveredBodies, sendText } from '../../../../test/server/chat'
 import { makeFriends } from '../../../../test/server/social'

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import { getGuildRoomId, getPartyRoomId } from '../../../../core/chat/room-id'
 import { insertMessages, listDeliveredBodies, sendText } from '../../../../test/server/chat'
 import { createParty } from '../../../../test/server/parties'

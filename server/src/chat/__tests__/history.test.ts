@@ -10,14 +10,14 @@ describeOnEachStore('room history', (backend) => {
   beforeEach(async () => {
     ;[sender, reader] = await backend.createHunters(2)
   })
-  const insert = (count) => insertMessages(backend, sender, 'world', createBodies(count))
+  const insertHistory = (count) => insertMessages(backend, sender, 'world', createBodies(count))
   const joinWorld = async (afterSequence?) =>
     (await reader.connect()).request('join', { roomId: 'world', afterSequence })
   const getWorldSummary = async () =>
     (await reader.call('listRooms', { conversationLimit: 1 })).rooms[0]
 
   it('pages backward without overlap', async () => {
-    const messages = await insert(PAGE_SIZE + 5)
+    const messages = await insertHistory(PAGE_SIZE + 5)
     const newest = await joinWorld()
     const oldest = await reader.call('listMessages', {
       roomId: 'world',
@@ -29,7 +29,7 @@ describeOnEachStore('room history', (backend) => {
   })
 
   it('catches up from a sequence', async () => {
-    const messages = await insert(5)
+    const messages = await insertHistory(5)
     expect(await joinWorld(3)).toMatchObject({
       isCatchUp: true,
       lastSequence: 5,
@@ -38,7 +38,7 @@ describeOnEachStore('room history', (backend) => {
   })
 
   it('includes an earlier message that was removed meanwhile in a catch-up', async () => {
-    const [first] = await insert(3)
+    const [first] = await insertHistory(3)
     await backend.context.transaction((tx) => setMessageStatus(tx, first, 'removed'))
     expect((await joinWorld(3)).messages).toMatchObject([
       { id: first.id, status: 'removed', body: '', version: 2 },
@@ -46,7 +46,7 @@ describeOnEachStore('room history', (backend) => {
   })
 
   it('answers with the newest page when too much was missed', async () => {
-    const messages = await insert(MAX_CATCH_UP_COUNT + 2)
+    const messages = await insertHistory(MAX_CATCH_UP_COUNT + 2)
     expect(await joinWorld(1)).toMatchObject({
       isCatchUp: false,
       hasOlder: true,
@@ -55,7 +55,7 @@ describeOnEachStore('room history', (backend) => {
   })
 
   it('counts unread messages in a public room only once it has been read', async () => {
-    const [first] = await insert(3)
+    const [first] = await insertHistory(3)
     expect(await getWorldSummary()).toMatchObject({
       unreadCount: 0,
       lastMessage: { body: 'Message 3' },
@@ -70,7 +70,7 @@ describeOnEachStore('room history', (backend) => {
   ])(
     'anonymizes a deleted account’s messages with eraseMessages=%s',
     async (eraseMessages, expected) => {
-      const [{ id }] = await insert(1)
+      const [{ id }] = await insertHistory(1)
       await deleteAccount(backend.context, sender.id, { eraseMessages })
       expect((await joinWorld(1)).messages).toMatchObject([expected])
       expect(await backend.stores.messages.findById(id)).toMatchObject({
@@ -81,7 +81,7 @@ describeOnEachStore('room history', (backend) => {
   )
 
   it('exports each message once when those of one instant span two pages', async () => {
-    await insert(EXPORT_PAGE_SIZE + 1)
+    await insertHistory(EXPORT_PAGE_SIZE + 1)
     const firstPage = await sender.call('exportMessages')
     const lastPage = await sender.call('exportMessages', { beforeId: firstPage.messages.at(-1).id })
     const bodies = [...firstPage.messages, ...lastPage.messages].map(({ body }) => body)
@@ -90,7 +90,7 @@ describeOnEachStore('room history', (backend) => {
   })
 
   it('exports only the hunter’s own messages', async () => {
-    await insert(1)
+    await insertHistory(1)
     await insertMessages(backend, reader, 'world', ['Not theirs'])
     expect((await sender.call('exportMessages')).messages).toMatchObject([
       { roomId: 'world', body: 'Message 1' },

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import { listDeliveredBodies, sendText } from '../../../../test/server/chat'
 import { describeOnEachStore } from '../../../../test/server/suite'
 import { createEvents } from '../../realtime/events'

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import sharp from 'sharp'
+
 import { encodeBuildCode } from '../../../../core/builds/code'
 import { getDirectRoomId } from '../../../../core/chat/room-id'
 import { MAX_UPLOAD_BYTES } from '../../../../core/contract/chat'
@@ -19,7 +20,7 @@ describeOnEachStore('build cards', (backend) => {
     roomId = getDirectRoomId(sender.id, recipient.id)
     png = await createImage().png().toBuffer()
   })
-  async function upload(bytes, uploadRoomId = roomId) {
+  async function uploadImage(bytes, uploadRoomId = roomId) {
     const id = randomUUID()
     await sender.call('uploadImage', {
       id,
@@ -39,7 +40,7 @@ describeOnEachStore('build cards', (backend) => {
 
   it('serves the re-encoded image to the room’s members', async () => {
     const { uploadId } = await postBuild({
-      uploadId: await upload(Buffer.concat([png, Buffer.from('appended bytes')])),
+      uploadId: await uploadImage(Buffer.concat([png, Buffer.from('appended bytes')])),
     })
     const image = await recipient.call('getImage', { id: uploadId })
     expect(image).toMatchObject({ width: 8, height: 4 })
@@ -47,7 +48,7 @@ describeOnEachStore('build cards', (backend) => {
   })
 
   it('serves it to a moderator outside the room only once it is reported', async () => {
-    const { id, uploadId } = await postBuild({ uploadId: await upload(png) })
+    const { id, uploadId } = await postBuild({ uploadId: await uploadImage(png) })
     const moderator = await backend.createHunter({ role: 'mod' })
     await expect(moderator.call('getImage', { id: uploadId })).rejects.toMatchObject({
       code: 'not_room_member',
@@ -66,34 +67,34 @@ describeOnEachStore('build cards', (backend) => {
       png.subarray(0, 40),
       oversized,
     ]) {
-      await expect(upload(bytes)).rejects.toMatchObject({ code: 'invalid_image' })
+      await expect(uploadImage(bytes)).rejects.toMatchObject({ code: 'invalid_image' })
     }
   })
 
   it('refuses too many bytes', async () => {
-    await expect(upload(Buffer.alloc(MAX_UPLOAD_BYTES + 1))).rejects.toMatchObject({
+    await expect(uploadImage(Buffer.alloc(MAX_UPLOAD_BYTES + 1))).rejects.toMatchObject({
       code: 'invalid_request',
     })
   })
 
   it('refuses an upload to a public room', async () => {
-    await expect(upload(png, 'world')).rejects.toMatchObject({ code: 'forbidden' })
+    await expect(uploadImage(png, 'world')).rejects.toMatchObject({ code: 'forbidden' })
   })
 
   it('limits the upload rate', async () => {
-    for (let index = 0; index < MAX_UPLOADS_PER_MINUTE; index++) await upload(png)
-    await expect(upload(png)).rejects.toMatchObject({ code: 'rate_limited' })
+    for (let index = 0; index < MAX_UPLOADS_PER_MINUTE; index++) await uploadImage(png)
+    await expect(uploadImage(png)).rejects.toMatchObject({ code: 'rate_limited' })
   })
 
   it('does not attach another hunter’s upload', async () => {
-    expect(await postBuild({ uploadId: await upload(png) }, recipient)).toMatchObject({
+    expect(await postBuild({ uploadId: await uploadImage(png) }, recipient)).toMatchObject({
       buildCode,
       uploadId: null,
     })
   })
 
   it('purges only the uploads that no message uses', async () => {
-    const [usedId, unusedId] = [await upload(png), await upload(png)]
+    const [usedId, unusedId] = [await uploadImage(png), await uploadImage(png)]
     await postBuild({ uploadId: usedId })
     await backend.advanceTime(UNUSED_UPLOAD_LIFETIME_MS)
     expect(await backend.stores.uploads.findById(usedId)).toBeDefined()
@@ -101,7 +102,7 @@ describeOnEachStore('build cards', (backend) => {
   })
 
   it('deletes uploads with the account', async () => {
-    const { uploadId } = await postBuild({ uploadId: await upload(png) })
+    const { uploadId } = await postBuild({ uploadId: await uploadImage(png) })
     await deleteAccount(backend.context, sender.id, { eraseMessages: false })
     expect(await backend.stores.uploads.findById(uploadId)).toBeUndefined()
   })

@@ -1,5 +1,5 @@
-import { sql } from 'kysely'
-import type { RawBuilder } from 'kysely'
+import { sql, type RawBuilder } from 'kysely'
+
 import { MAX_UNREAD_COUNT } from '../../../../core/contract/chat'
 import { anyOf } from '../../database/expressions'
 import type { Database } from '../../database/tables'

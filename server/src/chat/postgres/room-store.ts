@@ -1,4 +1,5 @@
 import { sql } from 'kysely'
+
 import type { Database } from '../../database/tables'
 import type { RoomStore } from '../stores'
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely'
+
 import { createTestDatabase } from '../../../../test/server/database'
 import { connectDatabase } from '../connect'
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+
 import { createTestDatabase } from '../../../../test/server/database'
 import { startDatabaseProxy } from '../../../../test/server/database-proxy'
 import { waitUntil } from '../../../../test/server/wait-until'
@@ -52,8 +53,8 @@ describe('the PostgreSQL bus', () => {
     buses.push(bus)
     return observed
   }
-  const notify = (notice) => database.query('select pg_notify($1, $2)', [BUS_CHANNEL, notice])
-  const notifyAsPeer = (fields) => notify(encodeNotices(createBatch(fields))[0])
+  const sendNotice = (notice) => database.query('select pg_notify($1, $2)', [BUS_CHANNEL, notice])
+  const notifyAsPeer = (fields) => sendNotice(encodeNotices(createBatch(fields))[0])
 
   it('delivers messages once each and in order, to the publisher too', async () => {
     const [sender, receiver] = [await startBus(), await startBus()]
@@ -111,7 +112,7 @@ describe('the PostgreSQL bus', () => {
 
   it('reports a notice that it cannot read', async () => {
     const receiver = await startBus()
-    await notify('peer:0:not-base64-json')
+    await sendNotice('peer:0:not-base64-json')
     expect(await waitUntil(() => receiver.errorCount)).toBe(1)
   })
 })

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto'
+
 import { routes } from '../../../../core/contract'
 import { describeOnPostgres } from '../../../../test/server/suite'
 import { MAX_REQUESTS_PER_MINUTE } from '../routes'
 
 describeOnPostgres('HTTP requests', (backend) => {
-  const inject = (request) => backend.servers[0].http.inject(request)
+  const injectRequest = (request) => backend.servers[0].http.inject(request)
   const postJson = (body) =>
-    inject({
+    injectRequest({
       method: 'POST',
       url: '/auth/signin',
       headers: { 'content-type': 'application/json' },
@@ -40,7 +41,7 @@ describeOnPostgres('HTTP requests', (backend) => {
     ['/missing', 'not_found'],
     ['/%zz', 'invalid_request'],
   ])('answers %s with %s', async (url, code) => {
-    expect((await inject({ url })).json()).toEqual({ error: { code } })
+    expect((await injectRequest({ url })).json()).toEqual({ error: { code } })
   })
 
   it('refuses a guest on every route that is not public', async () => {

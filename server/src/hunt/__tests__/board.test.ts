@@ -1,11 +1,11 @@
+import { HOUR_MS } from '../../../../core/common/time'
+import { expectRefusal, listIds } from '../../../../test/server/assertions'
 import { createParty, createPostInput, DEFAULT_QUEST_ID } from '../../../../test/server/parties'
 import { describeOnEachStore } from '../../../../test/server/suite'
 import { POST_PAGE_SIZE } from '../board'
 import {
   addBlock,
-  expectRefusal,
   getParty,
-  listIds,
   OTHER_QUEST_ID,
   RANK_100_QUEST_ID,
   TWO_PLAYER_QUEST_ID,
@@ -156,12 +156,7 @@ describeOnEachStore('board', (backend) => {
   it.each([
     ['a reversed rank range', { rankMin: 60, rankMax: 50 }, {}, 'invalid_request'],
     ['a quest above the rank of its author', { questId: RANK_100_QUEST_ID }, {}, 'rank_too_low'],
-    [
-      'a note by a muted hunter',
-      { note: 'Hello' },
-      { mutedUntil: Date.now() + 3_600_000 },
-      'muted',
-    ],
+    ['a note by a muted hunter', { note: 'Hello' }, { mutedUntil: Date.now() + HOUR_MS }, 'muted'],
   ])('refuses a post with %s', async (_title, overrides, fields, code) => {
     await expectRefusal(createPost(overrides, fields), code)
   })

@@ -1,14 +1,13 @@
 import { getQuest } from '../../../../core/catalog'
+import { expectRefusal, listIds } from '../../../../test/server/assertions'
 import { createParty, createTicketInput, DEFAULT_QUEST_ID } from '../../../../test/server/parties'
 import { describeOnEachStore } from '../../../../test/server/suite'
 import {
   addBlock,
   createSearcher,
   createSearchers,
-  expectRefusal,
   getParty,
   getTicket,
-  listIds,
   OTHER_QUEST_ID,
   RANK_100_QUEST_ID,
   SOLO_QUEST_ID,

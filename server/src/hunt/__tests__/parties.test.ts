@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto'
+
 import { getQuest } from '../../../../core/catalog'
+import { expectRefusal, listIds } from '../../../../test/server/assertions'
 import { createParty, DEFAULT_QUEST_ID } from '../../../../test/server/parties'
 import { describeOnEachStore } from '../../../../test/server/suite'
 import { deleteAccount } from '../../accounts/hunters'
 import { PARTY_IDLE_LIMIT_MS } from '../deadlines'
-import { findOrCreateParty, seatInvitee } from '../membership'
-import { expectRefusal, getParty, listIds, OTHER_QUEST_ID, TWO_PLAYER_QUEST_ID } from './support'
+import { findOrCreateParty, seatInvitee } from '../party/membership'
+import { getParty, OTHER_QUEST_ID, TWO_PLAYER_QUEST_ID } from './support'
 
 const LOBBY = { kind: 'lobby', gameId: 'aB3xK9qZ', passcode: '0042' }
 
@@ -36,10 +38,11 @@ describeOnEachStore('parties', (backend) => {
   })
 
   it('transfers leadership, also when the request is repeated', async () => {
-    const transfer = () => leader.call('transferLeadership', { partyId, userId: third.id })
+    const transferLeadership = () =>
+      leader.call('transferLeadership', { partyId, userId: third.id })
 
-    expect((await transfer()).leaderId).toBe(third.id)
-    expect((await transfer()).leaderId).toBe(third.id)
+    expect((await transferLeadership()).leaderId).toBe(third.id)
+    expect((await transferLeadership()).leaderId).toBe(third.id)
   })
 
   it('refuses to transfer leadership to an outsider', async () => {

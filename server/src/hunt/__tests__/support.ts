@@ -32,18 +32,10 @@ export async function getParty(hunter) {
   return (await hunter.call('getHuntState')).party
 }
 
-export function listIds(records) {
-  return records.map(({ id }) => id)
-}
-
 export function addBlock(backend, blocker, blocked) {
   return backend.stores.blocks.insert({
     blockerId: blocker.id,
     blockedId: blocked.id,
     createdAt: 0,
   })
-}
-
-export function expectRefusal(promise, code) {
-  return expect(promise).rejects.toMatchObject({ code })
 }

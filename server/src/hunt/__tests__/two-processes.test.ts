@@ -1,4 +1,6 @@
 import { Client } from 'pg'
+
+import { expectRefusal, listIds } from '../../../../test/server/assertions'
 import { createTestDatabase } from '../../../../test/server/database'
 import { createParty, createPostInput, createTicketInput } from '../../../../test/server/parties'
 import { spawnServerProcess } from '../../../../test/server/server-process'
@@ -6,7 +8,7 @@ import { createTestHunter } from '../../../../test/server/test-hunter'
 import { waitUntil } from '../../../../test/server/wait-until'
 import { connectDatabase } from '../../database/connect'
 import { createPostgresStorage } from '../../database/postgres-storage'
-import { expectRefusal, getParty, getTicket, listIds } from './support'
+import { getParty, getTicket } from './support'
 
 const RACE_ROUND_COUNT = 8
 
@@ -197,10 +199,10 @@ describe('two server processes on one PostgreSQL database', () => {
 
   it('gives the last seat to one of fifty hunters and refuses the other 49 as full', async () => {
     const party = await createParty(await createHunters(3))
-    const rivals = await createHunters(50)
+    const joiners = await createHunters(50)
 
     const results = await Promise.allSettled(
-      rivals.map((rival) => rival.call('joinPost', { id: party.post.id })),
+      joiners.map((joiner) => joiner.call('joinPost', { id: party.post.id })),
     )
 
     expect(listErrorCodes(results)).toEqual(Array(49).fill('party_full'))
@@ -230,8 +232,10 @@ describe('two server processes on one PostgreSQL database', () => {
 
   // Last, because it kills one of the two processes.
   it('strands no one when a process is killed in the middle of a match', async () => {
-    const [survivor, victim] = processes
-    const [last, ...waiting] = (await createHunters(4)).map((hunter) => hunter.via(survivor))
+    const [remainingProcess, killedProcess] = processes
+    const [last, ...waiting] = (await createHunters(4)).map((hunter) =>
+      hunter.via(remainingProcess),
+    )
     await startSearches(waiting)
     // Locking a waiting ticket stalls the match after it has written the party and its members.
     const blocker = new Client({ connectionString: database.url })
@@ -239,7 +243,7 @@ describe('two server processes on one PostgreSQL database', () => {
     await blocker.query('begin; select from match_tickets for update')
     const input = createTicketInput()
     const lostRequest = last
-      .via(victim)
+      .via(killedProcess)
       .call('startSearch', input)
       .catch((error) => error)
     await waitUntil(
@@ -252,7 +256,7 @@ describe('two server processes on one PostgreSQL database', () => {
       'the match to stall',
     )
 
-    await victim.stop('SIGKILL')
+    await killedProcess.stop('SIGKILL')
     await blocker.end()
 
     expect(await lostRequest).toMatchObject({ code: 'ECONNRESET' })

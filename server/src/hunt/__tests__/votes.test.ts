@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto'
+
+import { expectRefusal } from '../../../../test/server/assertions'
 import { completeHunt, createParty, DEFAULT_QUEST_ID } from '../../../../test/server/parties'
 import { describeOnEachStore } from '../../../../test/server/suite'
 import { exportAccountData } from '../../accounts/hunters'
-import { expectRefusal, getParty } from './support'
+import { getParty } from './support'
 
 describeOnEachStore('votes', (backend) => {
   let leader, second, third, party, partyId
@@ -92,14 +94,14 @@ describeOnEachStore('votes', (backend) => {
   })
 
   it('records no hunt for a member who left or joined after its start', async () => {
-    const latecomer = await backend.createHunter()
+    const lateMember = await backend.createHunter()
     await leader.call('startHunt', { partyId })
     await third.call('leaveParty', { partyId })
-    await latecomer.call('joinPost', { id: party.post.id })
+    await lateMember.call('joinPost', { id: party.post.id })
 
     await completeHunt([leader, second], partyId)
 
-    expect(await Promise.all([leader, third, latecomer].map(countHunts))).toEqual([1, 0, 0])
+    expect(await Promise.all([leader, third, lateMember].map(countHunts))).toEqual([1, 0, 0])
   })
 
   it('drops "Hunt complete?" when the leader calls the hunt off', async () => {

@@ -4,7 +4,7 @@ import type { Ticket } from '../../../../core/hunts'
 import type { QueueSnapshot, TicketKey } from '../stores'
 import { endTicket } from './tickets'
 
-export interface Admission {
+interface Admission {
   /** Arrivals that enter the queue. */
   admitted: Ticket[]
   /** Arrivals of hunters who were already searching, ended so that a replay cannot start them. */

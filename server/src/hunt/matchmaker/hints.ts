@@ -5,8 +5,10 @@ import {
   findPostRefusal,
   getCompatibleRanks,
   listWidenings,
+  type LfgPost,
+  type SearchHints,
+  type Ticket,
 } from '../../../../core/hunts'
-import type { LfgPost, SearchHints, Ticket } from '../../../../core/hunts'
 import type { Context } from '../../kernel/context'
 import { listPosts } from '../board'
 import type { TicketKey } from '../stores'

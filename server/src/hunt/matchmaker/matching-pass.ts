@@ -1,16 +1,22 @@
 import type { ErrorCode } from '../../../../core/contract'
 import type { Region } from '../../../../core/contract/hunter'
-import { findPeers, getMatchableRanks, getNetwork, matchTickets } from '../../../../core/hunts'
-import type { Queue, Ticket } from '../../../../core/hunts'
+import {
+  findPeers,
+  getMatchableRanks,
+  getNetwork,
+  matchTickets,
+  type Queue,
+  type Ticket,
+} from '../../../../core/hunts'
 import type { Context } from '../../kernel/context'
-import { saveParties } from '../save-party'
+import { saveParties } from '../party/save-party'
 import type { QueueFilter } from '../stores'
 import { admitArrivals, formatTicketKey } from './admission'
 import { hasTimedOut, toActiveQueue, toSearchPeer, UNFILTERED } from './queue'
 import { planSeating } from './seating'
 import { endTicket, saveTickets } from './tickets'
 
-export interface PassRequest {
+interface PassRequest {
   /** New tickets, not yet stored. */
   arrivals: readonly Ticket[]
   /** Regions to match in full. Without any, the pass reads only what the arrivals could match. */

@@ -8,7 +8,7 @@ import { createBatcher } from './batcher'
 import { runMatchingPass } from './matching-pass'
 import { requireTicket, updateSearchCriteria } from './tickets'
 
-export interface Matchmaker {
+interface Matchmaker {
   startSearch(hunter: Account, input: RouteInput<'startSearch'>): Promise<Ticket>
   widenSearch(hunter: Account, input: RouteInput<'widenSearch'>): Promise<Ticket>
   /** Catches what no arrival triggers: small parties, timeouts, reconnections and freed seats. */

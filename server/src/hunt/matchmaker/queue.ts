@@ -1,10 +1,17 @@
+import { MINUTE_MS } from '../../../../core/common/time'
 import { MAX_HUNTER_RANK } from '../../../../core/contract/hunter'
-import { createBlockCheck, DISCONNECT_GRACE_MS, SEARCH_TIMEOUT_MS } from '../../../../core/hunts'
-import type { Queue, SearchPeer, Ticket } from '../../../../core/hunts'
+import {
+  createBlockCheck,
+  DISCONNECT_GRACE_MS,
+  SEARCH_TIMEOUT_MS,
+  type Queue,
+  type SearchPeer,
+  type Ticket,
+} from '../../../../core/hunts'
 import type { QueueSnapshot } from '../stores'
 
 /** Longer than a ticket's grace, because members put their phones down to set up the lobby. */
-const OPEN_PARTY_GRACE_MS = 2 * 60_000
+const OPEN_PARTY_GRACE_MS = 2 * MINUTE_MS
 
 export const UNFILTERED = { questIds: null, networks: null, rankMin: 1, rankMax: MAX_HUNTER_RANK }
 

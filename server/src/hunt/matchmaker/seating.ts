@@ -1,12 +1,19 @@
-import { canFillSeat, getLowestRank, MAX_PARTY_SIZE, rollQuest } from '../../../../core/hunts'
-import type { BlockCheck, MatchResult, Ticket } from '../../../../core/hunts'
+import {
+  canFillSeat,
+  getLowestRank,
+  MAX_PARTY_SIZE,
+  rollQuest,
+  type BlockCheck,
+  type MatchResult,
+  type Ticket,
+} from '../../../../core/hunts'
 import type { Context } from '../../kernel/context'
-import { addMember, buildParty } from '../party-record'
-import type { PartyChange } from '../save-party'
+import { addMember, buildParty } from '../party/party-record'
+import type { PartyChange } from '../party/save-party'
 import type { PartyRecord } from '../stores'
 import { endTicket } from './tickets'
 
-export interface Seating {
+interface Seating {
   partyChanges: PartyChange[]
   matchedTickets: Ticket[]
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely'
+
 import type { Player, Ticket } from '../../../../core/hunts'
 import type { Database } from '../../database/tables'
 import type { MatchQueueStore, QueueSnapshot } from '../stores'

@@ -1,4 +1,5 @@
 import { sql } from 'kysely'
+
 import type { PostDetails } from '../../../../core/hunts'
 import { anyOf } from '../../database/expressions'
 import type { Database } from '../../database/tables'

@@ -1,4 +1,5 @@
 import { sql } from 'kysely'
+
 import { anyOf } from '../../database/expressions'
 import type { Database } from '../../database/tables'
 import type { PostStore } from '../stores'

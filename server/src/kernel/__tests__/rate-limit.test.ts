@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import fc from 'fast-check'
+
 import { describeOnEachStore } from '../../../../test/server/suite'
 import { enforceRateLimit } from '../rate-limit'
 
@@ -42,10 +43,11 @@ describeOnEachStore('rate limits', (backend) => {
   })
 
   it('says when the next hit is allowed', async () => {
-    const hit = () => enforceRateLimit(backend.context, 'key', [{ limit: 1, windowMs: 1_000 }])
-    await hit()
+    const recordHit = () =>
+      enforceRateLimit(backend.context, 'key', [{ limit: 1, windowMs: 1_000 }])
+    await recordHit()
     await backend.advanceTime(400)
-    await expect(hit()).rejects.toMatchObject({
+    await expect(recordHit()).rejects.toMatchObject({
       code: 'rate_limited',
       details: { retryAfterMs: 600 },
     })

@@ -1,4 +1,5 @@
 import { DatabaseError } from 'pg'
+
 import { toApiError } from '../to-api-error'
 
 it.each([

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+
 import { describeOnEachStore, describeOnPostgres } from '../../../../test/server/suite'
 import { waitUntil } from '../../../../test/server/wait-until'
 import { lockHunter, updateHunter } from '../../accounts/hunters'

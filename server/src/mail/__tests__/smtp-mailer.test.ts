@@ -1,5 +1,6 @@
 import { once } from 'node:events'
 import { createServer } from 'node:net'
+
 import { startSmtpListener } from '../../../../test/server/smtp-listener'
 import { createSmtpMailer } from '../smtp-mailer'
 
@@ -16,7 +17,7 @@ it('sends consecutive mails over one connection', async () => {
   expect(listener.mails[1].sessionId).toBe(listener.mails[0].sessionId)
 })
 
-it('gives up on a server that keeps writing but never finishes its reply', async () => {
+it('times out on a server that keeps writing but never finishes its reply', async () => {
   const server = createServer((socket) => {
     socket.write('220 ready\r\n')
     const timer = setInterval(() => socket.write('250-working\r\n'), 20)

@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
+
 import { describeOnPostgres } from '../../../../test/server/suite'
 
 describeOnPostgres('the moderator command', (backend) => {

@@ -1,4 +1,5 @@
 import { once } from 'node:events'
+
 import { SESSION_ENDED_CLOSE_CODE } from '../../../../core/contract/common'
 import { describeOnEachStore, describeOnPostgres } from '../../../../test/server/suite'
 import { connectTestSocket } from '../../../../test/server/test-hunter'
@@ -10,7 +11,7 @@ const MESSAGE_TOO_BIG_CLOSE_CODE = 1009
 const ABNORMAL_CLOSE_CODE = 1006
 
 describeOnPostgres('a socket', (backend) => {
-  const connect = async () => (await backend.createHunter()).connect()
+  const connectSocket = async () => (await backend.createHunter()).connect()
 
   it.each([
     ['auth', { token: 'unknown' }],
@@ -29,7 +30,7 @@ describeOnPostgres('a socket', (backend) => {
     '{"id":1,"event":"ping","data":7}',
     '{"id":1,"event":"ping","data":{"text":"\\u0000"}}',
   ])('refuses the frame %s and stays open', async (frame) => {
-    const socket = await connect()
+    const socket = await connectSocket()
     socket.webSocket.send(frame)
     const [reply] = await once(socket.webSocket, 'message')
     expect(JSON.parse(reply).error.code).toBe('invalid_request')
@@ -37,13 +38,13 @@ describeOnPostgres('a socket', (backend) => {
   })
 
   it('is closed by an oversized frame', async () => {
-    const socket = await connect()
+    const socket = await connectSocket()
     socket.webSocket.send('x'.repeat(MAX_FRAME_BYTES + 1))
     expect(await socket.closed).toBe(MESSAGE_TOO_BIG_CLOSE_CODE)
   })
 
   it('is limited in frames between heartbeats', async () => {
-    const socket = await connect()
+    const socket = await connectSocket()
     for (let index = 1; index < MAX_FRAMES_PER_HEARTBEAT; index++) await socket.request('ping')
     await expect(socket.request('ping')).rejects.toMatchObject({ code: 'rate_limited' })
   })
@@ -55,7 +56,7 @@ describeOnPostgres('a socket', (backend) => {
   })
 
   it('is dropped when it stops reading', async () => {
-    const socket = await connect()
+    const socket = await connectSocket()
     const [connection] = backend.context.hub.listConnections()
     socket.webSocket.pause()
     const frame = Buffer.from(JSON.stringify({ id: null, data: 'x'.repeat(500_000) }))
@@ -65,7 +66,7 @@ describeOnPostgres('a socket', (backend) => {
   })
 
   it('is dropped after missing a heartbeat', async () => {
-    const socket = await connect()
+    const socket = await connectSocket()
     backend.servers[0].sockets.checkHeartbeats()
     backend.servers[0].sockets.checkHeartbeats()
     expect(await socket.closed).toBe(ABNORMAL_CLOSE_CODE)
@@ -81,7 +82,7 @@ describeOnPostgres('a socket', (backend) => {
   })
 
   it('stays open while it answers heartbeats', async () => {
-    const socket = await connect()
+    const socket = await connectSocket()
     for (let index = 0; index < 3; index++) {
       backend.servers[0].sockets.checkHeartbeats()
       await once(socket.webSocket, 'ping')

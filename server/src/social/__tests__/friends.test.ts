@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto'
+
+import { DAY_MS, MINUTE_MS } from '../../../../core/common/time'
 import { MAX_FRIENDS } from '../../../../core/contract/social'
+import { expectRefusal, listIds } from '../../../../test/server/assertions'
 import {
   acceptInvite,
   getReceivedInvite,
@@ -8,15 +11,7 @@ import {
 } from '../../../../test/server/social'
 import { describeOnEachStore } from '../../../../test/server/suite'
 import { waitUntil } from '../../../../test/server/wait-until'
-import {
-  DAY_MS,
-  expectRefusal,
-  listFriendIds,
-  listIds,
-  listReceived,
-  listSent,
-  MINUTE_MS,
-} from './support'
+import { listFriendIds, listReceived, listSent } from './support'
 
 describeOnEachStore('finding hunters', (backend) => {
   it('finds a hunter ID typed in lowercase with a space', async () => {

@@ -1,9 +1,10 @@
 import { MAX_GUILD_SIZE } from '../../../../core/social/guild-roles'
+import { expectRefusal } from '../../../../test/server/assertions'
 import { acceptInvite, createGuild } from '../../../../test/server/social'
 import { describeOnPostgres } from '../../../../test/server/suite'
 import { deleteAccount } from '../../accounts/hunters'
-import { joinGuild } from '../guild-membership'
-import { countOutcomes, expectRefusal, getGuild, listReceived } from './support'
+import { joinGuild } from '../guilds/guild-membership'
+import { countOutcomes, getGuild, listReceived } from './support'
 
 describeOnPostgres(
   'guilds under races between two servers',

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto'
+
 import { getGuildRoomId } from '../../../../core/chat/room-id'
+import { expectRefusal } from '../../../../test/server/assertions'
 import { acceptInvite, createGuild, getReceivedInvite } from '../../../../test/server/social'
 import { describeOnEachStore } from '../../../../test/server/suite'
 import { deleteAccount, updateHunter } from '../../accounts/hunters'
 import { suspendSocialActivity } from '../account-data'
-import { expectRefusal, getGuild, listReceived } from './support'
+import { getGuild, listReceived } from './support'
 
 async function listRoles(hunter) {
   return (await getGuild(hunter)).members.map(({ id, role }) => [id, role])
@@ -61,8 +63,8 @@ describeOnEachStore('creating a guild', (backend) => {
 describeOnEachStore('running a guild', (backend) => {
   let owner, member, officer, outsider, guildId
   const setRole = (actor, { id }, role) => actor.call('setGuildRole', { guildId, userId: id, role })
-  const remove = (actor, { id }) => actor.call('removeGuildMember', { guildId, userId: id })
-  const invite = (actor, { id }) => actor.call('inviteToGuild', { guildId, userId: id })
+  const removeMember = (actor, { id }) => actor.call('removeGuildMember', { guildId, userId: id })
+  const sendInvite = (actor, { id }) => actor.call('inviteToGuild', { guildId, userId: id })
 
   beforeEach(async () => {
     ;[owner, member, officer, outsider] = await backend.createHunters(4)
@@ -71,17 +73,17 @@ describeOnEachStore('running a guild', (backend) => {
   })
 
   it('lets an officer invite, but not a member or an outsider', async () => {
-    await expectRefusal(invite(member, outsider), 'guild_role_too_low')
-    await expectRefusal(invite(outsider, await backend.createHunter()), 'not_in_guild')
-    await invite(officer, outsider)
+    await expectRefusal(sendInvite(member, outsider), 'guild_role_too_low')
+    await expectRefusal(sendInvite(outsider, await backend.createHunter()), 'not_in_guild')
+    await sendInvite(officer, outsider)
     expect(await listReceived(outsider)).toMatchObject([{ guild: { tag: 'DUNE', memberCount: 3 } }])
   })
 
   it('lets a hunter remove only those of a lower role', async () => {
-    await expectRefusal(remove(member, officer), 'guild_role_too_low')
-    await expectRefusal(remove(officer, owner), 'guild_role_too_low')
-    await expectRefusal(remove(owner, owner), 'guild_role_too_low')
-    await remove(officer, member)
+    await expectRefusal(removeMember(member, officer), 'guild_role_too_low')
+    await expectRefusal(removeMember(officer, owner), 'guild_role_too_low')
+    await expectRefusal(removeMember(owner, owner), 'guild_role_too_low')
+    await removeMember(officer, member)
     expect(await getGuild(member)).toBeNull()
   })
 
@@ -137,11 +139,11 @@ describeOnEachStore('running a guild', (backend) => {
 
   it.each([
     ['its sender is demoted', () => setRole(owner, officer, 'member')],
-    ['its sender is removed', () => remove(owner, officer)],
+    ['its sender is removed', () => removeMember(owner, officer)],
     ['the guild is disbanded', () => owner.call('disbandGuild', { guildId })],
     ['the invitee founds a guild', () => createGuild([outsider], { name: 'Other', tag: 'OT' })],
   ])('ends an invite when %s', async (_, act) => {
-    await invite(officer, outsider)
+    await sendInvite(officer, outsider)
     const { id: inviteId } = await getReceivedInvite(outsider, 'guild')
     await act()
     await expectRefusal(outsider.call('acceptInvite', { inviteId }), 'invite_expired')
@@ -149,7 +151,7 @@ describeOnEachStore('running a guild', (backend) => {
 
   it('announces a new member in the guild room', async () => {
     const socket = await member.connect()
-    await invite(owner, outsider)
+    await sendInvite(owner, outsider)
     await acceptInvite(outsider, 'guild')
     const notice = await socket.waitFor('message', ({ sender }) => sender.id === outsider.id)
     expect(notice).toMatchObject({ roomId: getGuildRoomId(guildId), body: 'joined the guild' })

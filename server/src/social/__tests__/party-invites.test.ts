@@ -1,9 +1,11 @@
+import { MINUTE_MS } from '../../../../core/common/time'
+import { expectRefusal, listIds } from '../../../../test/server/assertions'
 import { createParty } from '../../../../test/server/parties'
 import { acceptInvite, getReceivedInvite } from '../../../../test/server/social'
 import { describeOnEachStore } from '../../../../test/server/suite'
-import { countOutcomes, expectRefusal, listIds, listReceived, MINUTE_MS } from './support'
+import { countOutcomes, listReceived } from './support'
 
-const invite = (sender, { id }) => sender.call('inviteToParty', { userId: id })
+const sendInvite = (sender, { id }) => sender.call('inviteToParty', { userId: id })
 const getParty = async (hunter) => (await hunter.call('getHuntState')).party
 
 describeOnEachStore('party invites', (backend) => {
@@ -14,14 +16,17 @@ describeOnEachStore('party invites', (backend) => {
   })
 
   it('starts one party for a sender who has none, and seats the invitee in it', async () => {
-    const [first, second] = await Promise.all([invite(leader, invitee), invite(leader, invitee)])
+    const [first, second] = await Promise.all([
+      sendInvite(leader, invitee),
+      sendInvite(leader, invitee),
+    ])
     expect(second).toEqual(first)
     await acceptInvite(invitee, 'party')
     expect(listIds((await getParty(invitee)).members)).toEqual([leader.id, invitee.id])
   })
 
   it('shows a private party to its invitee only, and only until they decline', async () => {
-    const { partyId } = await invite(leader, invitee)
+    const { partyId } = await sendInvite(leader, invitee)
     await expectRefusal(member.call('getPartyPreview', { partyId }), 'party_closed')
     expect(await invitee.call('getPartyPreview', { partyId })).toMatchObject({ id: partyId })
     await invitee.call('declineInvite', {
@@ -31,7 +36,7 @@ describeOnEachStore('party invites', (backend) => {
   })
 
   it('expires after ten minutes, and tells the invitee’s app', async () => {
-    await invite(leader, invitee)
+    await sendInvite(leader, invitee)
     await backend.advanceTime(10 * MINUTE_MS - 1)
     const { id: inviteId } = await getReceivedInvite(invitee, 'party')
     const socket = await invitee.connect()
@@ -42,14 +47,14 @@ describeOnEachStore('party invites', (backend) => {
 
   it('gives the open seats to as many racing invitees as fit', async () => {
     const invitees = await backend.createHunters(6)
-    for (const hunter of invitees) await invite(leader, hunter)
+    for (const hunter of invitees) await sendInvite(leader, hunter)
     const outcomes = await countOutcomes(invitees.map((hunter) => acceptInvite(hunter, 'party')))
     expect(outcomes).toEqual({ ok: 3, party_full: 3 })
   })
 
   it('stays usable when a party that had filled gets a free seat', async () => {
     const party = await createParty([leader, ...(await backend.createHunters(2))])
-    await invite(leader, invitee)
+    await sendInvite(leader, invitee)
     await member.call('joinPost', { id: party.post.id })
     await expectRefusal(acceptInvite(invitee, 'party'), 'party_full')
     await member.call('leaveParty', { partyId: party.id })
@@ -59,13 +64,13 @@ describeOnEachStore('party invites', (backend) => {
 
   it('refuses to invite to a full party, or to invite a member', async () => {
     await createParty([leader, member, ...(await backend.createHunters(2))])
-    await expectRefusal(invite(leader, invitee), 'party_full')
-    await expectRefusal(invite(leader, member), 'invitee_in_party')
+    await expectRefusal(sendInvite(leader, invitee), 'party_full')
+    await expectRefusal(sendInvite(leader, member), 'invitee_in_party')
   })
 
   it('answers the invites of two members together', async () => {
     await createParty([leader, member])
-    for (const sender of [leader, member]) await invite(sender, invitee)
+    for (const sender of [leader, member]) await sendInvite(sender, invitee)
     await invitee.call('declineInvite', {
       inviteId: (await getReceivedInvite(invitee, 'party')).id,
     })
@@ -74,7 +79,7 @@ describeOnEachStore('party invites', (backend) => {
 
   it('lapses when its sender leaves the party', async () => {
     const { id: partyId } = await createParty([leader, member])
-    await invite(member, invitee)
+    await sendInvite(member, invitee)
     const { id: inviteId } = await getReceivedInvite(invitee, 'party')
     await member.call('leaveParty', { partyId })
     expect(await listReceived(invitee)).toEqual([])
@@ -84,7 +89,7 @@ describeOnEachStore('party invites', (backend) => {
   describe('after a kick', () => {
     beforeEach(async () => {
       const party = await createParty([leader, member])
-      await invite(leader, invitee)
+      await sendInvite(leader, invitee)
       await invitee.call('joinPost', { id: party.post.id })
       await leader.call('kickMember', { partyId: party.id, userId: invitee.id })
     })
@@ -100,8 +105,8 @@ describeOnEachStore('party invites', (backend) => {
     })
 
     it('lets only the leader invite the hunter back', async () => {
-      await expectRefusal(invite(member, invitee), 'invitee_kicked')
-      await invite(leader, invitee)
+      await expectRefusal(sendInvite(member, invitee), 'invitee_kicked')
+      await sendInvite(leader, invitee)
       await acceptInvite(invitee, 'party')
       expect(listIds((await getParty(leader)).members)).toContain(invitee.id)
     })

@@ -1,15 +1,9 @@
-export const MINUTE_MS = 60_000
-export const DAY_MS = 24 * 60 * MINUTE_MS
+import { listIds } from '../../../../test/server/assertions'
 
-export const listIds = (items) => items.map(({ id }) => id)
 export const listFriendIds = async (hunter) => listIds(await hunter.call('listFriends'))
 export const listReceived = async (hunter) => (await hunter.call('listInvites')).received
 export const listSent = async (hunter) => (await hunter.call('listInvites')).sent
 export const getGuild = async (hunter) => (await hunter.call('getOwnGuild')).guild
-
-export function expectRefusal(request, code) {
-  return expect(request).rejects.toMatchObject({ code })
-}
 
 /** Counts the outcomes of racing requests by error code, with 'ok' for a success. */
 export async function countOutcomes(requests) {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import Hammer from 'lucide-react-native/icons/hammer'
 import Search from 'lucide-react-native/icons/search'
-import Star from 'lucide-react-native/icons/star'
 import { useMemo, useState, type ReactElement } from 'react'
 
 import { type Build } from '../../../../core/builds'

@@ -1,5 +1,3 @@
-import Hammer from 'lucide-react-native/icons/hammer'
-import Search from 'lucide-react-native/icons/search'
 import Star from 'lucide-react-native/icons/star'
 import { useState, type ReactElement } from 'react'
 

@@ -1,6 +1,6 @@
-import { getPartyRoomId } from '../../../core/chat/room-id'
-import { closeRoom, postNotice } from '../chat/rooms'
-import type { Context } from '../kernel/context'
+import { getPartyRoomId } from '../../../../core/chat/room-id'
+import { closeRoom, postNotice } from '../../chat/rooms'
+import type { Context } from '../../kernel/context'
 
 /** The chat shows `text` after the name of the hunter `actorId`. */
 export function postPartyNotice(

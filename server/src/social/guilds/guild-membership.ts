@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto'
-import type { RouteInput } from '../../../core/contract'
-import { ApiError } from '../../../core/contract/errors'
-import { MAX_GUILD_SIZE } from '../../../core/social/guild-roles'
-import { lockHunter } from '../accounts/hunters'
-import { runOnce } from '../accounts/run-once'
-import type { Context } from '../kernel/context'
-import { enforceRateLimit } from '../kernel/rate-limit'
-import { assertTextAllowed } from '../moderation/text-filter'
-import { addMember, deleteGuild, removeMember, setOwner } from './guild-changes'
-import { findGuildMember, lockGuild } from './guild-reads'
-import type { GuildRecord } from './guild-reads'
-import { closeInvites } from './invites'
 
-const CREATE_RATE_LIMITS = [{ limit: 5, windowMs: 60 * 60_000 }]
+import { HOUR_MS } from '../../../../core/common/time'
+import type { RouteInput } from '../../../../core/contract'
+import { ApiError } from '../../../../core/contract/errors'
+import { MAX_GUILD_SIZE } from '../../../../core/social/guild-roles'
+import { lockHunter } from '../../accounts/hunters'
+import { runOnce } from '../../accounts/run-once'
+import type { Context } from '../../kernel/context'
+import { enforceRateLimit } from '../../kernel/rate-limit'
+import { assertTextAllowed } from '../../moderation/text-filter'
+import { closeInvites } from '../invites/invites'
+import { addMember, deleteGuild, removeMember, setOwner } from './guild-changes'
+import { findGuildMember, lockGuild, type GuildRecord } from './guild-reads'
+
+const CREATE_RATE_LIMITS = [{ limit: 5, windowMs: HOUR_MS }]
 
 async function assertNotInGuild({ stores }: Context, userId: string): Promise<void> {
   if (await stores.guilds.findByMember(userId)) throw new ApiError('already_in_guild')

@@ -1,10 +1,9 @@
-import { ApiError } from '../../../core/contract/errors'
-import type { Meetup, Party } from '../../../core/hunts'
-import type { Context } from '../kernel/context'
-import { assertForming, assertLeader } from './guards'
+import { ApiError } from '../../../../core/contract/errors'
+import type { Meetup, Party } from '../../../../core/hunts'
+import type { Context } from '../../kernel/context'
+import { assertForming, assertLeader } from '../guards'
 import { hasMember, removeMember } from './party-record'
-import { updateParty } from './update-party'
-import type { PartyAction } from './update-party'
+import { updateParty, type PartyAction } from './update-party'
 
 type MemberAction = PartyAction & { userId: string }
 

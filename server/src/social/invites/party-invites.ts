@@ -1,12 +1,12 @@
-import { findQuest } from '../../../core/catalog'
-import { ApiError } from '../../../core/contract/errors'
-import { getPartyCapacity } from '../../../core/hunts'
-import { findOrCreateParty, seatInvitee } from '../hunt/membership'
-import { hasMember } from '../hunt/party-record'
-import type { PartyRecord } from '../hunt/stores'
-import type { Context } from '../kernel/context'
+import { findQuest } from '../../../../core/catalog'
+import { ApiError } from '../../../../core/contract/errors'
+import { getPartyCapacity } from '../../../../core/hunts'
+import { findOrCreateParty, seatInvitee } from '../../hunt/party/membership'
+import { hasMember } from '../../hunt/party/party-record'
+import type { PartyRecord } from '../../hunt/stores'
+import type { Context } from '../../kernel/context'
+import type { InviteRow } from '../tables'
 import { prepareToInvite, sendInvite } from './invites'
-import type { InviteRow } from './tables'
 
 async function requireParty({ stores }: Context, partyId: string): Promise<PartyRecord> {
   const party = await stores.parties.find(partyId)

@@ -1,17 +1,22 @@
-import { ApiError } from '../../../core/contract/errors'
-import type { Account } from '../../../core/contract/hunter'
-import { findSeatRefusal, MAX_PARTY_SIZE, rollQuest } from '../../../core/hunts'
-import type { Party, Player } from '../../../core/hunts'
-import { lockHunter } from '../accounts/hunters'
-import type { Context } from '../kernel/context'
-import { listBlockPartnerIds } from './blocks'
-import { requirePlayer } from './guards'
-import { cancelRunningSearch } from './matchmaker/tickets'
+import { ApiError } from '../../../../core/contract/errors'
+import type { Account } from '../../../../core/contract/hunter'
+import {
+  findSeatRefusal,
+  MAX_PARTY_SIZE,
+  rollQuest,
+  type Party,
+  type Player,
+} from '../../../../core/hunts'
+import { lockHunter } from '../../accounts/hunters'
+import type { Context } from '../../kernel/context'
+import { listBlockPartnerIds } from '../blocks'
+import { requirePlayer } from '../guards'
+import { cancelRunningSearch } from '../matchmaker/tickets'
+import type { PartyRecord } from '../stores'
 import { postPartyNotice } from './party-chat'
 import { addMember, buildParty, hasMember, removeMember } from './party-record'
 import { loadParty } from './party-views'
 import { saveParty } from './save-party'
-import type { PartyRecord } from './stores'
 
 async function lockOwnParty(tx: Context, userId: string): Promise<PartyRecord | undefined> {
   const member = await tx.stores.parties.findMember(userId)

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto'
-import { formatQuestTargets, getQuest } from '../../../core/catalog'
-import { getLowestRank, MAX_PARTY_SIZE, rollQuest } from '../../../core/hunts'
-import type { Party } from '../../../core/hunts'
-import type { Context } from '../kernel/context'
-import { assertForming, assertLeader, assertQuestFits } from './guards'
+
+import { formatQuestTargets, getQuest } from '../../../../core/catalog'
+import { getLowestRank, MAX_PARTY_SIZE, rollQuest, type Party } from '../../../../core/hunts'
+import type { Context } from '../../kernel/context'
+import { assertForming, assertLeader, assertQuestFits } from '../guards'
 import { listMemberIds } from './party-record'
-import { updateParty, updatePartyOnce } from './update-party'
-import type { PartyAction } from './update-party'
+import { updateParty, updatePartyOnce, type PartyAction } from './update-party'
 
 export function setPartyQuest(
   context: Context,

@@ -1,19 +1,19 @@
-import type { RouteInput } from '../../../core/contract'
-import { ApiError } from '../../../core/contract/errors'
+import { MINUTE_MS } from '../../../../core/common/time'
+import type { RouteInput } from '../../../../core/contract'
+import { ApiError } from '../../../../core/contract/errors'
 import {
   canInviteToGuild,
   canRemoveFromGuild,
   MAX_GUILD_SIZE,
-} from '../../../core/social/guild-roles'
-import type { GuildRole } from '../../../core/social/guild-roles'
-import type { Context } from '../kernel/context'
-import { enforceRateLimit } from '../kernel/rate-limit'
+  type GuildRole,
+} from '../../../../core/social/guild-roles'
+import type { Context } from '../../kernel/context'
+import { enforceRateLimit } from '../../kernel/rate-limit'
+import { prepareToInvite, sendInvite } from '../invites/invites'
 import { deleteGuild, removeMember, setOfficer, setOwner } from './guild-changes'
-import { findGuildMember, lockGuild } from './guild-reads'
-import type { GuildRecord } from './guild-reads'
-import { prepareToInvite, sendInvite } from './invites'
+import { findGuildMember, lockGuild, type GuildRecord } from './guild-reads'
 
-const ROLE_CHANGE_RATE_LIMITS = [{ limit: 60, windowMs: 60_000 }]
+const ROLE_CHANGE_RATE_LIMITS = [{ limit: 60, windowMs: MINUTE_MS }]
 
 async function lockGuildAsMember(
   tx: Context,

@@ -1,8 +1,8 @@
-import { ApiError } from '../../../core/contract/errors'
-import type { HuntState } from '../../../core/contract/hunt'
-import type { Party, PartyPreview } from '../../../core/hunts'
-import type { Context } from '../kernel/context'
-import { hasPartyInvite } from '../social/invites'
+import { ApiError } from '../../../../core/contract/errors'
+import type { HuntState } from '../../../../core/contract/hunt'
+import type { Party, PartyPreview } from '../../../../core/hunts'
+import type { Context } from '../../kernel/context'
+import { hasPartyInvite } from '../../social/invites/invites'
 import { hasMember } from './party-record'
 import { loadMemberSummaries, loadParty, toPartyPreview } from './party-views'
 

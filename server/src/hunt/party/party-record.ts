@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import type { Player } from '../../../core/hunts'
-import type { PartyRecord } from './stores'
+
+import type { Player } from '../../../../core/hunts'
+import type { PartyRecord } from '../stores'
 
 const MAX_FORMER_MEMBERS = 50
 

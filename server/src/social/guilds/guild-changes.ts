@@ -1,8 +1,8 @@
-import { getGuildRoomId } from '../../../core/chat/room-id'
-import { closeRoom, postNotice, refreshRooms } from '../chat/rooms'
-import type { Context } from '../kernel/context'
+import { getGuildRoomId } from '../../../../core/chat/room-id'
+import { closeRoom, postNotice, refreshRooms } from '../../chat/rooms'
+import type { Context } from '../../kernel/context'
+import { closeInvites } from '../invites/invites'
 import type { GuildRecord } from './guild-reads'
-import { closeInvites } from './invites'
 
 // Each function here writes and announces one change. Callers lock the guild and check permission.
 

@@ -1,8 +1,8 @@
-import type { InviteList, InviteSubject } from '../../../core/contract/social'
-import { hasMember } from '../hunt/party-record'
-import type { Context } from '../kernel/context'
+import type { InviteList, InviteSubject } from '../../../../core/contract/social'
+import { hasMember } from '../../hunt/party/party-record'
+import type { Context } from '../../kernel/context'
+import type { InviteRow } from '../tables'
 import { isPartyInviteValid } from './party-invites'
-import type { InviteRow } from './tables'
 
 const MAX_LISTED_INVITES = 300
 

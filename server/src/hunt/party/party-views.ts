@@ -1,9 +1,14 @@
-import type { HunterSummary } from '../../../core/contract/hunter'
-import { getPartyCapacity } from '../../../core/hunts'
-import type { LfgPost, Party, PartyPreview, PostDetails } from '../../../core/hunts'
-import type { Context } from '../kernel/context'
+import type { HunterSummary } from '../../../../core/contract/hunter'
+import {
+  getPartyCapacity,
+  type LfgPost,
+  type Party,
+  type PartyPreview,
+  type PostDetails,
+} from '../../../../core/hunts'
+import type { Context } from '../../kernel/context'
+import type { PartyRecord } from '../stores'
 import { listMemberIds } from './party-record'
-import type { PartyRecord } from './stores'
 
 type Summaries = ReadonlyMap<string, HunterSummary>
 

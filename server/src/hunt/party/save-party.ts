@@ -1,12 +1,16 @@
-import { getPartyCapacity, tallyVote } from '../../../core/hunts'
-import type { Party, PartyDeparture } from '../../../core/hunts'
-import { recordCompletedHunt } from '../card/hunt-rewards'
-import type { Context } from '../kernel/context'
-import { listBlockPartnerIds } from './blocks'
+import {
+  getPartyCapacity,
+  countBallots,
+  type Party,
+  type PartyDeparture,
+} from '../../../../core/hunts'
+import { recordCompletedHunt } from '../../card/hunt-rewards'
+import type { Context } from '../../kernel/context'
+import { listBlockPartnerIds } from '../blocks'
+import type { PartyRecord } from '../stores'
 import { closePartyRoom, postPartyNotice } from './party-chat'
 import { hasMember, listMemberIds } from './party-record'
 import { loadMemberSummaries, toLfgPost, toParty } from './party-views'
-import type { PartyRecord } from './stores'
 
 export const BOARD_CHANNEL = 'lfg'
 
@@ -17,10 +21,10 @@ export interface PartyChange {
 }
 
 /** Counts the open vote and, when "Hunt complete?" has just passed, records the hunt. */
-async function settleVote(tx: Context, party: PartyRecord): Promise<PartyRecord> {
+async function resolveVote(tx: Context, party: PartyRecord): Promise<PartyRecord> {
   if (party.vote?.result !== 'pending') return party
   const now = tx.clock.now()
-  const vote = tallyVote(party.vote, listMemberIds(party), now)
+  const vote = countBallots(party.vote, listMemberIds(party), now)
   if (vote.kind !== 'huntComplete' || vote.result !== 'passed' || !party.hunt) {
     return { ...party, vote }
   }
@@ -40,7 +44,7 @@ async function settleVote(tx: Context, party: PartyRecord): Promise<PartyRecord>
   return { ...party, vote, hunt: null }
 }
 
-function stampParty(party: PartyRecord, now: number): PartyRecord {
+function updateDerivedFields(party: PartyRecord, now: number): PartyRecord {
   const memberCount = party.members.length
   return {
     ...party,
@@ -101,8 +105,8 @@ async function publishChange(
   if (hasOnlyVoteChanged(change)) return tx.events.sendToHunters(memberIds, 'vote.update', party)
 
   tx.events.sendToHunters(memberIds, 'party.update', party)
-  const leaverIds = before ? listMemberIds(before).filter((id) => !hasMember(after, id)) : []
-  tx.events.sendToHunters(leaverIds, 'party.left', {
+  const removedUserIds = before ? listMemberIds(before).filter((id) => !hasMember(after, id)) : []
+  tx.events.sendToHunters(removedUserIds, 'party.left', {
     partyId: party.id,
     version: party.version,
     reason,
@@ -116,7 +120,7 @@ async function publishChange(
 }
 
 /**
- * The only writer of parties: settles votes, stores the changes, disbands a party left empty, and
+ * The only writer of parties: resolves votes, stores the changes, disbands a party left empty, and
  * tells the members, the leavers and the board.
  */
 export async function saveParties(
@@ -126,7 +130,10 @@ export async function saveParties(
 ): Promise<Party[]> {
   const changes: PartyChange[] = []
   for (const { before, after } of requestedChanges) {
-    changes.push({ before, after: stampParty(await settleVote(tx, after), tx.clock.now()) })
+    changes.push({
+      before,
+      after: updateDerivedFields(await resolveVote(tx, after), tx.clock.now()),
+    })
   }
   await writeChanges(tx, changes)
 

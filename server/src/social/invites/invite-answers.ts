@@ -1,12 +1,12 @@
-import { ApiError } from '../../../core/contract/errors'
-import { lockHunter } from '../accounts/hunters'
-import type { Context } from '../kernel/context'
-import { addFriend } from './friends'
-import { declineGuildInvites, joinGuild } from './guild-membership'
+import { ApiError } from '../../../../core/contract/errors'
+import { lockHunter } from '../../accounts/hunters'
+import type { Context } from '../../kernel/context'
+import { addFriend } from '../friends'
+import { declineGuildInvites, joinGuild } from '../guilds/guild-membership'
+import type { InviteFilter } from '../stores'
+import type { InviteRow } from '../tables'
 import { closeInvites } from './invites'
 import { joinInvitingParty } from './party-invites'
-import type { InviteFilter } from './stores'
-import type { InviteRow } from './tables'
 
 async function findReceivedInvite(
   { stores }: Context,

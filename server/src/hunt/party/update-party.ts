@@ -1,16 +1,17 @@
-import { ApiError } from '../../../core/contract/errors'
-import type { Party } from '../../../core/hunts'
-import { runOnce } from '../accounts/run-once'
-import type { Context } from '../kernel/context'
-import { enforceRateLimit } from '../kernel/rate-limit'
+import { MINUTE_MS } from '../../../../core/common/time'
+import { ApiError } from '../../../../core/contract/errors'
+import type { Party } from '../../../../core/hunts'
+import { runOnce } from '../../accounts/run-once'
+import type { Context } from '../../kernel/context'
+import { enforceRateLimit } from '../../kernel/rate-limit'
+import type { PartyRecord } from '../stores'
 import { postPartyNotice } from './party-chat'
 import { requireOwnParty } from './party-reads'
 import { hasMember } from './party-record'
 import { loadParty } from './party-views'
 import { saveParty } from './save-party'
-import type { PartyRecord } from './stores'
 
-const ACTION_RATE_LIMITS = [{ limit: 60, windowMs: 60_000 }]
+const ACTION_RATE_LIMITS = [{ limit: 60, windowMs: MINUTE_MS }]
 
 /** A member acting on their party. */
 export interface PartyAction {

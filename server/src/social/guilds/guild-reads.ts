@@ -1,9 +1,8 @@
-import type { Guild } from '../../../core/contract/social'
-import { compareBySeniority } from '../../../core/social/guild-roles'
-import type { GuildRole } from '../../../core/social/guild-roles'
-import type { Context } from '../kernel/context'
-import { listHuntersWithPresence } from './hunters'
-import type { GuildMemberRow, GuildRow } from './tables'
+import type { Guild } from '../../../../core/contract/social'
+import { compareBySeniority, type GuildRole } from '../../../../core/social/guild-roles'
+import type { Context } from '../../kernel/context'
+import { listHuntersWithPresence } from '../hunters'
+import type { GuildMemberRow, GuildRow } from '../tables'
 
 export type GuildMemberRecord = GuildMemberRow & { role: GuildRole }
 

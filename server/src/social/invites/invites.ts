@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto'
-import { DAY_MS } from '../../../core/common/time'
-import { ApiError } from '../../../core/contract/errors'
-import type { Account } from '../../../core/contract/hunter'
-import type { AppNotification } from '../../../core/contract/notification'
-import type { InviteKind } from '../../../core/contract/social'
-import type { Context } from '../kernel/context'
-import { enforceRateLimit } from '../kernel/rate-limit'
-import type { RateLimitRule } from '../kernel/stores'
-import { lockHunterPair } from './hunters'
-import type { InviteFilter } from './stores'
-import type { InviteRow } from './tables'
 
-const MINUTE_MS = 60_000
+import { DAY_MS, MINUTE_MS } from '../../../../core/common/time'
+import { ApiError } from '../../../../core/contract/errors'
+import type { Account } from '../../../../core/contract/hunter'
+import type { AppNotification } from '../../../../core/contract/notification'
+import type { InviteKind } from '../../../../core/contract/social'
+import type { Context } from '../../kernel/context'
+import { enforceRateLimit } from '../../kernel/rate-limit'
+import type { RateLimitRule } from '../../kernel/stores'
+import { lockHunterPair } from '../hunters'
+import type { InviteFilter } from '../stores'
+import type { InviteRow } from '../tables'
+
 const SENDER_RATE_LIMITS = [
   { limit: 60, windowMs: MINUTE_MS },
   { limit: 300, windowMs: DAY_MS },

@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto'
-import { ApiError } from '../../../core/contract/errors'
+
+import { ApiError } from '../../../../core/contract/errors'
 import {
   castBallot,
   HUNT_COMPLETE_QUESTION,
   isVoteOpen,
   VOTE_DURATION_MS,
-} from '../../../core/hunts'
-import type { Party, Vote } from '../../../core/hunts'
-import type { Context } from '../kernel/context'
-import { assertTextAllowed } from '../moderation/text-filter'
-import { updateParty, updatePartyOnce } from './update-party'
-import type { PartyAction } from './update-party'
+  type Party,
+  type Vote,
+} from '../../../../core/hunts'
+import type { Context } from '../../kernel/context'
+import { assertTextAllowed } from '../../moderation/text-filter'
+import { updateParty, updatePartyOnce, type PartyAction } from './update-party'
 
 /** A null `question` asks "Hunt complete?", with the starter's ballot counted as a yes. */
 export function startVote(
