@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 
+import { COSMETIC_SLOTS } from '../../../../core/progression'
 import { LoadingView, Notice } from '../../../components/molecules'
 import { usePurchasedIds } from '../../../features/card/use-cosmetics'
 import { useIsOffline } from '../../../features/connection'
@@ -25,7 +26,7 @@ export function PurchasesLoader({ account, children }: PurchasesLoaderProps): Re
         message="Couldn’t check which items you bought."
         action={isOffline ? undefined : { label: 'Retry', onPress: () => void refetch() }}
       />
-      {children(Object.values(account.equipped).filter((itemId) => itemId !== null))}
+      {children(COSMETIC_SLOTS.flatMap((slot) => account.equipped[slot] ?? []))}
     </>
   )
 }
