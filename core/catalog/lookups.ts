@@ -10,7 +10,7 @@ export function createGroupLookup<T, K>(
   return (key) => getGroups().get(key) ?? []
 }
 
-export interface Table<T> {
+interface Table<T> {
   list: () => readonly T[]
   find: (id: string) => T | undefined
   /** Throws if no record has `id`. */
