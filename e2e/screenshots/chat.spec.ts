@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 
 import appConfig from '../../app.json'
-import appConfig from '../../app.json'
 import { encodeBuildCode } from '../../core/builds/code'
 import { getDirectRoomId, getGuildRoomId } from '../../core/chat/room-id'
 import { MAX_MESSAGES_PER_MINUTE } from '../../core/contract/chat'
