@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os')
+
 /** Packages that ship ES modules or worklets, and that the presets do not transform. */
 const TRANSFORMED_PACKAGES =
   'lucide-react-native|@shopify/flash-list|react-error-boundary|@notifee|@gorhom/bottom-sheet'
@@ -39,5 +41,8 @@ const nodeProject = {
 
 module.exports = {
   projects: [nodeProject, createAppProject('ios'), createAppProject('android')],
+  // Jest's default would leave one of two cores idle, and exhaust PostgreSQL's connections on many.
+  maxWorkers: Math.min(4, availableParallelism()),
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 60_000,
 }
