@@ -11,7 +11,7 @@ import type {
   PickerSortOrder,
 } from '../../../features/builds/picker-filters'
 import type { PickerOption } from '../../../features/builds/picker-options'
-import { SkillPickerSheet } from '../../compendium/shared/SkillPickerSheet'
+import { SkillPickerSheet } from '../../compendium/pickers/SkillPickerSheet'
 
 const SOCKET_OPTIONS: SheetOption<number | null>[] = [
   { value: null, label: 'Any slots' },

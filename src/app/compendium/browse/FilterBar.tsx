@@ -9,7 +9,7 @@ import { CATEGORIES } from '../../../features/compendium/browse/categories'
 import { FILTERS, type FilterKey } from '../../../features/compendium/browse/filters'
 import { listFilterOptions, type Listing } from '../../../features/compendium/browse/listing'
 import { SORTS } from '../../../features/compendium/browse/sorts'
-import { SkillPickerSheet } from '../shared/SkillPickerSheet'
+import { SkillPickerSheet } from '../pickers/SkillPickerSheet'
 import { FilterOptionGlyph } from './FilterOptionGlyph'
 
 interface FilterBarProps {

@@ -12,7 +12,7 @@ import { getSkill, SOCKET_TYPES, type SkillLevel } from '../../../../core/catalo
 import { SocketMark } from '../../../components/art'
 import { Pips, Text } from '../../../components/atoms'
 import { Row, RowGroup, Section, Stepper } from '../../../components/molecules'
-import { SkillPickerSheet } from '../../compendium/shared/SkillPickerSheet'
+import { SkillPickerSheet } from '../../compendium/pickers/SkillPickerSheet'
 
 const SOCKET_LABELS = { weapon: 'Weapon slot', armor: 'Armor slot' }
 

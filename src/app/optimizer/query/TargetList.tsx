@@ -8,7 +8,7 @@ import { getTargetLevel, listTargetSkillIds, MAX_SKILL_TARGETS } from '../../../
 import { Icon, IconButton, Pips, Text, Touchable } from '../../../components/atoms'
 import { RowGroup, Stepper } from '../../../components/molecules'
 import { addTarget, updateTarget, useQueryStore } from '../../../features/optimizer/query-store'
-import { SkillPickerSheet } from '../../compendium/shared/SkillPickerSheet'
+import { SkillPickerSheet } from '../../compendium/pickers/SkillPickerSheet'
 import { SuggestedSkills } from './SuggestedSkills'
 
 const TargetRow = memo(function TargetRow({ skill, level }: { skill: Skill; level: number }) {
