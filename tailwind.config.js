@@ -6,11 +6,26 @@ const roleColors = Object.keys(palettes.whetstone.light).map((role) => [
   `var(--${role})`,
 ])
 
+/** Each adds a reset or default variables to every element, and the app uses none of their classes. */
+const DISABLED_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'preflight',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+]
+
 module.exports = {
   content: [`${__dirname}/src/**/*.{ts,tsx}`],
   darkMode: 'class',
-  // Phones have no CSS reset, so the browser preview must not depend on one.
-  corePlugins: { preflight: false },
+  corePlugins: Object.fromEntries(DISABLED_PLUGINS.map((name) => [name, false])),
   presets: [require('nativewind/preset')],
   theme: {
     colors: { transparent: 'transparent', ...Object.fromEntries(roleColors) },
