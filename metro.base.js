@@ -5,6 +5,8 @@ const { withNativeWind } = require('nativewind/metro')
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot)
   config.watchFolders = [__dirname]
+  // Metro's default leaves one of two cores idle.
+  config.maxWorkers = Math.max(config.maxWorkers, 2)
   // Inline requires defer each screen and catalog table until its first use.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
