@@ -21,12 +21,13 @@ export function RowLabel({
   icon,
   leading,
   isDestructive,
-}: RowLabelProps): ReactElement {
+  className = '',
+}: RowLabelProps & { className?: string }): ReactElement {
   return (
     <>
       {icon && <Icon source={icon} tone={isDestructive ? 'danger' : 'brand'} />}
       {leading}
-      <View className="flex-1">
+      <View className={`flex-1 ${className}`}>
         <Text variant="label" tone={isDestructive ? 'danger' : 'default'}>
           {title}
         </Text>
@@ -57,7 +58,8 @@ export function Row({
 }: RowProps): ReactElement {
   const content = (
     <>
-      <RowLabel {...labelProps} />
+      {/* With large text, the value wraps before the title breaks inside a word. */}
+      <RowLabel {...labelProps} className={value && !trailing ? 'min-w-[42%]' : ''} />
       {value ? (
         <Text tone="muted" className="max-w-[55%] text-right">
           {value}
