@@ -25,7 +25,11 @@ export function RowLabel({
 }: RowLabelProps & { className?: string }): ReactElement {
   return (
     <>
-      {icon && <Icon source={icon} tone={isDestructive ? 'danger' : 'brand'} />}
+      {icon && (
+        <View className="shrink-0">
+          <Icon source={icon} tone={isDestructive ? 'danger' : 'brand'} />
+        </View>
+      )}
       {leading}
       <View className={`flex-1 ${className}`}>
         <Text variant="label" tone={isDestructive ? 'danger' : 'default'}>
