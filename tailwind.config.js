@@ -29,18 +29,10 @@ module.exports = {
   presets: [require('nativewind/preset')],
   theme: {
     colors: { transparent: 'transparent', ...Object.fromEntries(roleColors) },
-    // Android selects a bundled font's weight by family name, so weights are families.
+    // `Text` sets the font; its variants are in src/components/atoms/Text/variants.ts.
+    fontFamily: {},
+    fontSize: {},
     fontWeight: {},
-    fontFamily: { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' },
-    fontSize: {
-      micro: ['11px', '14px'],
-      caption: ['12px', '16px'],
-      body: ['14px', '20px'],
-      subtitle: ['16px', '22px'],
-      title: ['18px', '24px'],
-      heading: ['22px', '28px'],
-      display: ['32px', '38px'],
-    },
     extend: { borderRadius: { note: '8px', input: '10px', card: '14px', sheet: '20px' } },
   },
 }

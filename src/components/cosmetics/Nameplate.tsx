@@ -36,7 +36,6 @@ export const Nameplate = memo(function Nameplate({
   const textProps = {
     variant: isLarge && countCharacters(name) <= MAX_LARGE_TYPE_CHARACTERS ? 'title' : 'label',
     numberOfLines: isLarge ? 2 : 1,
-    className: 'shrink',
   } as const
   if (!isCosmeticId('banner', bannerId)) return <Text {...textProps}>{name}</Text>
 

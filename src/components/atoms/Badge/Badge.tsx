@@ -34,7 +34,7 @@ export function Badge({
       className={`max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1 ${WASH_CLASSES[tone]} ${className}`}
     >
       {leading}
-      <Text variant="caption" weight="semibold" tone={tone} numberOfLines={1} className="shrink">
+      <Text variant="caption" weight="semibold" tone={tone} numberOfLines={1}>
         {label}
       </Text>
     </View>

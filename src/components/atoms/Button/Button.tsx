@@ -45,11 +45,7 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 rounded-full px-4 ${size === 'regular' ? 'py-3' : 'py-2'} ${containerClass} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       {isBusy ? <Spinner tone={tone} /> : icon && <Icon source={icon} size={18} tone={tone} />}
-      <Text
-        variant={size === 'regular' ? 'subtitle' : 'label'}
-        tone={tone}
-        className="shrink text-center"
-      >
+      <Text variant={size === 'regular' ? 'subtitle' : 'label'} tone={tone} className="text-center">
         {label}
       </Text>
     </Touchable>

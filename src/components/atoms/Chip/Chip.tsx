@@ -41,7 +41,7 @@ export function Chip({
         className={`min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${isSelected ? 'border-brand bg-brand-wash' : 'border-border bg-surface'}`}
       >
         {leading}
-        <Text variant="caption" weight="semibold" tone={tone} numberOfLines={1} className="shrink">
+        <Text variant="caption" weight="semibold" tone={tone} numberOfLines={1}>
           {label}
         </Text>
         {trailingIcon && <Icon source={trailingIcon} size={14} tone={tone} />}

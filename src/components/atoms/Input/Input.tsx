@@ -2,14 +2,17 @@ import type { ReactElement, Ref } from 'react'
 import { TextInput, type TextInputProps } from 'react-native'
 
 import { useTheme } from '../../../theme'
-import { MAX_FONT_SCALE } from '../Text/variants'
+import { FONT_FAMILIES, MAX_FONT_SCALE } from '../Text/variants'
+
+/** No line height: iOS shifts the text of a single-line input that has one. */
+const FONT_STYLE = { fontFamily: FONT_FAMILIES.regular, fontSize: 16 }
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>
 }
 
 /** A themed text input without a frame. */
-export function Input({ className = '', ...inputProps }: InputProps): ReactElement {
+export function Input({ className = '', style, ...inputProps }: InputProps): ReactElement {
   const { colors, mode } = useTheme()
   return (
     <TextInput
@@ -17,8 +20,8 @@ export function Input({ className = '', ...inputProps }: InputProps): ReactEleme
       cursorColor={colors.brand}
       keyboardAppearance={mode}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      // No line height: iOS shifts the text of a single-line input that has one.
-      className={`min-h-11 min-w-0 font-regular text-[16px] text-text outline-none ${className}`}
+      style={[FONT_STYLE, style]}
+      className={`min-h-11 min-w-0 text-text outline-none ${className}`}
       {...inputProps}
     />
   )

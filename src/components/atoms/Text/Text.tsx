@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react'
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
 
 import { useTheme } from '../../../theme'
+import { getTextStyle } from './text-styles'
 import {
   MAX_FONT_SCALE,
-  TEXT_VARIANTS,
   TONE_ROLES,
-  WEIGHT_CLASSES,
   type TextVariant,
   type TextWeight,
   type Tone,
 } from './variants'
+
+/** On a phone, text in a row overflows instead of wrapping unless it may shrink. */
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1, minWidth: 0 } })
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
@@ -28,23 +30,21 @@ export function Text({
   tone = 'default',
   isTabular = false,
   isFixedSize = false,
-  className = '',
+  className,
   style,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme()
-  const { sizeClass, weight: defaultWeight } = TEXT_VARIANTS[variant]
+  const textStyle = getTextStyle(variant, weight, colors[TONE_ROLES[tone]], isTabular)
+  // NativeWind wraps each element in a stateful component, which text without classes can skip.
+  const styleProps = className
+    ? { className: `min-w-0 shrink ${className}`, style: [textStyle, style] }
+    : { cssInterop: false, style: [textStyle, styles.shrinkable, style] }
   return (
     <NativeText
       allowFontScaling={!isFixedSize}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      // On a phone, text in a row overflows instead of wrapping unless it may shrink.
-      className={`min-w-0 shrink ${sizeClass} ${WEIGHT_CLASSES[weight ?? defaultWeight]} ${className}`}
-      style={[
-        { color: colors[TONE_ROLES[tone]] },
-        isTabular && { fontVariant: ['tabular-nums'] },
-        style,
-      ]}
+      {...styleProps}
       {...textProps}
     />
   )

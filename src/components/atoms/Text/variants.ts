@@ -1,18 +1,19 @@
-export const WEIGHT_CLASSES = {
-  regular: 'font-regular',
-  semibold: 'font-semibold',
-  bold: 'font-bold',
+/** Android selects a bundled font's weight by family name, so weights are families. */
+export const FONT_FAMILIES = {
+  regular: 'Inter-Regular',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
 } as const
 
 export const TEXT_VARIANTS = {
-  micro: { sizeClass: 'text-micro', weight: 'regular' },
-  caption: { sizeClass: 'text-caption', weight: 'regular' },
-  body: { sizeClass: 'text-body', weight: 'regular' },
-  label: { sizeClass: 'text-body', weight: 'semibold' },
-  subtitle: { sizeClass: 'text-subtitle', weight: 'semibold' },
-  title: { sizeClass: 'text-title', weight: 'semibold' },
-  heading: { sizeClass: 'text-heading', weight: 'bold' },
-  display: { sizeClass: 'text-display', weight: 'bold' },
+  micro: { fontSize: 11, lineHeight: 14, weight: 'regular' },
+  caption: { fontSize: 12, lineHeight: 16, weight: 'regular' },
+  body: { fontSize: 14, lineHeight: 20, weight: 'regular' },
+  label: { fontSize: 14, lineHeight: 20, weight: 'semibold' },
+  subtitle: { fontSize: 16, lineHeight: 22, weight: 'semibold' },
+  title: { fontSize: 18, lineHeight: 24, weight: 'semibold' },
+  heading: { fontSize: 22, lineHeight: 28, weight: 'bold' },
+  display: { fontSize: 32, lineHeight: 38, weight: 'bold' },
 } as const
 
 /** Maps each foreground tone to its color role. */
@@ -35,5 +36,5 @@ export const TONE_ROLES = {
 export const MAX_FONT_SCALE = 1.3
 
 export type TextVariant = keyof typeof TEXT_VARIANTS
-export type TextWeight = keyof typeof WEIGHT_CLASSES
+export type TextWeight = keyof typeof FONT_FAMILIES
 export type Tone = keyof typeof TONE_ROLES

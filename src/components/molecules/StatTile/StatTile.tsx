@@ -31,13 +31,7 @@ export function StatTile({
       </Text>
       <View className="flex-row items-center gap-1.5">
         {leading}
-        <Text
-          variant="title"
-          weight="bold"
-          tone={tone}
-          style={color ? { color } : undefined}
-          className="shrink"
-        >
+        <Text variant="title" weight="bold" tone={tone} style={color ? { color } : undefined}>
           {value}
         </Text>
       </View>
