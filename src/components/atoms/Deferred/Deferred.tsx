@@ -1,14 +1,22 @@
-import { useDeferredValue, type ReactNode } from 'react'
+import { startTransition, useEffect, useState, type ReactNode } from 'react'
 
-/** Renders `children` after the first frame, in the background. For content that starts off screen. */
-export function Deferred({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) ? children : null
+/** Not `useDeferredValue`, which skips its initial value inside a render that is itself deferred. */
+function useIsPastFirstRender(): boolean {
+  const [isPastFirstRender, setIsPastFirstRender] = useState(false)
+  useEffect(() => startTransition(() => setIsPastFirstRender(true)), [])
+  return isPastFirstRender
 }
 
-/** The first `initialCount` items in the first frame, and all of them after it. */
+/** Renders `children` in the background, once what surrounds them is on screen. */
+export function Deferred({ children }: { children: ReactNode }): ReactNode {
+  return useIsPastFirstRender() ? children : null
+}
+
+/** The first `initialCount` items in the first render, and all of them after it. */
 export function useDeferredTail<Item>(
   items: readonly Item[],
   initialCount: number,
 ): readonly Item[] {
-  return useDeferredValue(true, items.length <= initialCount) ? items : items.slice(0, initialCount)
+  const isComplete = useIsPastFirstRender() || items.length <= initialCount
+  return isComplete ? items : items.slice(0, initialCount)
 }

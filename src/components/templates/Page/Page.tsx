@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useTheme } from '../../../theme'
+import { Deferred } from '../../atoms'
 import { useBottomInset } from '../tab-bar-geometry'
 import { PageHeader, type PageHeaderProps } from './PageHeader'
 
@@ -16,7 +17,24 @@ export interface PageProps extends PageHeaderProps {
   footer?: ReactNode
 }
 
-/** The shell of every screen. Its body fills the remaining space without scrolling or gutters. */
+function PageFooter({ children }: { children: ReactNode }): ReactElement {
+  const bottomInset = useBottomInset()
+  return (
+    <KeyboardStickyView offset={{ opened: bottomInset - FOOTER_KEYBOARD_GAP }}>
+      <View
+        className="gap-2 border-t border-raised bg-page px-4 pt-2.5"
+        style={{ paddingBottom: bottomInset }}
+      >
+        {children}
+      </View>
+    </KeyboardStickyView>
+  )
+}
+
+/**
+ * The shell of every screen. Its body fills the remaining space without scrolling or gutters. A
+ * screen starts to slide in at its first render, so all but the header renders during the slide.
+ */
 export function Page({
   toolbar,
   footer,
@@ -25,29 +43,25 @@ export function Page({
 }: PageProps & { children: ReactNode }): ReactElement {
   const { Backdrop } = useTheme()
   const insets = useSafeAreaInsets()
-  const bottomInset = useBottomInset()
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
       {Backdrop && (
-        <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
-          <Backdrop />
-        </View>
+        <Deferred>
+          <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
+            <Backdrop />
+          </View>
+        </Deferred>
       )}
       <PageHeader {...headerProps} />
-      {toolbar ? (
-        <View className={`gap-1 px-4 pb-1 ${headerProps.subtitle ? 'pt-1.5' : ''}`}>{toolbar}</View>
-      ) : null}
-      <View className="flex-1">{children}</View>
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset - FOOTER_KEYBOARD_GAP }}>
-          <View
-            className="gap-2 border-t border-raised bg-page px-4 pt-2.5"
-            style={{ paddingBottom: bottomInset }}
-          >
-            {footer}
+      <Deferred>
+        {toolbar ? (
+          <View className={`gap-1 px-4 pb-1 ${headerProps.subtitle ? 'pt-1.5' : ''}`}>
+            {toolbar}
           </View>
-        </KeyboardStickyView>
-      ) : null}
+        ) : null}
+        <View className="flex-1">{children}</View>
+        {footer ? <PageFooter>{footer}</PageFooter> : null}
+      </Deferred>
     </View>
   )
 }
