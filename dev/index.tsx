@@ -1,3 +1,5 @@
+import './phone/covered-screens.css'
+
 import { registerRootComponent } from 'expo'
 import type { ReactElement } from 'react'
 import { Platform, View } from 'react-native'
@@ -19,12 +21,11 @@ import { DEV_SERVER_URL, SERVER_URL } from './phone/server-url'
 
 const App = createApp(
   applyPhoneConditions({
-    ...createDeviceServices(),
+    ...(Platform.OS === 'web' ? createBrowserServices() : createDeviceServices()),
     ...createServerServices(SERVER_URL),
     billing: localBillingService,
     push: localPushService,
     communityUrl: process.env.EXPO_PUBLIC_COMMUNITY_URL ?? 'https://community.example.test',
-    ...(Platform.OS === 'web' && createBrowserServices()),
   }),
 )
 

@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import NetInfo from '@react-native-community/netinfo'
+import {
+  addEventListener as addNetInfoListener,
+  configure as configureNetInfo,
+} from '@react-native-community/netinfo'
 import { isDevice } from 'expo-device'
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
 import { AppState } from 'react-native'
@@ -8,16 +11,15 @@ import type { AppStateMonitor, DeviceServices, NetworkMonitor } from '../ports'
 import { fileExporter } from './file-exporter'
 import { createNotifeeNotifier } from './notifee-notifier'
 
-function createNetworkMonitor(): NetworkMonitor {
+export function createNetworkMonitor(): NetworkMonitor {
   // The default reachability check polls a third-party host on iOS.
-  NetInfo.configure({ reachabilityShouldRun: () => false })
+  configureNetInfo({ reachabilityShouldRun: () => false })
   return {
-    subscribe: (listener) =>
-      NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+    subscribe: (listener) => addNetInfoListener((state) => listener(state.isConnected !== false)),
   }
 }
 
-const appState: AppStateMonitor = {
+export const appState: AppStateMonitor = {
   isForeground: () => AppState.currentState === 'active',
   subscribe(listener) {
     const subscription = AppState.addEventListener('change', (state) =>
