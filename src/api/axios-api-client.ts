@@ -1,6 +1,6 @@
-import axios from 'axios'
-import type { AxiosRequestConfig } from 'axios'
+import { create as createAxios, type AxiosRequestConfig } from 'axios'
 
+import { memoize } from '../../core/common/memoize'
 import { routes } from '../../core/contract'
 import { ApiError, hasErrorCode, type ErrorBody } from '../../core/contract/errors'
 import { buildHttpRequest } from '../../core/contract/wire'
@@ -11,11 +11,14 @@ const RETRY_DELAY_MS = 300
 
 /** Retries an unanswered request once. Every route is safe to repeat. */
 export function createAxiosApiClient(serverUrl: string, timeoutMs = REQUEST_TIMEOUT_MS): ApiClient {
-  const http = axios.create({ baseURL: serverUrl, timeout: timeoutMs, validateStatus: null })
+  // Created by the first request, so that axios does not load during start-up.
+  const getHttp = memoize(() =>
+    createAxios({ baseURL: serverUrl, timeout: timeoutMs, validateStatus: null }),
+  )
 
   async function sendRequest<Output>(config: AxiosRequestConfig): Promise<Output> {
     // An axios error holds the request's headers and body, so it is not kept as a cause.
-    const { status, headers, data } = await http
+    const { status, headers, data } = await getHttp()
       .request<{ error?: ErrorBody } | null>(config)
       .catch(() => {
         throw new ApiError('unavailable')

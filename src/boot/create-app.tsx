@@ -8,12 +8,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 
+import { memoize } from '../../core/common/memoize'
 import { AppTheme } from '../app/card/AppTheme'
 import { CrashScreen } from '../app/shell/CrashScreen'
 import { queryClient } from '../features/connection'
+import { scheduleSteps } from '../features/device/schedule-steps'
+import { IsStartUpCompleteContext } from '../navigation/AfterStartUp'
 import { NavigationRoot } from '../navigation/NavigationRoot'
 import { registerServices, type Services } from '../services'
-import { startApp } from './start-app'
+import { finishAppStart, startApp } from './start-app'
 import { scheduleWarmUp } from './warm-up'
 
 /** Starts the app on the given services and returns its root component. */
@@ -21,16 +24,24 @@ export function createApp(services: Services): ComponentType {
   registerServices(services)
   void preventAutoHideAsync()
   const started = startApp()
+  // Android mounts the root again when it recreates the activity.
+  const finishStartOnce = memoize(finishAppStart)
 
   return function App() {
     const [isStarted, setIsStarted] = useState(false)
+    const [isStartUpComplete, setIsStartUpComplete] = useState(false)
+
+    useEffect(() => void started.then(() => setIsStarted(true)), [])
 
     useEffect(() => {
-      if (isStarted) hideSplashScreen()
-      else void started.then(() => setIsStarted(true))
+      if (!isStarted) return
+      return scheduleSteps([
+        hideSplashScreen,
+        () => finishStartOnce().then(() => setIsStartUpComplete(true)),
+      ])
     }, [isStarted])
 
-    useEffect(() => (isStarted ? scheduleWarmUp() : undefined), [isStarted])
+    useEffect(() => (isStartUpComplete ? scheduleWarmUp() : undefined), [isStartUpComplete])
 
     if (!isStarted) return null
     return (
@@ -40,7 +51,9 @@ export function createApp(services: Services): ComponentType {
             <AppTheme>
               <ErrorBoundary FallbackComponent={CrashScreen}>
                 <QueryClientProvider client={queryClient}>
-                  <NavigationRoot />
+                  <IsStartUpCompleteContext value={isStartUpComplete}>
+                    <NavigationRoot />
+                  </IsStartUpCompleteContext>
                 </QueryClientProvider>
               </ErrorBoundary>
             </AppTheme>

@@ -1,4 +1,4 @@
-import BottomSheet from '@gorhom/bottom-sheet'
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { useForm } from 'react-hook-form'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
@@ -7,13 +7,10 @@ import { getGearIndex } from '../../core/optimizer'
 import { scheduleSteps } from '../features/device/schedule-steps'
 import { formatClockTime } from '../features/formatting/dates'
 
-/** Leaves the first screen time to finish loading. */
-const START_DELAY_MS = 500
-
 /** First uses that take a frame or more. With inline requires, naming an import loads it. */
 const STEPS = [
   () => KeyboardAwareScrollView,
-  () => BottomSheet,
+  () => BottomSheetScrollView,
   () => useForm,
   () => formatClockTime(0),
   () => getGearIndex(),
@@ -22,5 +19,5 @@ const STEPS = [
 
 /** Does the work that would otherwise delay a first tap. Returns a function that cancels the rest. */
 export function scheduleWarmUp(): () => void {
-  return scheduleSteps(STEPS, START_DELAY_MS)
+  return scheduleSteps(STEPS)
 }

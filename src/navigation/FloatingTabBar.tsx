@@ -7,6 +7,7 @@ import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-rea
 import { Icon, Text, Touchable } from '../components/atoms'
 import { TAB_BAR_HEIGHT, useBottomInset } from '../components/templates'
 import { useTheme } from '../theme'
+import { AfterStartUp } from './AfterStartUp'
 import { TABS } from './areas'
 
 const SLIDE_DURATION_MS = 240
@@ -76,7 +77,9 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
               </Text>
               {Badge && (
                 <View className="absolute left-1/2 top-0 min-w-7 items-center">
-                  <Badge />
+                  <AfterStartUp>
+                    <Badge />
+                  </AfterStartUp>
                 </View>
               )}
             </Touchable>

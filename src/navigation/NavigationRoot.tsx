@@ -3,8 +3,9 @@ import { useMemo, type ReactElement } from 'react'
 
 import { ConfirmationHost } from '../app/shell/ConfirmationHost'
 import { ToastHost } from '../app/shell/ToastHost'
-import { ModalHost } from '../components/organisms'
+import { ModalHost, SheetPreloader } from '../components/organisms'
 import { useTheme } from '../theme'
+import { AfterStartUp } from './AfterStartUp'
 import { APP_AREAS } from './areas'
 import { linking } from './linking'
 import { RootStack } from './RootStack'
@@ -27,7 +28,10 @@ export function NavigationRoot(): ReactElement {
     >
       <ModalHost>
         <RootStack />
-        {APP_AREAS.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
+        <AfterStartUp>
+          {APP_AREAS.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
+          <SheetPreloader />
+        </AfterStartUp>
         <ConfirmationHost />
       </ModalHost>
       <ToastHost />

@@ -97,6 +97,7 @@ test('a tap on a notification opens its screen', async () => {
 
 test('returning from the background opens a new connection', async () => {
   await signIn('wren')
+  await launchApp()
   const { epoch } = useConnectionStore.getState()
   const subscriptions = jest.mocked(AppState.addEventListener).mock.calls
   for (const state of ['background', 'active']) {
@@ -122,7 +123,7 @@ describe('a screen reader', () => {
       collapsable: false,
       importantForAccessibility: 'no-hide-descendants',
     })
-    expect(within(coveredPage).getByText('Comfy hammer', { hidden: true })).toBeOnTheScreen()
+    expect(within(coveredPage).getByText('Your builds', { hidden: true })).toBeOnTheScreen()
   })
 
   test('announces the error of a field', async () => {

@@ -12,7 +12,12 @@ async function refreshAccount(): Promise<void> {
   else applyAccount(account)
 }
 
-export async function startAccount(): Promise<void> {
+export async function restoreAccount(): Promise<void> {
+  // The builds must load even when the session cannot be read.
+  await restoreSession().finally(startBuildSync)
+}
+
+export function connectAccount(): void {
   onServerEvent('account.update', applyAccount)
   // On a failure the cached account stays on screen until the next connection.
   onConnected(() => void refreshAccount().catch(() => {}))
@@ -20,6 +25,4 @@ export async function startAccount(): Promise<void> {
     if (isConnected) void revokeSignedOutSessions()
   })
   startConnection()
-  // The builds must load even when the session cannot be read.
-  await restoreSession().finally(startBuildSync)
 }

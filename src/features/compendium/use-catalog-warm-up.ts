@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
 
 import { CATALOG_KINDS, listEntries, type CatalogKind } from '../../../core/catalog'
 import { prepareSearch } from '../../../core/catalog/search'
@@ -10,12 +10,15 @@ function preparePages(kind: CatalogKind): void {
   listEntries(kind).slice(0, 1).forEach(buildPage)
 }
 
+function scheduleCatalogWarmUp(): () => void {
+  return scheduleSteps(
+    [prepareSearch, preparePages].flatMap((prepare) =>
+      CATALOG_KINDS.map((kind) => () => prepare(kind)),
+    ),
+  )
+}
+
 /** Indexes in small steps after the screen appears, so that no tap or keystroke waits for an index. */
 export function useCatalogWarmUp(): void {
-  useEffect(() => {
-    const steps = [prepareSearch, preparePages].flatMap((prepare) =>
-      CATALOG_KINDS.map((kind) => () => prepare(kind)),
-    )
-    return scheduleSteps(steps)
-  }, [])
+  useFocusEffect(scheduleCatalogWarmUp)
 }

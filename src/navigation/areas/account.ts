@@ -1,7 +1,7 @@
 import { NewAccountScreen } from '../../app/account/sign-in/NewAccountScreen'
 import { SignInCodeScreen } from '../../app/account/sign-in/SignInCodeScreen'
 import { SignInScreen } from '../../app/account/sign-in/SignInScreen'
-import { startAccount } from '../../features/account/start-account'
+import { connectAccount, restoreAccount } from '../../features/account/start-account'
 import type { AppArea } from '../app-area'
 
 export const accountArea: AppArea = {
@@ -10,5 +10,6 @@ export const accountArea: AppArea = {
     SignInCode: () => SignInCodeScreen,
     NewAccount: () => NewAccountScreen,
   },
-  start: startAccount,
+  start: restoreAccount,
+  finishStart: connectAccount,
 }

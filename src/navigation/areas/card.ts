@@ -34,9 +34,7 @@ export const cardArea: AppArea = {
     Credits: () => CreditsScreen,
     DeleteAccount: () => DeleteAccountScreen,
   },
-  start() {
-    subscribeToProgression()
-    return loadAppearance()
-  },
+  start: loadAppearance,
+  finishStart: () => void subscribeToProgression(),
   Overlay: CardOverlay,
 }

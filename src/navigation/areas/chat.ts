@@ -10,5 +10,5 @@ import type { AppArea } from '../app-area'
 export const chatArea: AppArea = {
   screens: { ChatRoom: () => ChatRoomScreen, ModerationQueue: () => ModerationScreen },
   tab: { name: 'Chat', icon: MessageCircle, getScreen: () => ChatScreen, Badge: ChatTabBadge },
-  start: () => void startChat(),
+  finishStart: () => void startChat(),
 }

@@ -9,5 +9,5 @@ import type { AppArea } from '../app-area'
 export const compendiumArea: AppArea = {
   screens: { CompendiumEntry: () => EntryScreen, CompendiumList: () => ListScreen },
   tab: { name: 'Compendium', icon: BookOpen, getScreen: () => CompendiumScreen },
-  start: () => useHistoryStore.getState().loadHistory(),
+  finishStart: () => useHistoryStore.getState().loadHistory(),
 }

@@ -18,6 +18,6 @@ export const huntArea: AppArea = {
     SoloRoll: () => SoloRollScreen,
   },
   tab: { name: 'Hunt', icon: Swords, getScreen: () => HuntScreen, Badge: MatchIndicator },
-  start: () => startHuntSync(),
+  finishStart: () => startHuntSync(),
   Overlay: SearchOverlay,
 }

@@ -14,5 +14,5 @@ export const inventoryArea: AppArea = {
     DecorationCounts: () => DecorationCountsScreen,
     ExcludedArmor: () => ExcludedArmorScreen,
   },
-  start: loadInventory,
+  finishStart: loadInventory,
 }

@@ -4,5 +4,5 @@ import type { AppArea } from '../app-area'
 
 export const optimizerArea: AppArea = {
   screens: { Optimizer: () => OptimizerScreen },
-  start: loadQuery,
+  finishStart: loadQuery,
 }

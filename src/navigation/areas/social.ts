@@ -14,7 +14,7 @@ export const socialArea: AppArea = {
     CreateGuild: () => CreateGuildScreen,
     BlockedHunters: () => BlockedHuntersScreen,
   },
-  async start() {
+  async finishStart() {
     subscribeToSocialChanges()
     await startNotifications()
   },

@@ -60,12 +60,13 @@ export async function launchApp(initialUrl = null) {
   const Root = getRoot()
   render(<Root />)
   await waitFor(getNavigation)
+  if (useSessionStore.getState().token)
+    await waitFor(() => expect(useConnectionStore.getState().status).toBe('online'))
 }
 
 export async function signIn(loginName) {
   const session = await server.createSession(loginName)
   await beginSession(session)
-  await waitFor(() => expect(useConnectionStore.getState().status).toBe('online'))
   return session.account
 }
 

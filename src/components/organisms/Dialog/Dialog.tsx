@@ -1,11 +1,11 @@
+import { Portal } from '@gorhom/portal'
 import { useIsFocused } from '@react-navigation/native'
-import type { ReactElement, ReactNode } from 'react'
+import { useId, type ReactElement, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Text } from '../../atoms'
-import { ModalPortal } from '../ModalPortal'
 import { Scrim } from '../Scrim'
 import { useModalBehavior } from '../use-modal-behavior'
 
@@ -57,14 +57,18 @@ function DialogCard({
   )
 }
 
-export function Dialog(props: DialogProps): ReactElement | null {
+function OpenDialog(props: DialogProps): ReactElement {
+  const id = useId()
   // Under a screen that a link opened, the dialog hides but keeps what was typed in it.
-  const isActive = useIsFocused() && props.isVisible
+  const isActive = useIsFocused()
   useModalBehavior(isActive, props.onClose)
-  if (!props.isVisible) return null
   return (
-    <ModalPortal isActive={isActive}>
-      <DialogCard {...props} isActive={isActive} />
-    </ModalPortal>
+    <Portal>
+      <DialogCard key={id} {...props} isActive={isActive} />
+    </Portal>
   )
+}
+
+export function Dialog(props: DialogProps): ReactElement | null {
+  return props.isVisible ? <OpenDialog {...props} /> : null
 }

@@ -4,7 +4,6 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SheetFrame, type SheetVisibility } from './SheetFrame'
-import { SheetHeader } from './SheetHeader'
 
 interface SheetProps extends SheetVisibility {
   title: string
@@ -12,21 +11,20 @@ interface SheetProps extends SheetVisibility {
 }
 
 /** A sheet sized to its content, which scrolls when tall. Text entry belongs in a dialog or page. */
-export function Sheet({ title, children, isVisible, onClose }: SheetProps): ReactElement {
+export function Sheet({ children, ...frameProps }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets()
   return (
-    <SheetFrame isVisible={isVisible} onClose={onClose}>
-      <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-label={title}
-          className="gap-3 px-4"
-          style={{ paddingBottom: insets.bottom + 16 }}
+    <SheetFrame
+      {...frameProps}
+      renderBody={(onHeightChange) => (
+        <BottomSheetScrollView
+          onContentSizeChange={(_width: number, height: number) => onHeightChange(height)}
         >
-          <SheetHeader title={title} onClose={onClose} />
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </SheetFrame>
+          <View className="gap-3 px-4 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      )}
+    />
   )
 }

@@ -4,15 +4,22 @@ import { View } from 'react-native'
 
 import { IconButton, Text } from '../../atoms'
 
-export function SheetHeader({
-  title,
-  onClose,
-}: {
+/** The height with a title of one line. */
+export const MIN_SHEET_HEADER_HEIGHT = 48
+
+interface SheetHeaderProps {
   title: string
   onClose: () => void
-}): ReactElement {
+  onHeightChange: (height: number) => void
+}
+
+export function SheetHeader({ title, onClose, onHeightChange }: SheetHeaderProps): ReactElement {
   return (
-    <View className="flex-row items-center">
+    <View
+      className="flex-row items-center px-4 pb-1"
+      style={{ minHeight: MIN_SHEET_HEADER_HEIGHT }}
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+    >
       <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
         {title}
       </Text>
