@@ -1,20 +1,36 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Svg from 'react-native-svg'
 
 import { getImageAccessibilityProps, type ArtProps } from './accessibility'
 
+export const GLYPH_UNITS = 24
+
+const styles = StyleSheet.create({ canvas: { flexShrink: 0 } })
+
 interface GlyphCanvasProps extends ArtProps {
+  /** Defaults to a square. */
+  widthUnits?: number
   children: ReactNode
 }
 
-/** A square SVG with a 24 by 24 coordinate system. */
-export function GlyphCanvas({ size = 24, label, children }: GlyphCanvasProps): ReactElement {
-  return (
-    <View {...getImageAccessibilityProps(label)}>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        {children}
-      </Svg>
-    </View>
+/** An SVG that is `size` dp and `GLYPH_UNITS` units high. */
+export function GlyphCanvas({
+  size = 24,
+  widthUnits = GLYPH_UNITS,
+  label,
+  children,
+}: GlyphCanvasProps): ReactElement {
+  const canvas = (
+    <Svg
+      aria-hidden
+      width={(size * widthUnits) / GLYPH_UNITS}
+      height={size}
+      viewBox={`0 0 ${widthUnits} ${GLYPH_UNITS}`}
+      style={styles.canvas}
+    >
+      {children}
+    </Svg>
   )
+  return label === undefined ? canvas : <View {...getImageAccessibilityProps(label)}>{canvas}</View>
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 
 import type { ResolvedSocket, Socket } from '../../../../core/builds'
-import { SocketMark } from '../../../components/art'
+import { SocketStrip } from '../../../components/art'
 
 interface SocketMarksProps {
   sockets: readonly (Socket & Partial<Pick<ResolvedSocket, 'decoration'>>)[]
@@ -10,16 +9,13 @@ interface SocketMarksProps {
 
 export function SocketMarks({ sockets }: SocketMarksProps): ReactElement {
   return (
-    <View className="flex-row gap-0.5">
-      {sockets.map(({ type, size, decoration }, slot) => (
-        <SocketMark
-          key={slot}
-          kind={type}
-          size={size}
-          color={decoration?.color}
-          label={`Size ${size} ${type} slot`}
-        />
-      ))}
-    </View>
+    <SocketStrip
+      sockets={sockets.map(({ type, size, decoration }) => ({
+        kind: type,
+        size,
+        color: decoration?.color,
+      }))}
+      label={sockets.map(({ type, size }) => `Size ${size} ${type} slot`).join(', ')}
+    />
   )
 }

@@ -3,10 +3,13 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { ELEMENT_LABELS, type HornNote, type IconColor } from '../../../../core/catalog'
-import { ElementMark, getIconColor, SocketMark } from '../../../components/art'
+import { ElementMark, getIconColor, SocketMark, SocketStrip } from '../../../components/art'
 import { Icon, Pips, Text } from '../../../components/atoms'
 import type { RowModel } from '../../../features/compendium/model'
 import { useTheme } from '../../../theme'
+
+const SOCKET_WIDTH = 20
+const MAX_STRIP_SOCKET_COUNT = 3
 
 function getNoteColor(note: HornNote): IconColor {
   return note === 'aqua' ? 'sky' : note
@@ -27,6 +30,22 @@ function SongNotes({ notes }: { notes: readonly HornNote[] }): ReactElement {
             {note.charAt(0).toUpperCase()}
           </Text>
         </View>
+      ))}
+    </View>
+  )
+}
+
+/** One piece's sockets are one strip. Those of a whole set must be able to wrap. */
+function Sockets({ type, sizes }: NonNullable<RowModel['sockets']>): ReactElement {
+  const sockets = sizes.map((size) => ({ kind: type, size, label: `Size ${size} slot` }))
+  if (sockets.length <= MAX_STRIP_SOCKET_COUNT) {
+    const label = sockets.map((socket) => socket.label).join(', ')
+    return <SocketStrip sockets={sockets} width={SOCKET_WIDTH} label={label} />
+  }
+  return (
+    <View className="max-w-full flex-row flex-wrap justify-end gap-0.5">
+      {sockets.map((socket, index) => (
+        <SocketMark key={index} {...socket} width={SOCKET_WIDTH} />
       ))}
     </View>
   )
@@ -69,24 +88,12 @@ export function RowFigures({ row }: { row: RowModel }): ReactElement | null {
               {element.value}
             </Text>
           )}
-          <Text variant="label" isTabular className="shrink text-right">
+          <Text variant="label" isTabular className="text-right">
             {value}
           </Text>
         </View>
       ) : null}
-      {sockets && sockets.sizes.length > 0 && (
-        <View className="max-w-full flex-row flex-wrap justify-end gap-0.5">
-          {sockets.sizes.map((size, index) => (
-            <SocketMark
-              key={index}
-              kind={sockets.type}
-              size={size}
-              width={20}
-              label={`Size ${size} slot`}
-            />
-          ))}
-        </View>
-      )}
+      {sockets && <Sockets {...sockets} />}
       {pips && <Pips {...pips} />}
     </View>
   )
