@@ -1,6 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native'
+import { dequal } from 'dequal'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
-import { useCallback, useEffect, useLayoutEffect, useState, type ReactElement } from 'react'
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+} from 'react'
 import { View } from 'react-native'
 
 import { EMPTY_LOADOUT, type Loadout } from '../../../core/builds'
@@ -16,6 +24,7 @@ import {
   seedTargets,
 } from '../../features/optimizer/query-store'
 import {
+  addExtraSkill,
   cancelSearches,
   resetSearches,
   runSearches,
@@ -44,7 +53,9 @@ export function OptimizerScreen({ navigation, route }: ScreenProps<'Optimizer'>)
   )
   const editorLoadout = draft?.loadout ?? EMPTY_LOADOUT
   const { request, extraSkill, ...controls } = useSearchRequest(editorLoadout)
-  const { status, items: sets, input: searchedRequest } = useSetsStore()
+  // A changed target shows at once, and the cards follow in a background render.
+  const { status, items: sets, input: searchedRequest } = useDeferredValue(useSetsStore())
+  const areSetsStale = !dequal(searchedRequest, addExtraSkill(request, extraSkill))
   const [isOptionsVisible, setIsOptionsVisible] = useState(false)
   const [inspectedSet, setInspectedSet] = useState<SetSummary | null>(null)
   const hasLongTargetList = listTargetSkillIds(request).length >= LONG_TARGET_LIST_LENGTH
@@ -116,6 +127,7 @@ export function OptimizerScreen({ navigation, route }: ScreenProps<'Optimizer'>)
               set={item}
               rank={index + 1}
               request={searchedRequest}
+              isStale={areSetsStale}
               onApply={applySet}
               onInspect={setInspectedSet}
             />

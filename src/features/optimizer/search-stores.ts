@@ -32,6 +32,14 @@ export function resetSearches(): void {
   STORES.forEach((store) => store.getState().resetTask())
 }
 
+export function addExtraSkill(
+  request: SearchRequest,
+  extraSkill: SkillLevel | null,
+): SearchRequest {
+  if (!extraSkill) return request
+  return setTargetLevel(request, getSkill(extraSkill.skillId), extraSkill.level)
+}
+
 /**
  * Finds the sets, then what still fits or, if there are none, what to relax. `extraSkill` narrows
  * only the sets, so the hunter can try one addition after another against the same targets.
@@ -47,13 +55,7 @@ export async function runSearches(
   if (!isStillFitsCurrent) stillFits.resetTask()
   useRelaxationsStore.getState().resetTask()
 
-  const isComplete = await useSetsStore
-    .getState()
-    .startTask(
-      extraSkill
-        ? setTargetLevel(request, getSkill(extraSkill.skillId), extraSkill.level)
-        : request,
-    )
+  const isComplete = await useSetsStore.getState().startTask(addExtraSkill(request, extraSkill))
   if (!isComplete) return
   if (useSetsStore.getState().items.length === 0)
     await useRelaxationsStore.getState().startTask(request)

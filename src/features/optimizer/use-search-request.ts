@@ -20,6 +20,25 @@ interface SearchRequestControls {
   applyRelaxation: (relaxation: Relaxation) => void
 }
 
+function applyRelaxation(relaxation: Relaxation, releaseWeapon: () => void): void {
+  switch (relaxation.kind) {
+    case 'target':
+      return updateTarget(getSkill(relaxation.skillId), relaxation.to)
+    case 'free-slots':
+      return updateQuery({ minFreeSlots: relaxation.to })
+    case 'combined':
+      return relaxation.changes.forEach((change) => applyRelaxation(change, releaseWeapon))
+    case 'unpin-armor':
+      return setArmorPinned(relaxation.armorId, false)
+    case 'unpin-weapon':
+      return releaseWeapon()
+    case 'allow-high-rank':
+      return updateInventory({ isLowRankOnly: false })
+    case 'transcend':
+      return updateInventory({ isTranscended: true })
+  }
+}
+
 export function useSearchRequest(editorLoadout: Loadout): SearchRequestControls {
   const query = useQueryStore()
   const inventory = useInventoryStore()
@@ -38,25 +57,6 @@ export function useSearchRequest(editorLoadout: Loadout): SearchRequestControls 
     if (choice !== 'kept') updateQuery({ weaponType: choice })
   }
 
-  function applyRelaxation(relaxation: Relaxation): void {
-    switch (relaxation.kind) {
-      case 'target':
-        return updateTarget(getSkill(relaxation.skillId), relaxation.to)
-      case 'free-slots':
-        return updateQuery({ minFreeSlots: relaxation.to })
-      case 'combined':
-        return relaxation.changes.forEach(applyRelaxation)
-      case 'unpin-armor':
-        return setArmorPinned(relaxation.armorId, false)
-      case 'unpin-weapon':
-        return chooseWeapon(request.weaponType)
-      case 'allow-high-rank':
-        return updateInventory({ isLowRankOnly: false })
-      case 'transcend':
-        return updateInventory({ isTranscended: true })
-    }
-  }
-
   return {
     request,
     extraSkill: extra?.request === request ? extra.skill : null,
@@ -67,6 +67,7 @@ export function useSearchRequest(editorLoadout: Loadout): SearchRequestControls 
     },
     clearExtraSkill: () => setExtra(null),
     chooseWeapon,
-    applyRelaxation,
+    applyRelaxation: (relaxation) =>
+      applyRelaxation(relaxation, () => chooseWeapon(request.weaponType)),
   }
 }

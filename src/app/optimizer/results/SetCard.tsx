@@ -15,6 +15,8 @@ interface SetCardProps {
   set: FoundSet
   rank: number
   request: SearchRequest
+  /** The query has changed since `request`, so the set may not meet it and cannot be chosen. */
+  isStale: boolean
   onApply: (loadout: Loadout) => void
   onInspect: (summary: SetSummary) => void
 }
@@ -77,6 +79,7 @@ export const SetCard = memo(function SetCard({
   set,
   rank,
   request,
+  isStale,
   onApply,
   onInspect,
 }: SetCardProps): ReactElement {
@@ -90,6 +93,7 @@ export const SetCard = memo(function SetCard({
     >
       <Touchable
         aria-label={`Apply set ${rank}: ${armorNames}. Free slot size ${set.freeSlotSize}, defense ${set.defense}`}
+        disabled={isStale}
         onPress={() => onApply(loadout)}
         className="gap-1.5 px-3 py-2.5"
       >
@@ -98,6 +102,7 @@ export const SetCard = memo(function SetCard({
       </Touchable>
       <Touchable
         aria-label={`Details of set ${rank}: ${weapon.name}, ${talisman.label}`}
+        disabled={isStale}
         onPress={() => onInspect(summary)}
         className="mx-3 flex-row items-center gap-1.5 border-t border-raised"
       >

@@ -6,7 +6,7 @@ import { View } from 'react-native'
 
 import { computeTotals, resolveLoadout, type Loadout } from '../../../../core/builds'
 import type { Armor } from '../../../../core/catalog'
-import { Button, IconButton, Text } from '../../../components/atoms'
+import { Button, Deferred, IconButton, Text } from '../../../components/atoms'
 import { RowGroup } from '../../../components/molecules'
 import { Sheet } from '../../../components/organisms'
 import { describePiece } from '../../../features/builds/format'
@@ -122,8 +122,10 @@ function SetDetails({
           onApply(loadout)
         }}
       />
-      <SkillCard skills={skills} />
-      <BonusSection bonuses={bonuses.filter(({ activeTier }) => activeTier)} />
+      <Deferred>
+        <SkillCard skills={skills} />
+        <BonusSection bonuses={bonuses.filter(({ activeTier }) => activeTier)} />
+      </Deferred>
     </>
   )
 }
