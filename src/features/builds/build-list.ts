@@ -7,9 +7,16 @@ import {
   type Build,
   type DamageSwitches,
 } from '../../../core/builds'
-import { findWeapon, getSkill, WEAPON_TYPE_LABELS, type WeaponType } from '../../../core/catalog'
+import {
+  findWeapon,
+  getSkill,
+  listSkills,
+  WEAPON_TYPE_LABELS,
+  type Weapon,
+  type WeaponType,
+} from '../../../core/catalog'
 import { sortByKey } from '../../../core/common/collections'
-import { memoizeByIdentity } from '../../../core/common/memoize'
+import { memoize, memoizeByIdentity } from '../../../core/common/memoize'
 import { removeAccents } from '../../../core/common/strings'
 
 export type BuildSortOrder = 'recent' | 'name' | 'effective-raw' | 'defense'
@@ -28,17 +35,31 @@ function normalizeText(text: string): string {
 // Builds are immutable, so a value derived from one lasts until an edit replaces it.
 const getNormalizedName = memoizeByIdentity((named: { name: string }) => normalizeText(named.name))
 
-const getSearchText = memoizeByIdentity((build: Build) => {
-  const resolved = resolveLoadout(build)
-  const { weapon } = resolved
-  const terms = [getNormalizedName(build)]
-  if (weapon) terms.push(getNormalizedName(weapon), WEAPON_TYPE_LABELS[weapon.type].toLowerCase())
-  sumSkillPoints(resolved).forEach((points, skillId) => {
+const getSkillNames = memoizeByIdentity((build: Build) => {
+  const names: string[] = []
+  sumSkillPoints(resolveLoadout(build)).forEach((points, skillId) => {
     const skill = getSkill(skillId)
-    if (getSkillLevel(skill, points) > 0) terms.push(getNormalizedName(skill))
+    if (getSkillLevel(skill, points) > 0) names.push(getNormalizedName(skill))
   })
-  return terms.join(' ')
+  return names.join(' ')
 })
+
+const getWeaponText = memoizeByIdentity((weapon: Weapon) =>
+  normalizeText(`${weapon.name} ${WEAPON_TYPE_LABELS[weapon.type]}`),
+)
+
+const getAllSkillNames = memoize(() => listSkills().map(getNormalizedName))
+
+/** Adding up a build's skills is the slow part, so it is skipped whenever it cannot matter. */
+function createWordMatcher(word: string): (build: Build) => boolean {
+  const isPartOfSkillName = getAllSkillNames().some((name) => name.includes(word))
+  return (build) => {
+    if (getNormalizedName(build).includes(word)) return true
+    const weapon = findWeapon(build.weaponId ?? '')
+    if (weapon && getWeaponText(weapon).includes(word)) return true
+    return isPartOfSkillName && getSkillNames(build).includes(word)
+  }
+}
 
 const getDefense = memoizeByIdentity((build: Build) => computeTotals(build).defense)
 
@@ -52,11 +73,11 @@ export function selectBuilds(
   { query, weaponType, sortOrder }: BuildListOptions,
   switches: DamageSwitches,
 ): Build[] {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean)
+  const wordMatchers = normalizeText(query).split(/\s+/).filter(Boolean).map(createWordMatcher)
   const matches = builds.filter(
     (build) =>
       (weaponType === null || findWeapon(build.weaponId ?? '')?.type === weaponType) &&
-      words.every((word) => getSearchText(build).includes(word)),
+      wordMatchers.every((matchesWord) => matchesWord(build)),
   )
   switch (sortOrder) {
     case 'recent':

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react'
+import { startTransition, useEffect, useMemo, useState } from 'react'
 
 import type { Build, DamageSwitches } from '../../../core/builds'
 import { runInSlices, type Steps } from '../../../core/optimizer'
@@ -37,7 +37,7 @@ export function useListedBuilds(
       { steps: prepareSelection(builds, options, switches) },
       { scheduler: idleScheduler, signal: run.signal },
     ).then(() => {
-      if (!run.signal.aborted) setAppliedOptions(options)
+      if (!run.signal.aborted) startTransition(() => setAppliedOptions(options))
     })
     return () => run.abort()
   }, [builds, options, appliedOptions, switches])

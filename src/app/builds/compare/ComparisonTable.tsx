@@ -39,6 +39,35 @@ function FigureCell({ figure, side }: { figure: ComparedFigure; side: 0 | 1 }): 
   )
 }
 
+function FigureSection({
+  title,
+  figures,
+}: {
+  title: string
+  figures: readonly ComparedFigure[]
+}): ReactElement {
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {figures.map((figure) => (
+          <View
+            key={figure.label}
+            accessible
+            testID="compared-figure"
+            className="min-h-10 flex-row items-center gap-1 py-1"
+          >
+            <FigureCell figure={figure} side={0} />
+            <Text variant="caption" className="w-[36%] text-center">
+              {figure.label}
+            </Text>
+            <FigureCell figure={figure} side={1} />
+          </View>
+        ))}
+      </RowGroup>
+    </Section>
+  )
+}
+
 function PieceCell({ loadout, piece }: { loadout: Loadout; piece: ResolvedPiece }): ReactElement {
   const decorationNames = piece.sockets.flatMap(({ decoration }) => decoration?.name ?? [])
   const navigation = useNavigation<RootNavigation>()
@@ -77,31 +106,14 @@ export function ComparisonTable({ left, right }: { left: Loadout; right: Loadout
     computeFigures(left, switches),
     computeFigures(right, switches),
   )
+  const [firstSection, ...otherSections] = sections.filter(({ figures }) => figures.length > 0)
   return (
     <>
-      {sections
-        .filter(({ figures }) => figures.length > 0)
-        .map(({ title, figures }) => (
-          <Section key={title} title={title}>
-            <RowGroup>
-              {figures.map((figure) => (
-                <View
-                  key={figure.label}
-                  accessible
-                  testID="compared-figure"
-                  className="min-h-10 flex-row items-center gap-1 py-1"
-                >
-                  <FigureCell figure={figure} side={0} />
-                  <Text variant="caption" className="w-[36%] text-center">
-                    {figure.label}
-                  </Text>
-                  <FigureCell figure={figure} side={1} />
-                </View>
-              ))}
-            </RowGroup>
-          </Section>
-        ))}
+      {firstSection && <FigureSection {...firstSection} />}
       <Deferred>
+        {otherSections.map((section) => (
+          <FigureSection key={section.title} {...section} />
+        ))}
         <Section title="Equipment">
           <RowGroup>
             {equipment.map(({ pieces: [leftPiece, rightPiece], isDifferent }) => (

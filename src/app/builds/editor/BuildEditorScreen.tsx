@@ -16,18 +16,14 @@ import { formatCount } from '../../../features/formatting/numbers'
 import type { ScreenProps } from '../../../navigation/routes'
 import { ShareBuildSheet } from '../../sharing/ShareBuildSheet'
 import { HeadlineFigures } from '../parts/HeadlineFigures'
-import { BonusSection } from './BonusSection'
 import { BuildNameDialog } from './BuildNameDialog'
-import { DamageSection } from './DamageSection'
-import { DecorationSection } from './DecorationSection'
-import { DefenseSection } from './DefenseSection'
 import { EditorTools } from './EditorTools'
 import { EquipmentCard } from './EquipmentCard'
-import { SkillCard } from './SkillCard'
+import { TotalsSections } from './TotalsSections'
 
 export function BuildEditorScreen({ navigation }: ScreenProps<'BuildEditor'>): ReactElement {
   const { draft, undoStack, undoEdit, renameDraft } = useDraftStore()
-  const { loadout, totals, damage } = useDraftFigures()
+  const { loadout, damage } = useDraftFigures()
   const [nameDialogPurpose, setNameDialogPurpose] = useState<'rename' | 'save' | null>(null)
   const [sharedBuild, setSharedBuild] = useState<NamedLoadout | null>(null)
   const [isSaving, setIsSaving] = useState(false)
@@ -56,7 +52,7 @@ export function BuildEditorScreen({ navigation }: ScreenProps<'BuildEditor'>): R
           onPress={() => setNameDialogPurpose('rename')}
           className="flex-row items-center gap-1.5"
         >
-          <Text variant="title" numberOfLines={1} className="shrink">
+          <Text variant="title" numberOfLines={1}>
             {title}
           </Text>
           <View className="shrink-0">
@@ -112,12 +108,8 @@ export function BuildEditorScreen({ navigation }: ScreenProps<'BuildEditor'>): R
         />
       )}
       <EquipmentCard />
-      <SkillCard skills={totals.skills} />
       <Deferred>
-        <BonusSection bonuses={totals.bonuses} />
-        <DecorationSection />
-        {damage && <DamageSection damage={damage} />}
-        <DefenseSection totals={totals} />
+        <TotalsSections />
         <EditorTools />
       </Deferred>
       <BuildNameDialog

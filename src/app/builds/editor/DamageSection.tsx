@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
-import { resolveLoadout, type Damage } from '../../../../core/builds'
+import { resolveLoadout, type Damage, type Loadout } from '../../../../core/builds'
 import { Row, RowGroup, Section } from '../../../components/molecules'
 import { useDamageSwitches } from '../../../features/builds/damage-switches-store'
 import { listUncountedSkillNames } from '../../../features/builds/damage-text'
-import { useDraftLoadout } from '../../../features/builds/draft-store'
 import type { RootNavigation } from '../../../navigation/routes'
 import { WeaponFigures } from '../parts/WeaponFigures'
 
-export function DamageSection({ damage }: { damage: Damage }): ReactElement {
+export function DamageSection({
+  loadout,
+  damage,
+}: {
+  loadout: Loadout
+  damage: Damage
+}): ReactElement {
   const navigation = useNavigation<RootNavigation>()
-  const loadout = useDraftLoadout()
   const uncountedNames = listUncountedSkillNames(loadout, useDamageSwitches())
   return (
     <Section title="Damage">

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { listSockets } from '../../../../core/builds'
+import { listSockets, type Loadout } from '../../../../core/builds'
 import { groupBy } from '../../../../core/common/collections'
 import { DecorationGlyph } from '../../../components/art'
 import { Button, Text } from '../../../components/atoms'
 import { RowGroup, Section } from '../../../components/molecules'
-import { editDraft, useDraftLoadout } from '../../../features/builds/draft-store'
+import { editDraft } from '../../../features/builds/draft-store'
 
-export function DecorationSection(): ReactElement | null {
-  const sockets = listSockets(useDraftLoadout())
+export function DecorationSection({ loadout }: { loadout: Loadout }): ReactElement | null {
+  const sockets = listSockets(loadout)
   const socketsByDecoration = groupBy(sockets, ({ decoration }) => (decoration ? [decoration] : []))
   if (socketsByDecoration.size === 0) return null
 
@@ -31,7 +31,7 @@ export function DecorationSection(): ReactElement | null {
           label="Clear decorations"
           variant="plain"
           size="compact"
-          onPress={() => editDraft((loadout) => ({ ...loadout, decorations: [] }))}
+          onPress={() => editDraft((draftLoadout) => ({ ...draftLoadout, decorations: [] }))}
         />
       </RowGroup>
     </Section>

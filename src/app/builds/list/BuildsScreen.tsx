@@ -75,8 +75,10 @@ export function BuildsScreen(): ReactElement {
 
   const header = (
     <View className="gap-3 pb-1">
-      {!isSearching && <HomeTiles />}
-      {!isSearching && builds.length > 0 && <PlannerShortcuts />}
+      <View className={isSearching ? 'hidden' : 'gap-3'}>
+        <HomeTiles />
+        {builds.length > 0 && <PlannerShortcuts />}
+      </View>
       {unreadableCount > 0 && (
         <Notice
           tone="highlight"
