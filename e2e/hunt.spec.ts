@@ -136,10 +136,7 @@ test('a monster page starts a search at the rank that a new hunter types', async
   const hunter = await backend.createHunter({ hunterRank: null, platform: null })
   const page = await openPhone(hunter, '/compendium')
   await page.getByRole('textbox').fill('rey dau')
-  await page
-    .getByRole('button', { name: /^Rey Dau/ })
-    .first()
-    .click()
+  await page.getByRole('button', { name: /^Rey Dau Flying wyvern/ }).click()
   await page.getByRole('button', { name: /Find a party/ }).click()
 
   await page.getByLabel('Hunter rank').fill('8')

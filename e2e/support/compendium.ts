@@ -23,6 +23,7 @@ export function getHeading(page, name) {
 
 export async function openEntry(page, name) {
   await searchCompendium(page, name)
+  await expect(page.getByText(/^\d+ results?$/).visible()).toBeVisible()
   await getRow(page, name).click()
   await expect(getHeading(page, name)).toBeVisible()
 }

@@ -12,6 +12,8 @@ import {
   LOCALE_LABELS,
   WEAPON_TYPE_LABELS,
   WEAPON_TYPES,
+  type Monster,
+  type WeaponType,
 } from '../../../../core/catalog'
 import { LocaleScene, MonsterEmblem, WeaponGlyph } from '../../../components/art'
 import { Card, Chip, Deferred, Text, Touchable, useDeferredTail } from '../../../components/atoms'
@@ -78,50 +80,60 @@ export const HomeHeader = memo(function HomeHeader({
   )
 })
 
+function WeaponTypeTile({ weaponType }: { weaponType: WeaponType }): ReactElement {
+  const openLink = useOpenLink()
+  const { colors } = useTheme()
+  return (
+    <Card
+      padding="none"
+      onPress={() => openLink({ listing: { category: 'weapons', filters: { weaponType } } })}
+      className="w-[72px] items-center gap-1 px-1 py-2"
+    >
+      <WeaponGlyph type={weaponType} color={colors.brandText} size={34} />
+      <View className="flex-1 justify-center">
+        <Text variant="micro" weight="semibold" isFixedSize className="text-center">
+          {WEAPON_TYPE_LABELS[weaponType]}
+        </Text>
+      </View>
+    </Card>
+  )
+}
+
+function MonsterTile({ monster: { id, name } }: { monster: Monster }): ReactElement {
+  const openLink = useOpenLink()
+  return (
+    <Touchable
+      aria-label={name}
+      onPress={() => openLink({ entryId: id })}
+      className="w-1/4 items-center gap-1 py-1.5"
+    >
+      <MonsterEmblem monsterId={id} size={58} />
+      <Text variant="micro" weight="semibold" isFixedSize className="text-center">
+        {name.replace('Guardian ', 'G. ')}
+      </Text>
+    </Touchable>
+  )
+}
+
 /** What the tab shows below the bookmarks while nothing is typed. */
 export const HomeFooter = memo(function HomeFooter(): ReactElement {
   const openLink = useOpenLink()
   const weaponTypes = useDeferredTail(WEAPON_TYPES, ON_SCREEN_WEAPON_TYPE_COUNT)
   const monsters = useDeferredTail(listMonsters(), ON_SCREEN_MONSTER_COUNT)
-  const { colors } = useTheme()
   const navigation = useNavigation<RootNavigation>()
   return (
     <View className="gap-4 pt-3">
       <Section title="Weapon types">
         <ChipRow>
           {weaponTypes.map((weaponType) => (
-            <Card
-              key={weaponType}
-              padding="none"
-              onPress={() =>
-                openLink({ listing: { category: 'weapons', filters: { weaponType } } })
-              }
-              className="w-[72px] items-center gap-1 px-1 py-2"
-            >
-              <WeaponGlyph type={weaponType} color={colors.brandText} size={34} />
-              <View className="flex-1 justify-center">
-                <Text variant="micro" weight="semibold" isFixedSize className="text-center">
-                  {WEAPON_TYPE_LABELS[weaponType]}
-                </Text>
-              </View>
-            </Card>
+            <WeaponTypeTile key={weaponType} weaponType={weaponType} />
           ))}
         </ChipRow>
       </Section>
       <Section title="Large monsters" detail="Weak spots, rewards and gear">
         <Card testID="monster-grid" padding="none" className="flex-row flex-wrap px-0.5 py-2">
-          {monsters.map(({ id, name }) => (
-            <Touchable
-              key={id}
-              aria-label={name}
-              onPress={() => openLink({ entryId: id })}
-              className="w-1/4 items-center gap-1 py-1.5"
-            >
-              <MonsterEmblem monsterId={id} size={58} />
-              <Text variant="micro" weight="semibold" isFixedSize className="text-center">
-                {name.replace('Guardian ', 'G. ')}
-              </Text>
-            </Touchable>
+          {monsters.map((monster) => (
+            <MonsterTile key={monster.id} monster={monster} />
           ))}
         </Card>
       </Section>

@@ -56,8 +56,9 @@ export function ResultsPage({
   const openLink = useOpenLink()
   const [typedQuery, setTypedQuery] = useState('')
   const query = useDeferredValue(typedQuery).trim()
-  const resultIds = useMemo(() => listResultIds(listing, query), [listing, query])
-  const isHome = home !== undefined && !listing && query === ''
+  const appliedListing = useDeferredValue(listing)
+  const resultIds = useMemo(() => listResultIds(appliedListing, query), [appliedListing, query])
+  const isHome = home !== undefined && !appliedListing && query === ''
   const ids = isHome ? home.ids : resultIds
   const lastIndex = ids.length - 1
 
@@ -105,10 +106,11 @@ export function ResultsPage({
       data={ids}
       drawDistance={query === '' ? BROWSING_DRAW_DISTANCE_DP : DRAW_DISTANCE_DP}
       renderItem={renderItem}
-      scrollResetKey={JSON.stringify([listing, query])}
+      scrollResetKey={JSON.stringify([appliedListing, query])}
       ItemSeparatorComponent={null}
       ListHeaderComponent={isHome ? home.header : resultCount}
-      ListFooterComponent={isHome ? home.footer : null}
+      // Hidden instead of unmounted, so that clearing a search does not render it again.
+      ListFooterComponent={home && <View className={isHome ? '' : 'hidden'}>{home.footer}</View>}
       ListEmptyComponent={
         isHome ? null : (
           <EmptyView
