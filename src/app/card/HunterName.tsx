@@ -20,7 +20,7 @@ export function HunterName({ hunter, isPressable = true, onPress }: HunterNamePr
   const navigation = useNavigation<RootNavigation>()
   if (!hunter) {
     return (
-      <Text variant="label" tone="muted" numberOfLines={1} className="shrink">
+      <Text variant="label" tone="muted" numberOfLines={1}>
         Deleted hunter
       </Text>
     )

@@ -17,7 +17,7 @@ function CardPicture({ card }: { card: HunterCard }): ReactElement {
       {card.favoriteBuild && <BuildSummaryCard summary={summarizeBuild(card.favoriteBuild)} />}
       <View className="flex-row items-center justify-center gap-1.5">
         <BrandMark size={20} />
-        <Text variant="caption" weight="semibold" tone="muted" className="shrink">
+        <Text variant="caption" weight="semibold" tone="muted">
           Add me by hunter ID in Whetstone
         </Text>
       </View>

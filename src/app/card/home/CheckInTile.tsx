@@ -70,7 +70,7 @@ export function CheckInTile({ view }: { view: CheckInView }): ReactElement {
           <>
             <View className="flex-row items-center gap-1.5">
               {status === 'done' && <Icon source={CircleCheck} size={18} tone="brand" />}
-              <Text variant="subtitle" tone={isDue ? 'onBrand' : 'default'} className="shrink">
+              <Text variant="subtitle" tone={isDue ? 'onBrand' : 'default'}>
                 {title}
               </Text>
               {isPending && <Spinner tone="onBrand" />}

@@ -16,7 +16,7 @@ export function OwnedStatus({ label }: { label: string }): ReactElement {
   return (
     <View className="flex-row items-center gap-1">
       <Icon source={Check} size={16} tone="brand" />
-      <Text variant="caption" weight="semibold" tone="brand" className="shrink">
+      <Text variant="caption" weight="semibold" tone="brand">
         {label}
       </Text>
     </View>
@@ -47,7 +47,7 @@ export function MilestoneStatus({
     <View className="gap-1.5">
       <View className="flex-row items-center gap-1">
         <Icon source={Lock} size={13} tone="muted" />
-        <Text variant="caption" weight="semibold" tone="muted" className="shrink">
+        <Text variant="caption" weight="semibold" tone="muted">
           {kind === 'level' ? 'Level' : 'Hunts'} {progress} / {count}
         </Text>
       </View>

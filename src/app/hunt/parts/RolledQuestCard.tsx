@@ -26,9 +26,7 @@ export function RolledQuestCard({
       </Text>
       <View className="mt-2 flex-row items-center gap-2">
         {stars ? <Badge label={stars} tone="highlight" /> : null}
-        <Text variant="caption" className="shrink">
-          {localeName}
-        </Text>
+        <Text variant="caption">{localeName}</Text>
       </View>
     </MonsterArtCard>
   )
