@@ -4,7 +4,7 @@ import { MAX_TIMELINE_LENGTH } from '../src/features/chat/timeline'
 import { createBuild, createLoadout } from '../test/builds/loadouts'
 import { createBodies, insertMessages, sendText } from '../test/server/chat'
 import { expect, test } from './support/backend'
-import { getButton, getVisibleText, openTab } from './support/browser'
+import { getButton, getVisibleText, openTab, readClipboard } from './support/browser'
 import { getComposer, getRoomLink, openMessageActions, openRoom, sendMessage } from './support/chat'
 import { setBackground, setOffline } from './support/phone'
 import { chooseBuildAction } from './support/sharing'
@@ -102,13 +102,34 @@ test('acceptance 10: chat shows the offline banner, then catches up', async ({
   await expect(getComposer(page)).toBeEditable()
 })
 
-test('a refused message keeps its text for editing', async ({ backend, openPhone }) => {
+test('a message refused for its wording offers Edit instead of Retry', async ({
+  backend,
+  openPhone,
+}) => {
   const page = await openPhone(await backend.createHunter())
   await openRoom(page, 'Europe')
   await sendMessage(page, 'what a r3tard')
   await expect(getVisibleText(page, /breaks the community rules/)).toBeVisible()
+  await expect(getButton(page, 'Retry')).toBeHidden()
   await getButton(page, 'Edit').click()
   await expect(getComposer(page)).toHaveValue('what a r3tard')
+})
+
+test('a message refused by a block offers Copy instead of Retry', async ({
+  backend,
+  openPhone,
+}) => {
+  const { kestrel, wren } = await createConversation(backend)
+  const page = await openPhone(kestrel)
+  await openRoom(page, 'Wren')
+  await expect(getButton(page, 'Hunting tonight?')).toBeVisible()
+  // Written to the store, so that no event removes the composer before the send.
+  await backend.stores.blocks.insert({ blockerId: kestrel.id, blockedId: wren.id, createdAt: 1 })
+  await sendMessage(page, 'Arkveld at nine')
+
+  await getButton(page, 'Copy').click()
+  expect(await readClipboard(page)).toBe('Arkveld at nine')
+  await expect(getButton(page, 'Retry')).toBeHidden()
 })
 
 test('older pages load on scroll, and the jump button returns to the newest', async ({

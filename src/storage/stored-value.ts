@@ -15,6 +15,8 @@ interface StoredValueDefinition<Value> {
   version: number
   /** A yup schema; `validateSync` throws on a value of the wrong shape. */
   schema: { validateSync(value: unknown): Value }
+  /** By earlier version: converts that version's value to the current one, or throws. */
+  migrations?: Record<number, (value: unknown) => Value>
 }
 
 /** The app holds only defaults for these keys, which must not replace the stored records. */
@@ -40,11 +42,15 @@ export function defineStoredValue<Value>({
   key,
   version,
   schema,
+  migrations = {},
 }: StoredValueDefinition<Value>): StoredValue<Value> {
   function parseRecord(text: string): Value {
-    const recordSchema = object({ version: number().required().oneOf([version]) })
+    const recordSchema = object({ version: number().required() })
     const record: { version: number; value?: unknown } = recordSchema.validateSync(JSON.parse(text))
-    return schema.validateSync(record.value)
+    if (record.version === version) return schema.validateSync(record.value)
+    const migrateValue = migrations[record.version]
+    if (!migrateValue) throw new Error(`Cannot read key=${key}: unknown version=${record.version}`)
+    return migrateValue(record.value)
   }
 
   return {

@@ -2,14 +2,17 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand'
 
 import { MESSAGE_INTERVAL_MS } from '../../../core/contract/chat'
 import { hasErrorCode } from '../../../core/contract/errors'
-import { getStoredOutbox, type OutboxEntry } from '../../storage/chat-outbox'
-import { describeError, getServerTime, sendClientEvent } from '../connection'
-import { showToast } from '../feedback/toasts'
+import { getStoredOutbox, type OutboxEntry, type SendFailure } from '../../storage/chat-outbox'
+import { getServerTime, sendClientEvent } from '../connection'
+import { copyText } from '../feedback/clipboard'
+import { showToast, type ToastRequest } from '../feedback/toasts'
+import { TIMEOUT_FAILURE, toSendFailure } from './send-failure'
 import { applyMessage } from './timeline'
-import { isRoomOpen, updateTimeline } from './timeline-query'
+import { isRoomOpen, refreshTimeline, updateTimeline } from './timeline-query'
+
+export type { OutboxEntry, SendFailure }
 
 export const SEND_TIMEOUT_MS = 60_000
-export const TIMEOUT_FAILURE = 'You were offline for over a minute.'
 
 const RETRY_DELAY_MS = 500
 /** A timer this late means that the app was suspended. */
@@ -28,6 +31,12 @@ interface OutboxState {
   remove: (clientId: string) => void
 }
 
+/** The hunter may be unable to open the room again, so the toast itself offers the text. */
+function createCopyAction(messages: OutboxEntry['message'][]): ToastRequest['action'] {
+  const text = messages.map(({ body }) => body).join('\n')
+  return text ? { label: 'Copy', onPress: () => void copyText(text, 'Message') } : undefined
+}
+
 /** Sends one message at a time, in order, a rate-limit interval after the last acknowledgment. */
 export function createOutboxStore(): UseBoundStore<StoreApi<OutboxState>> {
   return create<OutboxState>((set, get) => {
@@ -43,7 +52,7 @@ export function createOutboxStore(): UseBoundStore<StoreApi<OutboxState>> {
       write.catch((error: unknown) => console.warn('Storing the chat outbox failed', error))
     }
 
-    function failEntries(isFailed: (entry: OutboxEntry) => boolean, failure: string): void {
+    function failEntries(isFailed: (entry: OutboxEntry) => boolean, failure: SendFailure): void {
       const messages = get()
         .entries.filter(isFailed)
         .map((entry) => entry.message)
@@ -54,8 +63,11 @@ export function createOutboxStore(): UseBoundStore<StoreApi<OutboxState>> {
       if (messages.every(({ roomId }) => isRoomOpen(roomId))) return
       showToast({
         tone: 'error',
-        message: `A message wasn’t sent. ${failure}`,
-        action: { label: 'Retry', onPress: () => retryEntries(messages) },
+        message: `A message wasn’t sent. ${failure.reason}`,
+        action:
+          failure.cause === 'transient'
+            ? { label: 'Retry', onPress: () => retryEntries(messages) }
+            : createCopyAction(messages),
       })
     }
 
@@ -89,7 +101,10 @@ export function createOutboxStore(): UseBoundStore<StoreApi<OutboxState>> {
           set({ cooldownEndsAt: getServerTime() + delayMs })
           return delayMs
         }
-        failEntries((entry) => entry.message.clientId === message.clientId, describeError(error))
+        const failure = toSendFailure(error)
+        failEntries((entry) => entry.message.clientId === message.clientId, failure)
+        // The composer was shown, so the room's details are stale.
+        if (failure.cause === 'room') refreshTimeline(message.roomId)
         return 0
       }
     }

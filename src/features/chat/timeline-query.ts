@@ -40,6 +40,11 @@ export function getTimelineQuery(roomId: string): UseQueryOptions<Timeline> {
   })
 }
 
+/** Joins the room again if it is open, which also reads its details. */
+export function refreshTimeline(roomId: string): void {
+  void queryClient.invalidateQueries({ queryKey: [TIMELINE_KEY, roomId] })
+}
+
 /** Replaces every timeline with a first page, keeping the open ones on screen meanwhile. */
 export function reloadTimelines(): void {
   const queryKey = [TIMELINE_KEY]

@@ -1,4 +1,4 @@
-import { string } from 'yup'
+import { array, string } from 'yup'
 
 import { createMemoryKeyValueStore } from '../../../test/app/memory-key-value-store'
 import { registerServices } from '../../services'
@@ -19,6 +19,17 @@ beforeEach(() => {
 test('read returns the written value', async () => {
   await storedName.write('Agitator')
   expect(await storedName.read()).toBe('Agitator')
+})
+
+test('read migrates a record of an earlier version', async () => {
+  await storedName.write('Agitator')
+  const storedNames = defineStoredValue({
+    key: 'name',
+    version: 2,
+    schema: array(string()).required(),
+    migrations: { 1: (name) => [name] },
+  })
+  expect(await storedNames.read()).toEqual(['Agitator'])
 })
 
 test.each([

@@ -18,6 +18,7 @@ import { MessageList } from './MessageList'
 interface ConversationProps extends Timeline {
   room: RoomDetails
   account: Account
+  canWrite: boolean
 }
 
 export function Conversation({
@@ -26,6 +27,7 @@ export function Conversation({
   hasOlder,
   trimCount,
   account,
+  canWrite,
 }: ConversationProps): ReactElement {
   const outbox = useOutboxStore((state) => state.entries)
   const now = useServerTime()
@@ -60,6 +62,7 @@ export function Conversation({
           rows={rows}
           hasOlder={hasOlder}
           startsAtUnread={trimCount === 0 && !isPublicRoom(roomId)}
+          canWrite={canWrite}
           onOpenActions={setSelectedMessage}
           onOpenImage={setUploadId}
         />

@@ -4,45 +4,27 @@ import Clock from 'lucide-react-native/icons/clock'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { Chip, Icon, Text } from '../../../components/atoms'
-import { appendToChatDraft } from '../../../features/chat/drafts'
-import { useOutboxStore } from '../../../features/chat/outbox'
+import { Icon, Text } from '../../../components/atoms'
 import type { TimelineRow } from '../../../features/chat/timeline-rows'
+import { FailureFooter } from './FailureFooter'
 
 const STATUS_ICONS = { Sending: Clock, Sent: Check, Read: CheckCheck }
 
-function SendFailure({ message, failure }: NonNullable<TimelineRow['outboxEntry']>): ReactElement {
-  const { enqueue, remove } = useOutboxStore()
-
-  function moveToComposer(): void {
-    appendToChatDraft(message.roomId, message.body)
-    remove(message.clientId)
-  }
-
-  return (
-    <View className="items-end pt-1">
-      <Text role="alert" variant="caption" tone="danger" className="text-right">
-        {`Not sent. ${failure}`}
-      </Text>
-      <View className="flex-row gap-2">
-        <Chip label="Delete" onPress={() => remove(message.clientId)} />
-        {!message.buildCode && <Chip label="Edit" onPress={moveToComposer} />}
-        <Chip label="Retry" isSelected onPress={() => enqueue(message)} />
-      </View>
-    </View>
-  )
-}
-
 interface MessageFooterProps extends Pick<TimelineRow, 'outboxEntry' | 'receipt'> {
   timeLabel: string | null
+  canWrite: boolean
 }
 
 export function MessageFooter({
   outboxEntry,
   receipt,
   timeLabel,
+  canWrite,
 }: MessageFooterProps): ReactElement | null {
-  if (outboxEntry?.failure) return <SendFailure {...outboxEntry} />
+  if (outboxEntry?.failure) {
+    const { message, failure } = outboxEntry
+    return <FailureFooter message={message} failure={failure} canWrite={canWrite} />
+  }
   const status = outboxEntry ? 'Sending' : receipt
   if (!status && !timeLabel) return null
   const tone = status === 'Read' ? 'brand' : 'muted'

@@ -27,6 +27,7 @@ interface MessageListProps extends MessageHandlers {
   rows: TimelineRow[]
   hasOlder: boolean
   startsAtUnread: boolean
+  canWrite: boolean
 }
 
 function getRowType({ message, isOwn, isGroupStart }: TimelineRow): string {
@@ -43,6 +44,7 @@ export function MessageList({
   rows,
   hasOlder,
   startsAtUnread,
+  canWrite,
   ...handlers
 }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<TimelineRow>>(null)
@@ -80,7 +82,9 @@ export function MessageList({
         initialScrollIndex={initialIndex}
         keyExtractor={(row) => row.message.id}
         getItemType={getRowType}
-        renderItem={({ item }) => <MessageRow {...item} {...handlers} isDirect={isDirect} />}
+        renderItem={({ item }) => (
+          <MessageRow {...item} {...handlers} isDirect={isDirect} canWrite={canWrite} />
+        )}
         ListHeaderComponent={
           <View className="h-11 items-center">
             {hasOlder && (

@@ -20,6 +20,7 @@ export interface MessageHandlers {
 
 interface MessageRowProps extends TimelineRow, MessageHandlers {
   isDirect: boolean
+  canWrite: boolean
 }
 
 function Divider({ label, isUnread = false }: { label: string; isUnread?: boolean }): ReactElement {
@@ -77,6 +78,7 @@ function TextMessage(props: MessageRowProps): ReactElement {
         <MessageFooter
           outboxEntry={props.outboxEntry}
           receipt={props.receipt}
+          canWrite={props.canWrite}
           timeLabel={isGroupEnd && !hasSender ? formatClockTime(sentAt) : null}
         />
       </View>

@@ -1,4 +1,5 @@
 import { QueryObserver } from '@tanstack/react-query'
+import { setStringAsync } from 'expo-clipboard'
 
 import { HOUR_MS } from '../../../../core/common/time'
 import { ApiError } from '../../../../core/contract/errors'
@@ -15,10 +16,13 @@ import { registerServices } from '../../../services'
 import { beginSession } from '../../account/session-store'
 import { queryClient, startConnection } from '../../connection'
 import { useToastStore } from '../../feedback/toasts'
-import { createOutboxStore, SEND_TIMEOUT_MS, TIMEOUT_FAILURE } from '../outbox'
+import { createOutboxStore, SEND_TIMEOUT_MS } from '../outbox'
 import { loadMoreConversations, roomListQuery } from '../room-list-query'
+import { TIMEOUT_FAILURE } from '../send-failure'
 import { startChat } from '../start-chat'
 import { getTimeline, getTimelineQuery } from '../timeline-query'
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }))
 
 const MAX_RECONNECT_DELAY_MS = 15_000
 const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs)
@@ -170,13 +174,24 @@ describe('the outbox', () => {
     expect(listSentBodies()).toEqual(['Hello', 'Hello'])
   })
 
+  it.each(['text_not_allowed', 'not_room_member'])(
+    'offers the text in the toast when the refusal is %s',
+    async (code) => {
+      socket.replies.send.mockRejectedValueOnce(new ApiError(code))
+      enqueue(`Refused with ${code}`)
+      await advanceTime(1_000)
+      useToastStore.getState().toasts.at(-1).action.onPress()
+      expect(setStringAsync).toHaveBeenLastCalledWith(`Refused with ${code}`)
+    },
+  )
+
   it('continues past a refused message', async () => {
     socket.replies.send.mockRejectedValueOnce(new ApiError('not_room_member'))
     enqueue('Refused')
     enqueue('Accepted')
     await advanceTime(1_000)
     expect(outbox.getState().entries).toMatchObject([
-      { message: { body: 'Refused' }, failure: 'This room is only for its members.' },
+      { message: { body: 'Refused' }, failure: { reason: 'This room is only for its members.' } },
     ])
   })
 })
