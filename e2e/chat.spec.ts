@@ -132,6 +132,22 @@ test('a message refused by a block offers Copy instead of Retry', async ({
   await expect(getButton(page, 'Retry')).toBeHidden()
 })
 
+test('a draft and a failed message are still there after a restart', async ({
+  backend,
+  openPhone,
+}) => {
+  const page = await openPhone(await backend.createHunter())
+  await openRoom(page, 'World')
+  await sendMessage(page, 'what a r3tard')
+  await expect(getVisibleText(page, /breaks the community rules/)).toBeVisible()
+  await getComposer(page).fill('Anyone for')
+  await getButton(page, 'Back').click()
+
+  await page.reload()
+  await openRoom(page, 'World, Not sent: what a r3tard')
+  await expect(getComposer(page)).toHaveValue('Anyone for')
+})
+
 test('older pages load on scroll, and the jump button returns to the newest', async ({
   backend,
   openPhone,

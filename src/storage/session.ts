@@ -38,7 +38,7 @@ export const storedSignedOutTokens = {
   },
 }
 
-/** Removes every value whose key is scoped to `userId`: builds, the sync cursor, the outbox. */
+/** Removes every value whose key is scoped to `userId`: builds, the sync cursor, unsent chat text. */
 export async function eraseStoredHunterData(userId: string): Promise<void> {
   const { keyValueStore } = getServices()
   const keys = (await keyValueStore.getAllKeys()).filter((key) => key.includes(userId))

@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../../native/ports'
 import { getUserId, watchUserId } from '../account/session-store'
 import { onServerEvent } from '../connection'
 import { useHuntStore } from '../hunt/hunt-store'
-import { useChatDraftStore } from './drafts'
+import { loadChatDrafts } from './drafts'
 import { useOutboxStore } from './outbox'
 import { applyMessageToSummary, applyReadToSummary } from './room-list'
 import { reloadRoomList, resetConversationLimit, updateRoomSummary } from './room-list-query'
@@ -44,11 +44,9 @@ export function startChat(): Unsubscribe {
     }),
     watchUserId((userId) => {
       resetConversationLimit()
-      useChatDraftStore.setState({}, true)
-      useOutboxStore
-        .getState()
-        .load(userId)
-        .catch((error: unknown) => console.warn('Reading the chat outbox failed', error))
+      Promise.all([loadChatDrafts(userId), useOutboxStore.getState().load(userId)]).catch(
+        (error: unknown) => console.warn('Reading the chat drafts or outbox failed', error),
+      )
     }),
   ]
   return () => subscriptions.forEach((unsubscribe) => unsubscribe())

@@ -3,15 +3,15 @@ import { useNavigation } from '@react-navigation/native'
 import { parseRoomId } from '../../../../core/chat/room-id'
 import type { RoomSummary } from '../../../../core/contract/chat'
 import { useUserId } from '../../../features/account/session-store'
-import { useChatDraftStore } from '../../../features/chat/drafts'
 import { formatPreview, getRoomTitle } from '../../../features/chat/format'
+import { useUnsentPreview } from '../../../features/chat/use-unsent-preview'
 import { useServerTime } from '../../../features/connection/use-server-time'
 import { formatTimeOrDay } from '../../../features/formatting/dates'
 import type { RootNavigation } from '../../../navigation/routes'
 
 interface RoomLink {
   title: string
-  /** The hunter's unsent draft, or else the last message. */
+  /** The hunter's unsent text, or else the last message. */
   preview: string | null
   timeLabel: string | null
   pressProps: { accessibilityLabel: string; onPress: () => void }
@@ -21,10 +21,10 @@ export function useRoomLink(room: RoomSummary): RoomLink {
   const navigation = useNavigation<RootNavigation>()
   const userId = useUserId()
   const now = useServerTime()
-  const draft = useChatDraftStore((drafts) => drafts[room.id]?.trim())
+  const unsentPreview = useUnsentPreview(room)
   const { id: roomId, lastMessage, unreadCount } = room
   const title = getRoomTitle(roomId, room)
-  const preview = draft ? `Draft: ${draft}` : lastMessage && formatPreview(lastMessage, userId)
+  const preview = unsentPreview ?? (lastMessage && formatPreview(lastMessage, userId))
 
   function openRoom(): void {
     const address = parseRoomId(roomId)

@@ -8,7 +8,7 @@ import { MAX_MESSAGE_LENGTH, messageBodySchema } from '../../../../core/contract
 import { countCharacters } from '../../../../core/contract/text'
 import { IconButton, Input, Text } from '../../../components/atoms'
 import { Notice } from '../../../components/molecules'
-import { setChatDraft, useChatDraftStore } from '../../../features/chat/drafts'
+import { setChatDraft, useChatDraft } from '../../../features/chat/drafts'
 import { useOutboxStore } from '../../../features/chat/outbox'
 import { postText } from '../../../features/chat/post'
 import { useIsOffline } from '../../../features/connection'
@@ -30,7 +30,7 @@ function CooldownNotice({ endsAt }: { endsAt: number }): ReactElement {
 }
 
 export function Composer({ roomId }: { roomId: string }): ReactElement {
-  const draft = useChatDraftStore((drafts) => drafts[roomId] ?? '')
+  const draft = useChatDraft(roomId)
   const cooldownEndsAt = useOutboxStore((state) => state.cooldownEndsAt)
   const isOffline = useIsOffline()
   const body = messageBodySchema.cast(draft)
