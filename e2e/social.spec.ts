@@ -2,6 +2,7 @@ import { acceptInvite, createGuild, makeFriends } from '../test/server/social'
 import { expect, test } from './support/backend'
 import { getButton, getVisibleText } from './support/browser'
 import { sendMessage } from './support/chat'
+import { setOffline } from './support/phone'
 import { chooseMenuItem, openCardLink, searchHunters } from './support/social'
 
 const getHunterRow = (page, text) => page.getByRole('button', { name: new RegExp(`^${text} ·`) })
@@ -26,6 +27,26 @@ test('a hunter finds, adds and removes a friend', async ({ backend, openPhone })
   await expect(getVisibleText(page, 'No friends yet')).toBeVisible()
   expect(await wren.call('listFriends')).toEqual([])
 })
+
+for (const title of ['Friends', 'Guild']) {
+  test(`${title} shows presence only while connected`, async ({ backend, openPhone }) => {
+    const [hunter, friend] = await backend.createHunters(2)
+    await makeFriends(hunter, [friend])
+    await createGuild([hunter, friend])
+    await friend.connect()
+    const page = await openPhone(hunter)
+    await openCardLink(page, title)
+    const presenceLabels = page
+      .getByRole('button', { name: new RegExp(`^${friend.displayName} .* Online$`) })
+      .or(getVisibleText(page, /^\d of \d online$/))
+    await expect(presenceLabels).toHaveCount(2)
+
+    await setOffline(page, true)
+    await expect(presenceLabels).toHaveCount(0)
+    await setOffline(page, false)
+    await expect(presenceLabels).toHaveCount(2)
+  })
+}
 
 test('a hunter invites from the friends list, then from the party room', async ({
   backend,

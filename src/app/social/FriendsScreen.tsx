@@ -24,7 +24,7 @@ function FriendsPage({ account }: AccountProps): ReactElement {
   const search = useHunterSearch(searchText)
   const graphQuery = useSocialGraph({ isPolling: useIsFocused() })
   const getContactActions = useContactActions()
-  const graph = graphQuery.data
+  const { data: graph, isPresenceKnown } = graphQuery
 
   const items = useMemo(() => {
     if (!graph) return []
@@ -60,10 +60,14 @@ function FriendsPage({ account }: AccountProps): ReactElement {
       renderItem={({ item }) =>
         item.type === 'heading' ? (
           <View className="pt-1.5">
-            <Section title={item.title} detail={item.detail} />
+            <Section title={item.title} detail={isPresenceKnown ? item.presence : undefined} />
           </View>
         ) : (
-          <FriendCard {...item} getContactActions={getContactActions} />
+          <FriendCard
+            {...item}
+            isPresenceKnown={isPresenceKnown}
+            getContactActions={getContactActions}
+          />
         )
       }
       ListHeaderComponent={

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react'
 
 import { Button } from '../../components/atoms'
 import { ScrollPage } from '../../components/templates'
-import { useReceivedInvites, useSocialQuery } from '../../features/social/queries'
+import {
+  useIsPresenceKnown,
+  useReceivedInvites,
+  useSocialQuery,
+} from '../../features/social/queries'
 import type { RootNavigation } from '../../navigation/routes'
 import { AccountGate, type AccountProps } from '../account/AccountGate'
 import { OfflineBanner } from '../account/OfflineBanner'
@@ -16,9 +20,11 @@ const TITLE = 'Guild'
 function GuildPage({ account }: AccountProps): ReactElement {
   const navigation = useNavigation<RootNavigation>()
   const query = useSocialQuery('getOwnGuild', { isPolling: useIsFocused() })
+  const isPresenceKnown = useIsPresenceKnown(query)
   const hasInvites = useReceivedInvites('guild').length > 0
   const { data } = query
-  if (data?.guild) return <GuildRoster guild={data.guild} userId={account.id} />
+  if (data?.guild)
+    return <GuildRoster guild={data.guild} userId={account.id} isPresenceKnown={isPresenceKnown} />
   return (
     <ScrollPage
       title={TITLE}

@@ -9,7 +9,7 @@ import { EmptyView, Notice, SearchField } from '../../components/molecules'
 import { ListSheet, type SheetVisibility } from '../../components/organisms'
 import { listSearchResults } from '../../features/social/hunter-list'
 import { cancelInvite } from '../../features/social/invite-actions'
-import { useSocialQuery } from '../../features/social/queries'
+import { useIsPresenceKnown, useSocialQuery } from '../../features/social/queries'
 import { findSentInvite } from '../../features/social/relations'
 import { useHunterSearch } from '../../features/social/use-hunter-search'
 import { QueryPlaceholder } from '../shell/QueryPlaceholder'
@@ -36,7 +36,9 @@ export function InviteSheet({
   const [searchText, setSearchText] = useState('')
   const search = useHunterSearch(searchText)
   const friendsQuery = useSocialQuery('listFriends', { isPolling: isVisible })
-  const guildmates = useSocialQuery('getOwnGuild').data?.guild?.members ?? []
+  const guildQuery = useSocialQuery('getOwnGuild', { isPolling: isVisible })
+  const isPresenceKnown = useIsPresenceKnown(friendsQuery, guildQuery)
+  const guildmates = guildQuery.data?.guild?.members ?? []
   const invites = useSocialQuery('listInvites').data
   if (!isVisible && searchText) setSearchText('')
 
@@ -101,7 +103,7 @@ export function InviteSheet({
       keyExtractor={({ hunter }) => hunter.id}
       renderItem={({ item }) => (
         <View className="py-2.5">
-          <HunterRow {...item} onOpen={onClose}>
+          <HunterRow {...item} isPresenceKnown={isPresenceKnown} onOpen={onClose}>
             {renderControl(item.hunter)}
           </HunterRow>
         </View>

@@ -18,7 +18,7 @@ export interface ListedHunter {
 }
 
 type FriendListItem =
-  | { type: 'heading'; title: string; detail?: string }
+  | { type: 'heading'; title: string; presence?: string }
   | ({ type: 'hunter'; relation: Relation } & ListedHunter)
 
 /** Ignores case, character width and Latin accents. */
@@ -66,8 +66,8 @@ export function listSearchResults(
   ]
 }
 
-function addHeading(title: string, items: FriendListItem[], detail?: string): FriendListItem[] {
-  return items.length > 0 ? [{ type: 'heading', title, detail }, ...items] : []
+function addHeading(title: string, items: FriendListItem[], presence?: string): FriendListItem[] {
+  return items.length > 0 ? [{ type: 'heading', title, presence }, ...items] : []
 }
 
 function toRequestItem(hunter: HunterSummary, relation: Relation): FriendListItem {

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query'
+import { useEffect } from 'react'
 
 import type { RouteInput, RouteOutput } from '../../../core/contract'
 import type {
@@ -9,7 +10,13 @@ import type {
 } from '../../../core/contract/social'
 import { canInviteToGuild } from '../../../core/social/guild-roles'
 import { useIsSignedIn, useUserId } from '../account/session-store'
-import { invalidateApiQueries, onServerEvent, useApiQuery } from '../connection'
+import {
+  invalidateApiQueries,
+  onServerEvent,
+  queryClient,
+  useApiQuery,
+  useConnectionStore,
+} from '../connection'
 import { getOwnRole } from './guild-view'
 import { listReceivedInvites } from './relations'
 
@@ -22,11 +29,22 @@ export function useSocialQuery<Name extends SocialQueryName>(
   { isPolling = false } = {},
 ): UseQueryResult<RouteOutput<Name>> {
   const enabled = useIsSignedIn()
+  // The first poll is a whole interval away, and the cached presence may be much older than that.
+  useEffect(() => {
+    if (isPolling)
+      void queryClient.refetchQueries({ queryKey: [name], stale: true }, { cancelRefetch: false })
+  }, [isPolling, name])
   return useApiQuery(name, {} as RouteInput<Name>, {
     enabled,
     staleTime: REFRESH_INTERVAL_MS,
     refetchInterval: isPolling && REFRESH_INTERVAL_MS,
   })
+}
+
+/** False while `queries` cannot be refreshed, when their cached `isOnline` values may be wrong. */
+export function useIsPresenceKnown(...queries: UseQueryResult[]): boolean {
+  const isConnected = useConnectionStore((state) => state.status === 'online')
+  return isConnected && !queries.some((query) => query.isError)
 }
 
 export function subscribeToSocialChanges(): void {

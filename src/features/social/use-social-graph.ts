@@ -2,12 +2,13 @@ import { useMemo } from 'react'
 
 import { useUserId } from '../account/session-store'
 import { reloadApiQueries } from '../connection'
-import { useSocialQuery } from './queries'
+import { useIsPresenceKnown, useSocialQuery } from './queries'
 import type { SocialGraph } from './relations'
 
 interface SocialGraphQuery {
   /** Undefined until every part has loaded. */
   data: SocialGraph | undefined
+  isPresenceKnown: boolean
   error: Error | null
   refetch: () => Promise<unknown>
 }
@@ -20,7 +21,9 @@ function reloadGraph(): Promise<void> {
 
 export function useSocialGraph({ isPolling = false } = {}): SocialGraphQuery {
   const userId = useUserId()
-  const { data: friends, error: friendsError } = useSocialQuery('listFriends', { isPolling })
+  const friendsQuery = useSocialQuery('listFriends', { isPolling })
+  const isPresenceKnown = useIsPresenceKnown(friendsQuery)
+  const { data: friends, error: friendsError } = friendsQuery
   const { data: invites, error: invitesError } = useSocialQuery('listInvites')
   const blocksQuery = useSocialQuery('listBlockedHunters')
   // The block list loads last, and its failure must not hide cached friends. The server enforces it.
@@ -32,5 +35,5 @@ export function useSocialGraph({ isPolling = false } = {}): SocialGraphQuery {
         : undefined,
     [userId, friends, invites, blockedHunters],
   )
-  return { data, error: friendsError ?? invitesError, refetch: reloadGraph }
+  return { data, isPresenceKnown, error: friendsError ?? invitesError, refetch: reloadGraph }
 }

@@ -17,6 +17,7 @@ import type { ContactActions } from '../use-contact-actions'
 
 interface FriendCardProps extends ListedHunter {
   relation: Relation
+  isPresenceKnown: boolean
   getContactActions: (hunter: HunterSummary) => ContactActions
 }
 
@@ -75,10 +76,10 @@ function RelationControls({
 }
 
 export const FriendCard = memo(function FriendCard(props: FriendCardProps): ReactElement {
-  const { hunter, detail, relation } = props
+  const { hunter, detail, relation, isPresenceKnown } = props
   return (
     <Card padding="tile" className="gap-2">
-      <HunterRow hunter={hunter} detail={detail}>
+      <HunterRow hunter={hunter} detail={detail} isPresenceKnown={isPresenceKnown}>
         <RelationControls {...props} />
       </HunterRow>
       {relation.kind === 'requestReceived' && (

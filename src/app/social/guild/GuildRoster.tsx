@@ -27,6 +27,7 @@ import { MemberCard } from './MemberCard'
 interface GuildRosterProps {
   guild: Guild
   userId: string
+  isPresenceKnown: boolean
 }
 
 function listGuildItems(guild: Guild, userId: string): MenuItem[] {
@@ -49,7 +50,7 @@ function listGuildItems(guild: Guild, userId: string): MenuItem[] {
   return items
 }
 
-export function GuildRoster({ guild, userId }: GuildRosterProps): ReactElement {
+export function GuildRoster({ guild, userId, isPresenceKnown }: GuildRosterProps): ReactElement {
   const navigation = useNavigation<RootNavigation>()
   const getContactActions = useContactActions()
   const [isInviting, setIsInviting] = useState(false)
@@ -90,6 +91,7 @@ export function GuildRoster({ guild, userId }: GuildRosterProps): ReactElement {
             member={item}
             userId={userId}
             contact={getContactActions(item)}
+            isPresenceKnown={isPresenceKnown}
           />
         )}
         ListHeaderComponent={
@@ -99,7 +101,10 @@ export function GuildRoster({ guild, userId }: GuildRosterProps): ReactElement {
               tag={guild.tag}
               caption={formatGuildSize(guild.members.length)}
             />
-            <Section title="Members" detail={describePresence(guild.members)} />
+            <Section
+              title="Members"
+              detail={isPresenceKnown ? describePresence(guild.members) : undefined}
+            />
           </View>
         }
       />

@@ -24,6 +24,7 @@ interface MemberCardProps {
   member: GuildMember
   userId: string
   contact: ContactActions
+  isPresenceKnown: boolean
 }
 
 function listOwnerItems(guild: Guild, member: GuildMember): MenuItem[] {
@@ -62,13 +63,20 @@ function listManagementItems(guild: Guild, member: GuildMember, userId: string):
   ]
 }
 
-export function MemberCard({ guild, member, userId, contact }: MemberCardProps): ReactElement {
+export function MemberCard({
+  guild,
+  member,
+  userId,
+  contact,
+  isPresenceKnown,
+}: MemberCardProps): ReactElement {
   return (
     <Card padding="tile">
       <HunterRow
         hunter={member}
         status={member.role === 'member' ? undefined : GUILD_ROLE_NAMES[member.role]}
         detail={describeHunter(member)}
+        isPresenceKnown={isPresenceKnown}
       >
         {member.id === userId ? (
           <Badge label="You" />

@@ -12,6 +12,8 @@ import { HunterName } from '../../card/HunterName'
 interface HunterRowProps extends ListedHunter {
   /** A role or state, emphasized before the detail. */
   status?: string
+  /** Whether `hunter.isOnline` is current. */
+  isPresenceKnown?: boolean
   /** Runs before the guild card opens. */
   onOpen?: () => void
   /** The controls at the end of the row. */
@@ -22,14 +24,16 @@ export function HunterRow({
   hunter,
   detail,
   status,
+  isPresenceKnown = false,
   onOpen,
   children,
 }: HunterRowProps): ReactElement {
   const navigation = useNavigation<RootNavigation>()
+  const isOnline = isPresenceKnown && hunter.isOnline
   return (
     <View className="flex-row items-center gap-1">
       <Touchable
-        aria-label={joinParts(hunter.displayName, status, detail, hunter.isOnline && 'Online')}
+        aria-label={joinParts(hunter.displayName, status, detail, isOnline && 'Online')}
         accessibilityHint="Opens their guild card"
         onPress={() => {
           onOpen?.()
@@ -39,7 +43,7 @@ export function HunterRow({
       >
         <View>
           <HunterAvatar hunter={hunter} />
-          {hunter.isOnline && (
+          {isOnline && (
             <View className="absolute -bottom-0.5 -right-0.5 size-3.5 rounded-full border-2 border-surface bg-increase-text" />
           )}
         </View>
