@@ -193,3 +193,24 @@ test('a guest rolls a solo hunt offline', async ({ page }) => {
 
   await expect(getVisibleText(page, 'Optional · HR 1+')).toBeVisible()
 })
+
+test('the party’s controls stay in view under two banners on a small phone', async ({
+  backend,
+  openPhone,
+}) => {
+  const leader = await backend.createHunter()
+  const { id: partyId } = await createParty([leader])
+  const { vote } = await leader.call('startVote', {
+    partyId,
+    requestId: crypto.randomUUID(),
+    question: 'Capture it, then one more?',
+  })
+  await leader.call('castVote', { partyId, voteId: vote.id, isYes: true })
+  const page = await openPhone(leader)
+  await page.setViewportSize({ width: 320, height: 640 })
+  await openPartyRoom(page)
+  await setOffline(page, true)
+
+  await expect(getVisibleText(page, 'Offline — reconnecting')).toBeVisible()
+  await expect(getButton(page, 'Start hunt')).toBeInViewport({ ratio: 1 })
+})
