@@ -1,12 +1,5 @@
-import {
-  ELEMENTS,
-  getSkill,
-  type Armor,
-  type BonusTier,
-  type Element,
-  type Skill,
-  type SkillLevel,
-} from '../catalog'
+import { getSkill, type BonusTier, type Skill, type SkillLevel } from '../catalog'
+import { computeDefense, type DefenseTotals } from './defense'
 import { resolveLoadout, type ResolvedLoadout, type ResolvedSocket } from './resolve'
 import type { Loadout } from './types'
 
@@ -29,14 +22,11 @@ export interface BonusTotal {
   nextTier: BonusTier | null
 }
 
-export interface LoadoutTotals {
+export interface LoadoutTotals extends DefenseTotals {
   /** Highest level first. */
   skills: SkillTotal[]
   /** Active bonuses first. */
   bonuses: BonusTotal[]
-  /** With fully upgraded armor. */
-  defense: number
-  resistances: Record<Element, number>
   freeSockets: ResolvedSocket[]
 }
 
@@ -56,10 +46,6 @@ export function sumSkillPoints({ pieces }: ResolvedLoadout): Map<string, number>
 export function getSkillLevel(skill: Skill, points: number): number {
   if (skill.tiers.length === 0) return Math.min(points, skill.maxLevel)
   return skill.tiers.filter((tier) => tier.pieceCount <= points).length
-}
-
-function getArmorDefense(armor: Armor, isTranscended: boolean): number {
-  return isTranscended ? armor.defense.transcended : armor.defense.max
 }
 
 /** Skill names are ASCII, so this avoids `localeCompare`, which is slow on Hermes. */
@@ -92,15 +78,13 @@ export function computeTotals(loadout: Loadout): LoadoutTotals {
     (a, b) => b.level - a.level || b.pieceCount - a.pieceCount || compareSkillNames(a, b),
   )
 
-  let defense = resolved.weapon?.defense ?? 0
-  const resistances = { fire: 0, water: 0, thunder: 0, ice: 0, dragon: 0 }
-  for (const armor of resolved.armor) {
-    defense += getArmorDefense(armor, loadout.isTranscended)
-    for (const element of ELEMENTS) resistances[element] += armor.resistances[element]
-  }
-
   const freeSockets = resolved.pieces.flatMap((piece) =>
     piece.sockets.filter((socket) => !socket.decoration),
   )
-  return { skills, bonuses, defense, resistances, freeSockets }
+  return {
+    skills,
+    bonuses,
+    freeSockets,
+    ...computeDefense(resolved, loadout.isTranscended, skills),
+  }
 }

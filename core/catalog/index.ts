@@ -1,4 +1,5 @@
 export * from './credits'
+export * from './defense-skills'
 export * from './entries'
 export * from './enums'
 export * from './field-guide'

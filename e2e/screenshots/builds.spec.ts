@@ -106,6 +106,14 @@ test('editor', async ({ page }) => {
   await captureScrolled(page, 'Damage', 'builds-editor-end')
 })
 
+test('defense skills', async ({ page }) => {
+  await openWithBuilds(page, [
+    { ...createLoadout('Gore Mail β', 'Defense Charm III'), name: 'Wall' },
+  ])
+  await getBuildCard(page, 'Wall').click()
+  await captureScrolled(page, 'Defense', 'builds-editor-defense')
+})
+
 test('damage, rolls and materials', async ({ page }) => {
   await openWithBuilds(page, BUILDS)
   await getBuildCard(page, ENDGAME_BUILD.name).click()

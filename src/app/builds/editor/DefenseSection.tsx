@@ -5,14 +5,15 @@ import { setTranscended, type LoadoutTotals } from '../../../../core/builds'
 import { ELEMENT_LABELS, ELEMENTS } from '../../../../core/catalog'
 import { ElementMark } from '../../../components/art'
 import { Text } from '../../../components/atoms'
-import { RowGroup, Section, ToggleRow } from '../../../components/molecules'
+import { Row, RowGroup, Section, ToggleRow } from '../../../components/molecules'
 import { editDraft, useDraftLoadout } from '../../../features/builds/draft-store'
 import { formatSigned } from '../../../features/formatting/numbers'
 
 export function DefenseSection({ totals }: { totals: LoadoutTotals }): ReactElement {
   const { isTranscended } = useDraftLoadout()
+  const skillDefense = totals.defense - totals.equipmentDefense
   return (
-    <Section title="Defense" detail="Fully upgraded, before skills">
+    <Section title="Defense" detail="Fully upgraded, with skills">
       <RowGroup>
         <View className="flex-row py-3">
           {ELEMENTS.map((element) => (
@@ -32,6 +33,12 @@ export function DefenseSection({ totals }: { totals: LoadoutTotals }): ReactElem
             </View>
           ))}
         </View>
+        {skillDefense > 0 && (
+          <Row
+            title={`${totals.defense} defense`}
+            subtitle={`${totals.equipmentDefense} from gear, ${skillDefense} from skills`}
+          />
+        )}
         <ToggleRow
           title="Transcended armor"
           subtitle="More defense from rarity 5, and larger slots on rarity 5 and 6"

@@ -61,7 +61,7 @@ test('every set becomes a valid loadout for which the editor shows the same figu
     expect.objectContaining({ pieceIndex: 6, slot: 1 }),
   )
   loadouts.forEach((loadout, index) => {
-    const { defense, freeSockets } = computeTotals(loadout)
+    const { equipmentDefense: defense, freeSockets } = computeTotals(loadout)
     const freeSlotSize = freeSockets.reduce((sum, { size }) => sum + size, 0)
     expect(isLoadout(loadout)).toBe(true)
     expect(getLevels(loadout)).toMatchObject(levels)
