@@ -1,4 +1,11 @@
-import { findRecipe, getMaterial, listUpgradePath, type Material } from '../catalog'
+import {
+  findRecipe,
+  getMaterial,
+  listArmorUpgradeCosts,
+  listUpgradePath,
+  type Material,
+} from '../catalog'
+import { sumBy } from '../common/collections'
 import { resolveLoadout } from './resolve'
 import type { Loadout } from './types'
 
@@ -62,4 +69,12 @@ export function computeCraftingCost(loadout: Loadout, includesEarlierSteps: bool
     ),
     uncraftable: [...uncraftableCounts].map(([name, count]) => ({ name, count })),
   }
+}
+
+/** The cost of upgrading all the equipped armor, without transcendence or the levels it adds. */
+export function computeArmorUpgradeCost(loadout: Loadout): { points: number; zenny: number } {
+  const costs = resolveLoadout(loadout).armor.flatMap((piece) =>
+    listArmorUpgradeCosts().filter(({ rarity }) => rarity === piece.rarity),
+  )
+  return { points: sumBy(costs, ({ points }) => points), zenny: sumBy(costs, ({ zenny }) => zenny) }
 }

@@ -3,6 +3,7 @@ import { createGroupLookup, createTable } from './lookups'
 import type {
   Armor,
   ArmorSet,
+  ArmorUpgradeCost,
   ArtianRules,
   CraftedTalisman,
   DamageModifier,
@@ -108,6 +109,10 @@ export function listSkillTranslations(): readonly SkillTranslation[] {
 
 export function listHornMelodies(): readonly HornMelody[] {
   return require('./data/horn-melodies.json') as HornMelody[]
+}
+
+export function listArmorUpgradeCosts(): readonly ArmorUpgradeCost[] {
+  return require('./data/armor-upgrade-costs.json') as ArmorUpgradeCost[]
 }
 
 export function getArtianRules(): ArtianRules {

@@ -131,4 +131,5 @@ test('damage, rolls and materials', async ({ page }) => {
   await goBack(page)
   await getButton(page, 'Materials list').click()
   await captureScreen(page, 'builds-materials')
+  await captureScrolled(page, 'Armor upgrades', 'builds-materials-upgrades')
 })

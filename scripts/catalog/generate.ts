@@ -4,6 +4,7 @@ import { join } from 'node:path'
 import { toRecipe } from './conversions'
 import { convertDecorations, convertTalismans } from './converters/accessories'
 import { convertArmor } from './converters/armor'
+import { convertArmorUpgradeCosts } from './converters/armor-upgrades'
 import { convertArtianRules } from './converters/artian'
 import { convertDamageModifiers, convertDamageRules } from './converters/damage'
 import { convertMaterials } from './converters/materials'
@@ -38,6 +39,7 @@ function convertCatalog(source: Source): Record<string, object> {
   return {
     armor,
     'armor-sets': armorSets,
+    'armor-upgrade-costs': convertArmorUpgradeCosts(source),
     'artian-rules': convertArtianRules(source),
     'damage-modifiers': convertDamageModifiers(source),
     'damage-rules': convertDamageRules(source, skills),

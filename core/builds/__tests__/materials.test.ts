@@ -1,5 +1,5 @@
 import { createLoadout } from '../../../test/builds/loadouts'
-import { computeCraftingCost } from '..'
+import { computeArmorUpgradeCost, computeCraftingCost } from '..'
 
 const getAmounts = (cost) =>
   Object.fromEntries(cost.materials.map(({ material, amount }) => [material.name, amount]))
@@ -36,4 +36,12 @@ test('names the parts that have no recipe', () => {
     { name: 'Varianza', count: 1 },
     { name: 'Sane Jewel [1]', count: 2 },
   ])
+})
+
+test.each([
+  [['Hope Blade V'], { points: 0, zenny: 0 }],
+  [['Conga Mail α'], { points: 27_800, zenny: 95_200 }],
+  [['Conga Mail α', 'Conga Helm α', 'Gore Coil β'], { points: 126_600, zenny: 315_200 }],
+])('upgrading the armor of %j costs %j', (names, expected) => {
+  expect(computeArmorUpgradeCost(createLoadout(...names))).toEqual(expected)
 })

@@ -32,6 +32,14 @@ export interface ArtianRules {
   >
 }
 
+/** Upgrading one piece from level 1 to the highest level that needs no transcendence. */
+export interface ArmorUpgradeCost {
+  rarity: number
+  /** Armor sphere points. */
+  points: number
+  zenny: number
+}
+
 /** Attack, element and status are true values; affinity is in percentage points. */
 export interface DamageEffect {
   attack?: number

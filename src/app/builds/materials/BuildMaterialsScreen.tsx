@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { computeCraftingCost } from '../../../../core/builds'
+import { computeArmorUpgradeCost, computeCraftingCost } from '../../../../core/builds'
 import { sumBy } from '../../../../core/common/collections'
 import { MaterialGlyph } from '../../../components/art'
 import { Text, useDeferredTail } from '../../../components/atoms'
@@ -24,10 +24,9 @@ function Amount({ count }: { count: number }): ReactElement {
 
 export function BuildMaterialsScreen({ navigation }: ScreenProps<'BuildMaterials'>): ReactElement {
   const [includesEarlierSteps, setIncludesEarlierSteps] = useState(true)
-  const { zenny, materials, uncraftable } = computeCraftingCost(
-    useDraftLoadout(),
-    includesEarlierSteps,
-  )
+  const loadout = useDraftLoadout()
+  const { zenny, materials, uncraftable } = computeCraftingCost(loadout, includesEarlierSteps)
+  const upgradeCost = computeArmorUpgradeCost(loadout)
   const renderedMaterials = useDeferredTail(materials, ON_SCREEN_MATERIAL_COUNT)
   if (materials.length === 0 && uncraftable.length === 0) {
     return (
@@ -69,6 +68,17 @@ export function BuildMaterialsScreen({ navigation }: ScreenProps<'BuildMaterials
               />
             ))}
           </RowGroup>
+        </Section>
+      )}
+      {upgradeCost.points > 0 && (
+        <Section title="Armor upgrades" detail="Not in the totals">
+          <View className="flex-row gap-2.5">
+            <StatTile label="Zenny" tone="accent" value={`${formatInteger(upgradeCost.zenny)}z`} />
+            <StatTile label="Sphere points" value={formatInteger(upgradeCost.points)} />
+          </View>
+          <Text variant="caption" tone="muted">
+            Every piece to its highest level. Transcending, and the levels it adds, cost more.
+          </Text>
         </Section>
       )}
       {uncraftable.length > 0 && (
