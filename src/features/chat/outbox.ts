@@ -33,7 +33,10 @@ interface OutboxState {
 
 /** The hunter may be unable to open the room again, so the toast itself offers the text. */
 function createCopyAction(messages: OutboxEntry['message'][]): ToastRequest['action'] {
-  const text = messages.map(({ body }) => body).join('\n')
+  const text = messages
+    .map(({ body }) => body)
+    .filter(Boolean)
+    .join('\n')
   return text ? { label: 'Copy', onPress: () => void copyText(text, 'Message') } : undefined
 }
 
@@ -53,14 +56,16 @@ export function createOutboxStore(): UseBoundStore<StoreApi<OutboxState>> {
     }
 
     function failEntries(isFailed: (entry: OutboxEntry) => boolean, failure: SendFailure): void {
-      const messages = get()
-        .entries.filter(isFailed)
-        .map((entry) => entry.message)
-      if (messages.length === 0) return
+      const failedEntries = get().entries.filter(isFailed)
+      if (failedEntries.length === 0) return
       updateEntries((entries) =>
         entries.map((entry) => (isFailed(entry) ? { ...entry, failure } : entry)),
       )
-      if (messages.every(({ roomId }) => isRoomOpen(roomId))) return
+      if (failedEntries.every(({ message }) => isRoomOpen(message.roomId))) return
+      // This toast replaces an earlier one with the same reason, so it covers those messages too.
+      const messages = get()
+        .entries.filter((entry) => entry.failure?.reason === failure.reason)
+        .map((entry) => entry.message)
       showToast({
         tone: 'error',
         message: `A message wasn’t sent. ${failure.reason}`,

@@ -174,6 +174,17 @@ describe('the outbox', () => {
     expect(listSentBodies()).toEqual(['Hello', 'Hello'])
   })
 
+  it('retries every message that one toast reports', async () => {
+    for (const body of ['One', 'Two']) {
+      socket.replies.send.mockRejectedValueOnce(new ApiError('internal'))
+      enqueue(body)
+      await advanceTime(1_000)
+    }
+    useToastStore.getState().toasts.at(-1).action.onPress()
+    await advanceTime(2_000)
+    expect(listSentBodies()).toEqual(['One', 'Two', 'One', 'Two'])
+  })
+
   it.each(['text_not_allowed', 'not_room_member'])(
     'offers the text in the toast when the refusal is %s',
     async (code) => {
