@@ -38,7 +38,7 @@ export async function updateParty<Name extends PartyRouteName>(
 export async function confirmKick(partyId: string, member: PartyMember): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: `Kick ${member.displayName}?`,
-    message: 'They can come back only if someone invites them.',
+    message: 'They can come back only if you invite them.',
     confirmLabel: 'Kick',
     isDestructive: true,
   })
