@@ -66,7 +66,7 @@ export function Composer({ roomId }: { roomId: string }): ReactElement {
           </Text>
           <Input
             aria-label="Message"
-            placeholder={isOffline ? 'Waiting for a connection' : 'Message'}
+            placeholder={isOffline ? 'No connection' : 'Message'}
             value={draft}
             onChangeText={(text) => setChatDraft(roomId, text)}
             editable={!isOffline}

@@ -1,16 +1,14 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle'
 import { useMemo, useState, type ReactElement } from 'react'
-import { View } from 'react-native'
 
 import { isPublicRoom } from '../../../../core/chat/room-id'
 import type { Message, RoomDetails } from '../../../../core/contract/chat'
 import type { Account } from '../../../../core/contract/hunter'
-import { EmptyView } from '../../../components/molecules'
 import { useOutboxStore } from '../../../features/chat/outbox'
 import type { Timeline } from '../../../features/chat/timeline'
 import { buildTimelineRows } from '../../../features/chat/timeline-rows'
 import { getServerTime } from '../../../features/connection'
 import { useServerTime } from '../../../features/connection/use-server-time'
+import { EmptyConversation } from './EmptyConversation'
 import { ImageSheet } from './ImageSheet'
 import { MessageActions } from './MessageActions'
 import { MessageList } from './MessageList'
@@ -67,17 +65,7 @@ export function Conversation({
           onOpenImage={setUploadId}
         />
       ) : (
-        <View className="flex-1 justify-center overflow-hidden">
-          <EmptyView
-            icon={MessageCircle}
-            title={room.isPeerBlocked ? 'Messages hidden' : 'No messages yet'}
-            hint={
-              room.isPeerBlocked
-                ? 'You don’t see messages from hunters you block.'
-                : 'Say hello, or ask who is up for a hunt.'
-            }
-          />
-        </View>
+        <EmptyConversation room={room} />
       )}
       <MessageActions
         message={selectedMessage}

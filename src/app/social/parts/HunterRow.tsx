@@ -51,7 +51,7 @@ export function HunterRow({
           <View className="flex-row">
             <HunterName hunter={hunter} isPressable={false} />
           </View>
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text variant="caption" tone="muted" numberOfLines={2}>
             {status ? (
               <Text variant="caption" weight="semibold" tone="accent">
                 {status} ·{' '}
