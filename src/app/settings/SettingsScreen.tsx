@@ -83,7 +83,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <Row
           icon={Palette}
           title="Appearance"
-          value={COLOR_MODE_LABELS[colorMode]}
+          subtitle={COLOR_MODE_LABELS[colorMode]}
           onPress={() => navigation.navigate('Appearance')}
         />
         {account?.bannedAt === null && (

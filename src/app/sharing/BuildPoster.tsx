@@ -105,7 +105,7 @@ function PosterFooter({ build }: { build: NamedLoadout }): ReactElement {
     <View className="flex-row items-center gap-3 bg-surface p-4">
       <View className="flex-1 gap-1">
         <BrandMark size={40} />
-        <Text variant="title" weight="bold">
+        <Text variant="title" weight="bold" isFixedSize>
           Whetstone
         </Text>
         <Text variant="caption" tone="muted">

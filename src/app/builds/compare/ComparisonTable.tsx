@@ -57,7 +57,7 @@ function FigureSection({
             className="min-h-10 flex-row items-center gap-1 py-1"
           >
             <FigureCell figure={figure} side={0} />
-            <Text variant="caption" className="w-[36%] text-center">
+            <Text variant="caption" className="w-2/5 text-center">
               {figure.label}
             </Text>
             <FigureCell figure={figure} side={1} />

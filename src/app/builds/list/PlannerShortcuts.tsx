@@ -19,7 +19,7 @@ function ShortcutTile({ title, caption, icon, onPress }: ShortcutTileProps): Rea
     <Card
       padding="none"
       onPress={onPress}
-      className="flex-1 flex-row items-center gap-2 px-2 py-2.5 min-[360px]:px-3"
+      className="flex-1 flex-row items-center gap-1.5 px-1.5 py-2.5 min-[360px]:gap-2 min-[360px]:px-3"
     >
       <Icon source={icon} size={24} strokeWidth={1.75} tone="brand" />
       <View className="flex-1">

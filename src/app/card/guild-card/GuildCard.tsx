@@ -78,9 +78,9 @@ export function GuildCard({
     >
       <CardHero card={card} isPlaying={isPlaying} />
       <View className="gap-3 px-4 py-3">
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
           <HunterId hunterId={card.hunterId} isCopyable={!isStatic} />
-          <View className="flex-1 flex-row flex-wrap justify-end gap-1.5">
+          <View className="min-w-20 flex-1 flex-row flex-wrap justify-end gap-1.5">
             {hunterRank !== null && <Badge tone="highlight" label={`HR ${hunterRank}`} />}
             <Badge label={card.region} />
           </View>

@@ -30,7 +30,9 @@ export function CosmeticTile({
     >
       <CosmeticThumbnail {...thumbnailProps} />
       <View className="grow justify-between gap-1 px-3 py-2.5">
-        <Text variant="label">{name}</Text>
+        <Text variant="label" isFixedSize>
+          {name}
+        </Text>
         {children}
       </View>
     </Touchable>

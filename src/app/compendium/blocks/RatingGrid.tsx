@@ -15,7 +15,7 @@ export function RatingGrid({ rows }: { rows: Rating[][] }): ReactElement {
           {ratings.map(({ label, mark, value, effect }) => (
             <View key={label} accessible className="flex-1 items-center gap-0.5">
               {mark && <ElementMark element={mark} size={22} />}
-              <Text variant="caption" tone="muted" numberOfLines={1}>
+              <Text variant="caption" tone="muted" numberOfLines={1} isFixedSize>
                 {label}
               </Text>
               <Text variant="label" tone={EFFECT_TONES[effect]}>

@@ -77,7 +77,7 @@ export function RowFigures({ row }: { row: RowModel }): ReactElement | null {
   if (!value && !sockets && !pips)
     return link ? <Icon source={ChevronRight} size={18} tone="muted" /> : null
   return (
-    <View className="max-w-[60%] items-end gap-0.5">
+    <View className={`items-end gap-0.5 ${sockets ? 'max-w-[48%]' : 'max-w-[60%]'}`}>
       {value ? (
         <View className="max-w-full flex-row items-center">
           {element && (

@@ -147,7 +147,7 @@ export const HomeFooter = memo(function HomeFooter(): ReactElement {
                   background={<LocaleScene localeId={id} />}
                   onPress={() => openLink(createLocaleLink(id))}
                 >
-                  <Text variant="label" className="w-3/5">
+                  <Text variant="label" className="w-3/4">
                     {LOCALE_LABELS[id]}
                   </Text>
                 </ArtCard>

@@ -82,7 +82,7 @@ export function TalismanImportScreen({ navigation }: ScreenProps<'TalismanImport
               <StatTile label="New" value={String(newTalismans.length)} tone="brand" />
               <StatTile label="Repeats" value={String(talismans.length - newTalismans.length)} />
               <StatTile
-                label="Problems"
+                label="Errors"
                 value={String(problems.length)}
                 tone={problems.length > 0 ? 'accent' : 'default'}
               />

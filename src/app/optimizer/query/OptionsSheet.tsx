@@ -81,7 +81,7 @@ function Options({ editorLoadout, onClose }: Omit<OptionsSheetProps, 'isVisible'
         <Row
           icon={Gem}
           title="Decorations"
-          value={limitedCount > 0 ? `${limitedCount} limited` : 'Unlimited'}
+          subtitle={limitedCount > 0 ? `${limitedCount} limited` : 'Unlimited'}
           onPress={() => closeAndRun(() => navigation.navigate('DecorationCounts'))}
         />
         <Row

@@ -31,7 +31,13 @@ export function StatTile({
       </Text>
       <View className="flex-row items-center gap-1.5">
         {leading}
-        <Text variant="title" weight="bold" tone={tone} style={color ? { color } : undefined}>
+        <Text
+          variant="title"
+          isFixedSize
+          weight="bold"
+          tone={tone}
+          style={color ? { color } : undefined}
+        >
           {value}
         </Text>
       </View>
