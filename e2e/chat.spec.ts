@@ -148,6 +148,18 @@ test('a draft and a failed message are still there after a restart', async ({
   await expect(getComposer(page)).toHaveValue('Anyone for')
 })
 
+test('a conversation first opened offline is titled with its hunter', async ({
+  backend,
+  openPhone,
+}) => {
+  const { kestrel, wren } = await createConversation(backend)
+  const page = await openPhone(kestrel, '/chat')
+  await expect(getRoomLink(page, 'Wren')).toBeVisible()
+  await setOffline(page, true)
+  await getRoomLink(page, 'Wren').click()
+  await expect(getVisibleText(page, wren.hunterId)).toBeVisible()
+})
+
 test('older pages load on scroll, and the jump button returns to the newest', async ({
   backend,
   openPhone,

@@ -10,7 +10,7 @@ import type { HunterSummary } from '../../../core/contract/hunter'
 import { IconButton, Text } from '../../components/atoms'
 import { Page } from '../../components/templates'
 import { getRoomTitle } from '../../features/chat/format'
-import { useRoomDetails } from '../../features/chat/timeline-query'
+import { useRoomIdentity } from '../../features/chat/use-room-identity'
 import type { RootNavigation, ScreenProps } from '../../navigation/routes'
 import { AccountGate } from '../account/AccountGate'
 import { OfflineBanner } from '../account/OfflineBanner'
@@ -42,7 +42,7 @@ function PeerTitle({ peer }: { peer: HunterSummary }): ReactElement {
 
 function RoomPage({ roomId }: { roomId: string }): ReactElement {
   const navigation = useNavigation<RootNavigation>()
-  const room = useRoomDetails(roomId)
+  const room = useRoomIdentity(roomId)
   const kind = parseRoomId(roomId)?.kind
   const peer = room?.peer
   return (

@@ -6,7 +6,6 @@ import {
 } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
-import type { RoomDetails } from '../../../core/contract/chat'
 import { callApi, queryClient, sendClientEvent } from '../connection'
 import { applyOlderPage, applySnapshot, EMPTY_TIMELINE, type Timeline } from './timeline'
 
@@ -81,8 +80,4 @@ function retainRoom(roomId: string): () => void {
 export function useTimeline(roomId: string): UseQueryResult<Timeline> {
   useEffect(() => retainRoom(roomId), [roomId])
   return useQuery(getTimelineQuery(roomId))
-}
-
-export function useRoomDetails(roomId: string): RoomDetails | null {
-  return useQuery({ ...getTimelineQuery(roomId), select: (timeline) => timeline.room }).data ?? null
 }
