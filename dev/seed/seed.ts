@@ -3,7 +3,8 @@ import { hash } from 'node:crypto'
 import { DAY_MS } from '../../core/common/time'
 import { HUNTER_ID_ALPHABET, HUNTER_ID_LENGTH } from '../../core/contract/hunter'
 import { getUtcDate } from '../../core/progression/utc-day'
-import { buildAccount, deleteAccount } from '../../server/src/accounts/hunters'
+import { deleteAccount, finishErasures } from '../../server/src/accounts/deletion'
+import { buildAccount } from '../../server/src/accounts/hunters'
 import { createSession } from '../../server/src/accounts/sessions'
 import type { ServerContext } from '../../server/src/kernel/context'
 import { createApiCaller } from '../client/http-caller'
@@ -44,6 +45,8 @@ export async function seedServer(context: ServerContext, serverUrl: string): Pro
     } as const
     const account = { ...buildAccount(profile, hunterId, context.clock.now()), id }
     await deleteAccount(context, id, { eraseMessages: true })
+    // The id is used again, so a later sweep would erase the new account's content.
+    await finishErasures(context)
     if (!(await context.stores.hunters.tryInsert(account))) {
       throw new Error(`Cannot seed ${fields.displayName}: ${account.email} already has an account`)
     }

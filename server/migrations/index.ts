@@ -8,6 +8,7 @@ import * as hunt from './0005-hunt'
 import * as chat from './0006-chat'
 import * as moderation from './0007-moderation'
 import * as card from './0008-card'
+import * as accountErasures from './0009-account-erasures'
 
 /** Applied in name order. A released migration is never edited: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -19,4 +20,5 @@ export const migrations: Record<string, Migration> = {
   '0006-chat': chat,
   '0007-moderation': moderation,
   '0008-card': card,
+  '0009-account-erasures': accountErasures,
 }

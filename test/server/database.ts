@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto'
 import { Client, type QueryResultRow } from 'pg'
 
+import { migrations } from '../../server/migrations'
 import { connectDatabase, migrateDatabase } from '../../server/src/database/connect'
 import { waitUntil } from './wait-until'
 
@@ -30,8 +31,8 @@ export async function runQuery<Row extends QueryResultRow>(
   }
 }
 
-/** Creates and migrates a uniquely named database on the server at DATABASE_URL. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+/** Creates a uniquely named database on the server at DATABASE_URL, with `migrationSet` applied. */
+export async function createTestDatabase(migrationSet = migrations): Promise<TestDatabase> {
   const name = `whetstone_test_${randomBytes(6).toString('hex')}`
   const url = new URL(ADMIN_URL)
   await runQuery(ADMIN_URL, `create database ${name}`).catch((error: unknown) => {
@@ -60,14 +61,15 @@ export async function createTestDatabase(): Promise<TestDatabase> {
       const deletes = (await database.listTables()).map(
         (table) => `deleted_${table} as (delete from ${table})`,
       )
-      await database.query(`with ${deletes.join(', ')} select`)
+      // Deleting the hunters queues their erasures.
+      await database.query(`with ${deletes.join(', ')} select; delete from account_erasures`)
     },
     async drop() {
       await runQuery(ADMIN_URL, `drop database ${name} with (force)`)
     },
   }
   try {
-    await migrateDatabase(connection)
+    await migrateDatabase(connection, migrationSet)
   } catch (error) {
     await database.drop()
     throw error

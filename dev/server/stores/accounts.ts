@@ -2,6 +2,7 @@ import { toHunterSummary, type Account } from '../../../core/contract/hunter'
 import type {
   AccountsStores,
   BlockStore,
+  ErasureStore,
   HunterStore,
   RequestReceiptStore,
   SessionStore,
@@ -9,6 +10,7 @@ import type {
 } from '../../../server/src/accounts/stores'
 import type {
   BlockRow,
+  ErasureRow,
   RequestReceiptRow,
   SessionRow,
   SignInAttemptRow,
@@ -32,6 +34,7 @@ const requestReceiptsTable = defineTable<RequestReceiptRow>(
   (row) => `${row.userId}:${row.requestId}`,
   [[huntersTable, (row) => row.userId]],
 )
+const erasuresTable = defineTable<ErasureRow>((row) => row.userId)
 
 function createHunterStore(database: MemoryDatabase): HunterStore {
   const hunters = database.open(huntersTable)
@@ -128,6 +131,16 @@ function createRequestReceiptStore(database: MemoryDatabase): RequestReceiptStor
   }
 }
 
+function createErasureStore(database: MemoryDatabase): ErasureStore {
+  const erasures = database.open(erasuresTable)
+  return {
+    insert: async (erasure) => erasures.insert(erasure),
+    listByIds: async (userIds) => erasures.getMany(userIds),
+    lockNext: async () => erasures.list()[0],
+    delete: async (userId) => void erasures.delete(userId),
+  }
+}
+
 export function createMemoryAccountsStores(database: MemoryDatabase): AccountsStores {
   return {
     hunters: createHunterStore(database),
@@ -135,5 +148,6 @@ export function createMemoryAccountsStores(database: MemoryDatabase): AccountsSt
     signInAttempts: createSignInAttemptStore(database),
     blocks: createBlockStore(database),
     requestReceipts: createRequestReceiptStore(database),
+    accountErasures: createErasureStore(database),
   }
 }

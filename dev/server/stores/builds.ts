@@ -3,10 +3,7 @@ import type { BuildRow, BuildTotalsRow } from '../../../server/src/builds/tables
 import { defineTable, type MemoryDatabase } from '../memory-database'
 import { huntersTable } from './accounts'
 
-const buildsTable = defineTable<BuildRow>(
-  (row) => `${row.userId}:${row.id}`,
-  [[huntersTable, (row) => row.userId]],
-)
+const buildsTable = defineTable<BuildRow>((row) => `${row.userId}:${row.id}`)
 const buildTotalsTable = defineTable<BuildTotalsRow>(
   (row) => row.userId,
   [[huntersTable, (row) => row.userId]],
@@ -24,6 +21,11 @@ export function createMemoryBuildsStores(database: MemoryDatabase): BuildsStores
           .slice(0, limit),
       listByIds: async (userId, buildIds) =>
         builds.getMany(buildIds.map((id) => `${userId}:${id}`)),
+      async deleteByOwner(userId, limit) {
+        const rows = builds.list((row) => row.userId === userId).slice(0, limit)
+        for (const { id } of rows) builds.delete(`${userId}:${id}`)
+        return rows.length
+      },
       findTotals: async (userId) => totals.get(userId),
       putTotals: async (row) => void totals.put(row),
       async putMany(rows) {

@@ -71,10 +71,15 @@ export function createMessageStore(database: MemoryDatabase): MessageStore {
       }),
     async setStatus(messageId, status, revisedSequence) {
       const row = messages.get(messageId)
-      return row && messages.put({ ...row, status, revisedSequence, version: row.version + 1 })
+      if (!row || row.status === 'erased') return undefined
+      return messages.put({ ...row, status, revisedSequence, version: row.version + 1 })
     },
-    async anonymize(senderId, erasedKinds) {
-      for (const row of messages.list((message) => message.senderId === senderId)) {
+    async anonymize(senderId, erasedKinds, limit) {
+      const rows = messages
+        .list((row) => row.senderId === senderId)
+        .sort(compareNewestFirst)
+        .slice(0, limit)
+      for (const row of rows) {
         if (row.isWithheld || erasedKinds.includes(row.kind)) {
           messages.update(row.id, { status: 'erased', body: '', buildCode: null })
         }
@@ -85,6 +90,7 @@ export function createMessageStore(database: MemoryDatabase): MessageStore {
           revisedSequence: rooms.get(row.roomId)?.lastSequence,
         })
       }
+      return rows.length
     },
   }
 }

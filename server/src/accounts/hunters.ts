@@ -84,21 +84,6 @@ export async function updateHunter(
   return hunter
 }
 
-/** Runs every module's `deleteAccount` hook and deletes the hunter, all in one transaction. */
-export function deleteAccount(
-  context: ServerContext,
-  userId: string,
-  options: { eraseMessages: boolean },
-): Promise<void> {
-  return context.transaction(async (tx) => {
-    const [hunter] = await tx.stores.hunters.lock([userId])
-    if (!hunter) return
-    for (const module of context.modules) await module.deleteAccount?.(tx, hunter, options)
-    await tx.stores.hunters.delete(userId)
-    tx.events.disconnectHunter(userId)
-  })
-}
-
 /** Merges the sections from every module's `exportData` hook. */
 export async function exportAccountData(
   context: ServerContext,

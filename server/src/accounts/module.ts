@@ -1,6 +1,7 @@
 import type { accountsRoutes } from '../../../core/contract/accounts'
 import type { ServerContext } from '../kernel/context'
 import type { ServerModule } from '../kernel/module'
+import { finishErasures } from './deletion'
 import { createAccount, sendCode, verifyCode } from './sign-in'
 
 export function createAccountsModule(context: ServerContext): ServerModule<typeof accountsRoutes> {
@@ -17,6 +18,7 @@ export function createAccountsModule(context: ServerContext): ServerModule<typeo
       },
       getAccount: ({ hunter }) => hunter,
     },
+    sweep: () => finishErasures(context),
     async purge() {
       for (const store of [sessions, signInAttempts, requestReceipts, rateLimits]) {
         await store.deleteExpired(context.clock.now())

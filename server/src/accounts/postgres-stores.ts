@@ -1,5 +1,6 @@
 import type { Database } from '../database/tables'
 import { createBlockStore } from './postgres/block-store'
+import { createErasureStore } from './postgres/erasure-store'
 import { createHunterStore } from './postgres/hunter-store'
 import { createRequestReceiptStore } from './postgres/request-receipt-store'
 import { createSessionStore } from './postgres/session-store'
@@ -13,5 +14,6 @@ export function createAccountsStores(database: Database): AccountsStores {
     signInAttempts: createSignInAttemptStore(database),
     blocks: createBlockStore(database),
     requestReceipts: createRequestReceiptStore(database),
+    accountErasures: createErasureStore(database),
   }
 }

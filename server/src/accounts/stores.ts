@@ -1,5 +1,11 @@
 import type { Account, HunterSummary } from '../../../core/contract/hunter'
-import type { BlockRow, RequestReceiptRow, SessionRow, SignInAttemptRow } from './tables'
+import type {
+  BlockRow,
+  ErasureRow,
+  RequestReceiptRow,
+  SessionRow,
+  SignInAttemptRow,
+} from './tables'
 
 export type HunterChanges = Partial<Omit<Account, 'id' | 'hunterId' | 'email' | 'version'>>
 
@@ -68,10 +74,19 @@ export interface RequestReceiptStore {
   deleteExpired(now: number): Promise<void>
 }
 
+export interface ErasureStore {
+  insert(erasure: ErasureRow): Promise<void>
+  listByIds(userIds: readonly string[]): Promise<ErasureRow[]>
+  /** Locks, until the transaction ends, one erasure that no other transaction holds. */
+  lockNext(): Promise<ErasureRow | undefined>
+  delete(userId: string): Promise<void>
+}
+
 export interface AccountsStores {
   hunters: HunterStore
   sessions: SessionStore
   signInAttempts: SignInAttemptStore
   blocks: BlockStore
   requestReceipts: RequestReceiptStore
+  accountErasures: ErasureStore
 }

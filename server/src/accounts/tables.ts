@@ -36,10 +36,17 @@ export interface RequestReceiptRow {
   expiresAt: number
 }
 
+/** A deleted account that may still have builds or messages under its id. */
+export interface ErasureRow {
+  userId: string
+  eraseMessages: boolean
+}
+
 export interface AccountsTables {
   hunters: Account
   sessions: SessionRow
   signInAttempts: SignInAttemptRow
   blocks: BlockRow
   requestReceipts: RequestReceiptRow
+  accountErasures: ErasureRow
 }

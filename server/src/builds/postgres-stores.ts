@@ -16,6 +16,19 @@ export function createBuildsStores(database: Database): BuildsStores {
           .execute(),
       listByIds: (userId, buildIds) =>
         selectBuilds(userId).selectAll().where('id', '=', anyOf(buildIds)).execute(),
+      async deleteByOwner(userId, limit) {
+        const batch = selectBuilds(userId).select('revision').orderBy('revision').limit(limit)
+        const { numDeletedRows } = await database
+          .deleteFrom('builds')
+          .where('userId', '=', userId)
+          .where('revision', '<=', (eb) =>
+            eb
+              .selectFrom(batch.as('batch'))
+              .select(({ fn }) => fn.max('batch.revision').as('last')),
+          )
+          .executeTakeFirstOrThrow()
+        return Number(numDeletedRows)
+      },
       findTotals: (userId) =>
         database
           .selectFrom('buildTotals')

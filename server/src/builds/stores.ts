@@ -5,6 +5,8 @@ export interface BuildStore {
   listAfter(userId: string, revision: number, limit: number): Promise<BuildRow[]>
   listByIds(userId: string, buildIds: readonly string[]): Promise<BuildRow[]>
   putMany(rows: readonly BuildRow[]): Promise<void>
+  /** Deletes up to `limit` rows and returns their count. */
+  deleteByOwner(userId: string, limit: number): Promise<number>
   findTotals(userId: string): Promise<BuildTotalsRow | undefined>
   putTotals(totals: BuildTotalsRow): Promise<void>
 }

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '../../../core/common/time'
 import type { cardRoutes } from '../../../core/contract/card'
-import { deleteAccount, exportAccountData } from '../accounts/hunters'
+import { deleteAccount } from '../accounts/deletion'
+import { exportAccountData } from '../accounts/hunters'
 import type { ServerContext } from '../kernel/context'
 import type { ServerModule } from '../kernel/module'
 import { enforceRateLimit } from '../kernel/rate-limit'

@@ -2,17 +2,27 @@ import { findPeerId } from '../../../core/chat/room-id'
 import type { RouteInput, RouteOutput } from '../../../core/contract'
 import { MAX_LISTED_CONVERSATIONS } from '../../../core/contract/chat'
 import { ApiError } from '../../../core/contract/errors'
+import type { ErasureRow } from '../accounts/tables'
 import type { Context } from '../kernel/context'
+import { listErasedKinds } from './messages'
 import { refreshRooms } from './rooms'
 
 export const EXPORT_PAGE_SIZE = 500
+export const ANONYMIZED_MESSAGES_PER_BATCH = 50
 
-export async function anonymizeMessages(
-  tx: Context,
-  userId: string,
-  shouldEraseText: boolean,
-): Promise<void> {
-  await tx.stores.messages.anonymize(userId, shouldEraseText ? ['notice', 'text'] : ['notice'])
+export async function anonymizeMessageBatch(
+  { stores }: Context,
+  erasure: ErasureRow,
+): Promise<{ hasMore: boolean }> {
+  const messageCount = await stores.messages.anonymize(
+    erasure.userId,
+    listErasedKinds(erasure),
+    ANONYMIZED_MESSAGES_PER_BATCH,
+  )
+  return { hasMore: messageCount === ANONYMIZED_MESSAGES_PER_BATCH }
+}
+
+export async function leaveConversations(tx: Context, userId: string): Promise<void> {
   const roomIds = await tx.stores.roomParticipants.listConversationIds(
     userId,
     MAX_LISTED_CONVERSATIONS,

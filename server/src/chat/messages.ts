@@ -1,5 +1,6 @@
 import type { Message } from '../../../core/contract/chat'
 import type { HunterSummary } from '../../../core/contract/hunter'
+import type { ErasureRow } from '../accounts/tables'
 import type { Context } from '../kernel/context'
 import type { MessageRow } from './tables'
 
@@ -29,6 +30,33 @@ export function toMessage(row: MessageRow, sender: HunterSummary | null): Messag
     : { ...message, body: '', buildCode: null, uploadId: null }
 }
 
+export function listErasedKinds({ eraseMessages }: ErasureRow): MessageRow['kind'][] {
+  return eraseMessages ? ['notice', 'text'] : ['notice']
+}
+
+/** Marks as erased the rows of deleted senders that an erasure in progress has yet to reach. */
+export async function applyPendingErasures(
+  { stores }: Context,
+  rows: readonly MessageRow[],
+  findHunter: FindHunter,
+): Promise<readonly MessageRow[]> {
+  const deletedIds = rows.flatMap(({ senderId }) =>
+    senderId && !findHunter(senderId) ? senderId : [],
+  )
+  if (deletedIds.length === 0) return rows
+
+  const erasures = await stores.accountErasures.listByIds(deletedIds)
+  // An erasure may have ended since `rows` were read, so they are read again after it.
+  const currentRows = await stores.messages.listByIds(rows.map(({ id }) => id))
+  return rows
+    .flatMap(({ id }) => currentRows.find((row) => row.id === id) ?? [])
+    .map((row) => {
+      const erasure = erasures.find(({ userId }) => userId === row.senderId)
+      const isErased = erasure && listErasedKinds(erasure).includes(row.kind)
+      return isErased ? { ...row, status: 'erased' } : row
+    })
+}
+
 export async function toMessages(
   context: Context,
   rows: readonly MessageRow[],
@@ -37,5 +65,6 @@ export async function toMessages(
     context,
     rows.map((row) => row.senderId),
   )
-  return rows.map((row) => toMessage(row, findHunter(row.senderId)))
+  const shownRows = await applyPendingErasures(context, rows, findHunter)
+  return shownRows.map((row) => toMessage(row, findHunter(row.senderId)))
 }

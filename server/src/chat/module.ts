@@ -3,7 +3,7 @@ import { DAY_MS } from '../../../core/common/time'
 import type { chatClientEvents, chatRoutes } from '../../../core/contract/chat'
 import type { ServerContext } from '../kernel/context'
 import type { ServerModule } from '../kernel/module'
-import { anonymizeMessages, exportMessages } from './account-data'
+import { anonymizeMessageBatch, exportMessages, leaveConversations } from './account-data'
 import { getRoomSnapshot, listMessages } from './history'
 import { createPublicFeed, getRoomChannel } from './public-feed'
 import { markRead } from './read-receipts'
@@ -42,7 +42,7 @@ export function createChatModule(
       await stores.uploads.deleteExpired(clock.now())
       await stores.rooms.deleteClosedBefore(clock.now() - CLOSED_ROOM_RETENTION_MS)
     },
-    deleteAccount: (tx, hunter, { eraseMessages }) =>
-      anonymizeMessages(tx, hunter.id, eraseMessages),
+    deleteAccount: (tx, hunter) => leaveConversations(tx, hunter.id),
+    eraseBatch: anonymizeMessageBatch,
   }
 }

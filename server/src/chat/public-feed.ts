@@ -2,7 +2,7 @@ import type { Message } from '../../../core/contract/chat'
 import { defineTopic } from '../kernel/bus'
 import type { Context, ServerContext } from '../kernel/context'
 import { encodeEvent, type Connection } from '../realtime/connection'
-import { loadHunters, toMessage } from './messages'
+import { applyPendingErasures, loadHunters, toMessage } from './messages'
 import type { MessageRow } from './tables'
 
 /** Bounds the read that fills a gap. The app's own catch-up covers a larger one. */
@@ -34,8 +34,9 @@ export function getRoomChannel(roomId: string): string {
 
 export async function prepareDelivery(context: Context, row: MessageRow): Promise<Delivery> {
   const findHunter = await loadHunters(context, [row.senderId])
+  const [shownRow = row] = await applyPendingErasures(context, [row], findHunter)
   return {
-    message: toMessage(row, findHunter(row.senderId)),
+    message: toMessage(shownRow, findHunter(row.senderId)),
     blockerIds: row.senderId ? await context.stores.blocks.listBlockerIds(row.senderId) : [],
   }
 }

@@ -2,7 +2,7 @@ import { findPeerId, isPublicRoom, PUBLIC_ROOM_IDS } from '../../../core/chat/ro
 import type { RoomList, RoomSummary } from '../../../core/contract/chat'
 import type { Context } from '../kernel/context'
 import { listGroupRooms } from './groups'
-import { loadHunters, toMessage } from './messages'
+import { applyPendingErasures, loadHunters, toMessage } from './messages'
 
 export async function listRooms(
   context: Context,
@@ -27,13 +27,20 @@ export async function listRooms(
     ...conversationIds.map((roomId) => findPeerId(roomId, userId)),
     ...overviews.map((overview) => overview.lastMessage.senderId),
   ])
+  const lastMessages = await applyPendingErasures(
+    context,
+    overviews.map((overview) => overview.lastMessage),
+    findHunter,
+  )
+  const lastMessagesByRoomId = new Map(lastMessages.map((row) => [row.roomId, row]))
 
   function summarizeRoom(id: string): RoomSummary {
     const peer = findHunter(findPeerId(id, userId))
     const identity = groupRooms.find((room) => room.id === id) ?? { id, peer, groupName: null }
     const overview = overviewsByRoomId.get(id)
-    if (!overview) return { ...identity, lastMessage: null, unreadCount: 0 }
-    const { lastMessage, readSequence, unreadCount } = overview
+    const lastMessage = lastMessagesByRoomId.get(id)
+    if (!overview || !lastMessage) return { ...identity, lastMessage: null, unreadCount: 0 }
+    const { readSequence, unreadCount } = overview
     return {
       ...identity,
       lastMessage: toMessage(lastMessage, findHunter(lastMessage.senderId)),

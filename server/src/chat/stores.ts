@@ -71,13 +71,21 @@ export interface MessageStore {
   ): Promise<MessageRow[]>
   /** One for each of the rooms that holds a message which the viewer may see. */
   listOverviews(roomIds: readonly string[], viewerId: string): Promise<RoomOverview[]>
+  /** Undefined when the message is missing or erased. */
   setStatus(
     messageId: string,
     status: MessageStatus,
     revisedSequence: number,
   ): Promise<MessageRow | undefined>
-  /** Detaches the sender from their messages, and erases those of `erasedKinds` and any withheld. */
-  anonymize(senderId: string, erasedKinds: readonly MessageRow['kind'][]): Promise<void>
+  /**
+   * Detaches the sender from their newest `limit` messages, and erases those of `erasedKinds` and
+   * any withheld. Returns the number detached.
+   */
+  anonymize(
+    senderId: string,
+    erasedKinds: readonly MessageRow['kind'][],
+    limit: number,
+  ): Promise<number>
 }
 
 export interface UploadStore {

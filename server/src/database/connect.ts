@@ -37,8 +37,11 @@ export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZ
 }
 
 /** Kysely holds an advisory lock while it migrates, so processes may start together. */
-export async function migrateDatabase(database: Database): Promise<void> {
-  const provider = { getMigrations: async () => migrations }
+export async function migrateDatabase(
+  database: Database,
+  migrationSet = migrations,
+): Promise<void> {
+  const provider = { getMigrations: async () => migrationSet }
   const { error } = await new Migrator({ db: database, provider }).migrateToLatest()
   if (error) throw error as Error
 }

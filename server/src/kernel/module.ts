@@ -1,6 +1,7 @@
 import type { InputOf, Operation, OutputOf, Route } from '../../../core/contract/define'
 import type { Account } from '../../../core/contract/hunter'
 import type { AppNotification } from '../../../core/contract/notification'
+import type { ErasureRow } from '../accounts/tables'
 import type { Connection } from '../realtime/connection'
 import type { Context } from './context'
 
@@ -47,6 +48,8 @@ export interface ModuleHooks {
   purge?: () => Promise<void>
   /** Runs in the transaction that deletes the account, before the hunter's row goes. */
   deleteAccount?(tx: Context, hunter: Account, options: { eraseMessages: boolean }): Promise<void>
+  /** Erases a bounded part of a deleted account's rows. It is called again while any area has more. */
+  eraseBatch?(tx: Context, erasure: ErasureRow): Promise<{ hasMore: boolean }>
   /** This area's sections of the hunter's data export. */
   exportData?(hunter: Account): Promise<Record<string, unknown>>
   /** Delivers a notification raised by `Context.notify`, after its transaction has committed. */

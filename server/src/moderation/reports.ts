@@ -46,8 +46,9 @@ export function createReport(
     if (openReports.some((report) => report.reporterId === reporterId)) return
     await enforceRateLimit(tx, `report:${reporterId}`, REPORT_LIMITS)
     const isNew = await tx.stores.reports.tryInsert({
-      ...subjectIds,
       id: randomUUID(),
+      targetId: target?.id ?? null,
+      messageId: subjectIds.messageId,
       subjectId,
       reporterId,
       reason: input.reason,

@@ -1,7 +1,7 @@
 import { SESSION_ENDED_CLOSE_CODE } from '../../../../core/contract/common'
 import { describeOnEachStore } from '../../../../test/server/suite'
 import { connectTestSocket } from '../../../../test/server/test-hunter'
-import { deleteAccount } from '../hunters'
+import { deleteAccount } from '../deletion'
 import { createSession, SESSION_LIFETIME_MS } from '../sessions'
 
 describeOnEachStore(

@@ -8,7 +8,7 @@ import { sendText } from '../../../../test/server/chat'
 import { completeHunt, createParty, createTicketInput } from '../../../../test/server/parties'
 import { createGuild, makeFriends } from '../../../../test/server/social'
 import { describeOnEachStore, describeOnPostgres } from '../../../../test/server/suite'
-import { deleteAccount } from '../../accounts/hunters'
+import { deleteAccount } from '../../accounts/deletion'
 
 const IDENTITY = {
   email: 'leaving@example.test',

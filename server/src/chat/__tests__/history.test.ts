@@ -1,6 +1,6 @@
 import { createBodies, insertMessages } from '../../../../test/server/chat'
 import { describeOnEachStore } from '../../../../test/server/suite'
-import { deleteAccount } from '../../accounts/hunters'
+import { deleteAccount } from '../../accounts/deletion'
 import { EXPORT_PAGE_SIZE } from '../account-data'
 import { MAX_CATCH_UP_COUNT, PAGE_SIZE } from '../history'
 import { setMessageStatus } from '../rooms'

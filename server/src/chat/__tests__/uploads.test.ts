@@ -6,7 +6,7 @@ import { getDirectRoomId } from '../../../../core/chat/room-id'
 import { MAX_UPLOAD_BYTES } from '../../../../core/contract/chat'
 import { createBuild } from '../../../../test/builds/loadouts'
 import { describeOnEachStore } from '../../../../test/server/suite'
-import { deleteAccount } from '../../accounts/hunters'
+import { deleteAccount } from '../../accounts/deletion'
 import { MAX_UPLOAD_PIXELS, MAX_UPLOADS_PER_MINUTE, UNUSED_UPLOAD_LIFETIME_MS } from '../uploads'
 
 const buildCode = encodeBuildCode(createBuild())

@@ -94,18 +94,22 @@ export function createMessageStore(database: Database): MessageStore {
         .updateTable('messages')
         .set({ status, revisedSequence, version: sql`version + 1` })
         .where('id', '=', messageId)
+        .where('status', '<>', 'erased')
         .returningAll()
         .executeTakeFirst(),
-    async anonymize(senderId, erasedKinds) {
+    async anonymize(senderId, erasedKinds, limit) {
       const isErased = sql`is_withheld or kind = ${anyOf(erasedKinds)}`
-      await sql`
+      const { numAffectedRows } = await sql`
         update messages set sender_id = null, upload_id = null, version = version + 1,
-          revised_sequence = rooms.last_sequence,
+          revised_sequence = (select last_sequence from rooms where rooms.id = room_id),
           status = case when ${isErased} then 'erased' else status end,
           body = case when ${isErased} then '' else body end,
           build_code = case when ${isErased} then null else build_code end
-        from rooms where rooms.id = room_id and sender_id = ${senderId}
+        where id = any(array(
+          select id from messages where sender_id = ${senderId} order by sent_at desc limit ${limit}
+        ))
       `.execute(database)
+      return Number(numAffectedRows)
     },
   }
 }

@@ -4,7 +4,7 @@ import { getDirectRoomId } from '../../../../core/chat/room-id'
 import { HOUR_MS } from '../../../../core/common/time'
 import { insertMessages, sendText } from '../../../../test/server/chat'
 import { describeOnEachStore } from '../../../../test/server/suite'
-import { deleteAccount } from '../../accounts/hunters'
+import { deleteAccount } from '../../accounts/deletion'
 
 describeOnEachStore('moderation', (backend) => {
   let author, moderator, reporters, message

@@ -2,7 +2,7 @@ import { MAX_GUILD_SIZE } from '../../../../core/social/guild-roles'
 import { expectRefusal } from '../../../../test/server/assertions'
 import { acceptInvite, createGuild } from '../../../../test/server/social'
 import { describeOnPostgres } from '../../../../test/server/suite'
-import { deleteAccount } from '../../accounts/hunters'
+import { deleteAccount } from '../../accounts/deletion'
 import { joinGuild } from '../guilds/guild-membership'
 import { countOutcomes, getGuild, listReceived } from './support'
 
