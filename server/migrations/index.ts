@@ -9,6 +9,7 @@ import * as chat from './0006-chat'
 import * as moderation from './0007-moderation'
 import * as card from './0008-card'
 import * as accountErasures from './0009-account-erasures'
+import * as retainedSanctions from './0010-retained-sanctions'
 
 /** Applied in name order. A released migration is never edited: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -21,4 +22,5 @@ export const migrations: Record<string, Migration> = {
   '0007-moderation': moderation,
   '0008-card': card,
   '0009-account-erasures': accountErasures,
+  '0010-retained-sanctions': retainedSanctions,
 }

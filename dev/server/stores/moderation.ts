@@ -1,10 +1,11 @@
 import type {
   ActionStore,
+  HashKeyStore,
   ModerationStores,
   OpenSubject,
   ReportStore,
 } from '../../../server/src/moderation/stores'
-import type { ActionRow, ReportRow } from '../../../server/src/moderation/tables'
+import type { ActionRow, HashKeyRow, ReportRow } from '../../../server/src/moderation/tables'
 import { defineTable, type MemoryDatabase } from '../memory-database'
 import { huntersTable } from './accounts'
 import { messagesTable } from './chat-tables'
@@ -17,6 +18,7 @@ const reportsTable = defineTable<ReportRow>(
   ],
 )
 const actionsTable = defineTable<ActionRow>((row) => row.id)
+const hashKeysTable = defineTable<HashKeyRow>((row) => row.purpose)
 
 function groupBySubject(reports: readonly ReportRow[]): OpenSubject[] {
   const subjects = new Map<string, OpenSubject>()
@@ -76,21 +78,45 @@ function createActionStore(database: MemoryDatabase): ActionStore {
         .list((row) => row.serial < serial)
         .reverse()
         .slice(0, limit),
-    listActiveAfter: async ({ targetId, messageId, serial }) =>
+    listActiveAfter: async ({ targetId, targetEmailHash, messageId, serial }) =>
       actions
         .list((row) => row.serial > serial && row.undoneAt === null)
         .filter(
           (row) =>
-            (targetId && row.targetId === targetId) || (messageId && row.messageId === messageId),
+            (targetId && row.targetId === targetId) ||
+            (targetEmailHash && row.targetEmailHash === targetEmailHash) ||
+            (messageId && row.messageId === messageId),
         ),
-    tryMarkUndone: async (actionId, undoneById, undoneAt) =>
+    listByTarget: async (target) =>
+      actions.list((row) =>
+        'targetId' in target
+          ? row.targetId === target.targetId
+          : row.targetEmailHash === target.targetEmailHash,
+      ),
+    listRetained: async () => actions.list((row) => row.targetEmailHash !== null),
+    setTarget: async (actionIds, target) =>
+      actions.updateWhere((row) => actionIds.includes(row.id), target),
+    markUndone: async (actionId, undoneById, undoneAt) =>
       actions.updateWhere((row) => row.id === actionId && row.undoneAt === null, {
         undoneById,
         undoneAt,
-      }).length > 0,
+      })[0],
+  }
+}
+
+function createHashKeyStore(database: MemoryDatabase): HashKeyStore {
+  const hashKeys = database.open(hashKeysTable)
+  return {
+    find: async (purpose) => hashKeys.get(purpose)?.key,
+    findOrInsert: async (candidate) =>
+      (hashKeys.get(candidate.purpose) ?? hashKeys.put(candidate)).key,
   }
 }
 
 export function createMemoryModerationStores(database: MemoryDatabase): ModerationStores {
-  return { reports: createReportStore(database), moderationActions: createActionStore(database) }
+  return {
+    reports: createReportStore(database),
+    moderationActions: createActionStore(database),
+    hashKeys: createHashKeyStore(database),
+  }
 }

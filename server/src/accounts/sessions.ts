@@ -1,4 +1,4 @@
-import { hash, randomBytes, randomUUID } from 'node:crypto'
+import { createHmac, hash, randomBytes, randomUUID } from 'node:crypto'
 
 import { DAY_MS } from '../../../core/common/time'
 import { ApiError } from '../../../core/contract/errors'
@@ -19,6 +19,10 @@ export function generateToken(): string {
 
 export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url')
+}
+
+export function computeHmac(key: string, message: string): string {
+  return createHmac('sha256', key).update(message).digest('base64url')
 }
 
 /** Returns the session's token, of which only the hash is stored. */

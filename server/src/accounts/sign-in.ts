@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from 'node:crypto'
+import { randomInt } from 'node:crypto'
 
 import { HOUR_MS, MINUTE_MS } from '../../../core/common/time'
 import type { RouteInput, RouteOutput } from '../../../core/contract'
@@ -7,18 +7,15 @@ import { ApiError } from '../../../core/contract/errors'
 import type { Account } from '../../../core/contract/hunter'
 import type { Context, ServerContext } from '../kernel/context'
 import type { PublicRequest } from '../kernel/module'
+import { restoreSanctions } from '../moderation/retained-sanctions'
 import { assertTextAllowed } from '../moderation/text-filter'
 import { enforceCodeLimits } from './code-limits'
 import { composeCodeMail } from './code-mail'
 import { findOrCreateHunter } from './hunters'
-import { authenticate, createSession, generateToken, hashToken } from './sessions'
+import { authenticate, computeHmac, createSession, generateToken, hashToken } from './sessions'
 
 const MAX_CODE_ATTEMPTS = 5
 const PROFILE_STEP_LIFETIME_MS = HOUR_MS
-
-function computeHmac(key: string, message: string): string {
-  return createHmac('sha256', key).update(message).digest('base64url')
-}
 
 /** Mails a code. It never reads the hunters, so its reply cannot reveal who has an account. */
 export async function sendCode(
@@ -111,6 +108,6 @@ export function createAccount(
     const hunter = await findOrCreateHunter(tx, { email: attempt.email, displayName, region })
     await createSession(tx, hunter.id, token)
     await tx.stores.signInAttempts.update(attempt.idHash, { needsProfile: false })
-    return hunter
+    return restoreSanctions(tx, hunter)
   })
 }

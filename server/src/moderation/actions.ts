@@ -22,6 +22,7 @@ async function performAction(
     ...fields,
     muteMinutes: fields.muteMinutes ?? null,
     targetId: subject.target?.id ?? null,
+    targetEmailHash: null,
     messageId: subject.message?.id ?? null,
     previousState: await applyState(tx, subject, state),
     createdAt: tx.clock.now(),
@@ -148,12 +149,16 @@ export function undoAction(context: Context, actor: Account, actionId: string): 
 
     const subject = await lockSubject(tx, action)
     if (actor.role !== 'mod') await assertOutranksSender(tx, actor.id, subject.message)
-    if (!(await moderationActions.tryMarkUndone(actionId, actor.id, tx.clock.now()))) return
-    const laterActions = await moderationActions.listActiveAfter(action)
+    const undoneAction = await moderationActions.markUndone(actionId, actor.id, tx.clock.now())
+    if (!undoneAction) return
+    const laterActions = await moderationActions.listActiveAfter(undoneAction)
     if (laterActions.some((laterAction) => isSupersededBy(action, laterAction)))
       throw new ApiError('action_superseded')
 
-    await applyState(tx, subject, action.previousState)
+    // A sign-up may have moved the action to a new account since it was read.
+    const hasMoved = undoneAction.targetId !== action.targetId
+    const currentSubject = hasMoved ? await lockSubject(tx, undoneAction) : subject
+    await applyState(tx, currentSubject, action.previousState)
     await reports.reopen(actionId)
   })
 }

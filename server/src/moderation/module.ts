@@ -5,6 +5,7 @@ import { decideCase, moderateGuildMessage, undoAction } from './actions'
 import { listModerationLog } from './log'
 import { getModerationQueue } from './queue'
 import { createReport } from './reports'
+import { purgeRetainedSanctions, retainSanctions } from './retained-sanctions'
 
 export function createModerationModule(
   context: ServerContext,
@@ -18,7 +19,9 @@ export function createModerationModule(
       undoModerationAction: ({ hunter, input }) => undoAction(context, hunter, input.id),
       listModerationLog: ({ input }) => listModerationLog(context, input.beforeSerial),
     },
+    purge: () => purgeRetainedSanctions(context),
     async deleteAccount(tx, hunter, { eraseMessages }) {
+      await retainSanctions(tx, hunter)
       // Text that stays visible, or hidden, still needs its review.
       if (!eraseMessages) await tx.stores.reports.detachSender(hunter.id)
     },

@@ -1,8 +1,9 @@
 import { sql } from 'kysely'
 
 import type { ReportReason } from '../../../core/contract/moderation'
+import { anyOf } from '../database/expressions'
 import type { Database } from '../database/tables'
-import type { ActionStore, ModerationStores, ReportStore } from './stores'
+import type { ActionStore, HashKeyStore, ModerationStores, ReportStore } from './stores'
 
 function createReportStore(database: Database): ReportStore {
   const selectOpenReports = () => database.selectFrom('reports').where('actionId', 'is', null)
@@ -68,6 +69,7 @@ function createReportStore(database: Database): ReportStore {
 
 function createActionStore(database: Database): ActionStore {
   const selectActions = () => database.selectFrom('moderationActions').selectAll()
+  const updateActions = () => database.updateTable('moderationActions').returningAll()
   return {
     async insert(action) {
       await database.insertInto('moderationActions').values(action).execute()
@@ -75,25 +77,61 @@ function createActionStore(database: Database): ActionStore {
     findById: (actionId) => selectActions().where('id', '=', actionId).executeTakeFirst(),
     listBefore: (serial, limit) =>
       selectActions().where('serial', '<', serial).orderBy('serial', 'desc').limit(limit).execute(),
-    listActiveAfter: ({ targetId, messageId, serial }) =>
+    listActiveAfter: ({ targetId, targetEmailHash, messageId, serial }) =>
       selectActions()
-        .where((eb) => eb('targetId', '=', targetId).or('messageId', '=', messageId))
+        .where((eb) =>
+          eb('targetId', '=', targetId)
+            .or('targetEmailHash', '=', targetEmailHash)
+            .or('messageId', '=', messageId),
+        )
         .where('serial', '>', serial)
         .where('undoneAt', 'is', null)
         .execute(),
-    async tryMarkUndone(actionId, undoneById, now) {
-      const marked = await database
-        .updateTable('moderationActions')
+    listByTarget: (target) =>
+      selectActions()
+        .where((eb) => eb.and(target))
+        .execute(),
+    listRetained: () => selectActions().where('targetEmailHash', 'is not', null).execute(),
+    setTarget: (actionIds, target) =>
+      updateActions().set(target).where('id', '=', anyOf(actionIds)).execute(),
+    markUndone: (actionId, undoneById, now) =>
+      updateActions()
         .set({ undoneById, undoneAt: now })
         .where('id', '=', actionId)
         .where('undoneAt', 'is', null)
-        .returning('id')
+        .executeTakeFirst(),
+  }
+}
+
+function createHashKeyStore(database: Database): HashKeyStore {
+  return {
+    async find(purpose) {
+      const row = await database
+        .selectFrom('hashKeys')
+        .select('key')
+        .where('purpose', '=', purpose)
         .executeTakeFirst()
-      return marked !== undefined
+      return row?.key
+    },
+    async findOrInsert(candidate) {
+      // The update changes nothing, but makes the statement return the existing row.
+      const { key } = await database
+        .insertInto('hashKeys')
+        .values(candidate)
+        .onConflict((conflict) =>
+          conflict.column('purpose').doUpdateSet({ purpose: candidate.purpose }),
+        )
+        .returning('key')
+        .executeTakeFirstOrThrow()
+      return key
     },
   }
 }
 
 export function createModerationStores(database: Database): ModerationStores {
-  return { reports: createReportStore(database), moderationActions: createActionStore(database) }
+  return {
+    reports: createReportStore(database),
+    moderationActions: createActionStore(database),
+    hashKeys: createHashKeyStore(database),
+  }
 }

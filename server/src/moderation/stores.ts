@@ -1,5 +1,5 @@
 import type { ReportReason } from '../../../core/contract/moderation'
-import type { ActionRow, NewAction, ReportRow } from './tables'
+import type { ActionRow, HashKeyRow, NewAction, ReportRow } from './tables'
 
 export interface OpenSubject extends Pick<ReportRow, 'subjectId' | 'targetId' | 'messageId'> {
   reasons: ReportReason[]
@@ -20,6 +20,8 @@ export interface ReportStore {
   detachSender(userId: string): Promise<void>
 }
 
+type ActionTarget = Partial<Pick<ActionRow, 'targetId' | 'targetEmailHash'>>
+
 export interface ActionStore {
   insert(action: NewAction): Promise<void>
   findById(actionId: string): Promise<ActionRow | undefined>
@@ -27,11 +29,23 @@ export interface ActionStore {
   listBefore(serial: number, limit: number): Promise<ActionRow[]>
   /** The later actions on the same hunter or message that have not been undone. */
   listActiveAfter(action: ActionRow): Promise<ActionRow[]>
-  /** False when the action has already been undone. */
-  tryMarkUndone(actionId: string, undoneById: string, now: number): Promise<boolean>
+  listByTarget(target: { targetId: string } | { targetEmailHash: string }): Promise<ActionRow[]>
+  /** The actions that have a `targetEmailHash`. */
+  listRetained(): Promise<ActionRow[]>
+  /** Returns the updated actions. */
+  setTarget(actionIds: readonly string[], target: ActionTarget): Promise<ActionRow[]>
+  /** Returns the updated action, or undefined when it had already been undone. */
+  markUndone(actionId: string, undoneById: string, now: number): Promise<ActionRow | undefined>
+}
+
+export interface HashKeyStore {
+  find(purpose: string): Promise<string | undefined>
+  /** Returns the stored key, which is `candidate.key` only if the purpose had none. */
+  findOrInsert(candidate: HashKeyRow): Promise<string>
 }
 
 export interface ModerationStores {
   reports: ReportStore
   moderationActions: ActionStore
+  hashKeys: HashKeyStore
 }

@@ -29,6 +29,8 @@ export interface ActionRow {
   kind: ModerationActionKind
   actorId: string | null
   targetId: string | null
+  /** Stands in for `targetId` while a deleted hunter's ban or mute is in force. */
+  targetEmailHash: string | null
   messageId: string | null
   muteMinutes: number | null
   /** What an undo writes back. */
@@ -40,7 +42,13 @@ export interface ActionRow {
 
 export type NewAction = Omit<ActionRow, 'serial'>
 
+export interface HashKeyRow {
+  purpose: string
+  key: string
+}
+
 export interface ModerationTables {
+  hashKeys: HashKeyRow
   reports: ReportRow
   moderationActions: NewAction & { serial: Generated<number> }
 }

@@ -68,7 +68,7 @@ export const PRIVACY_POLICY: Policy = {
     {
       icon: Database,
       title: 'With an account',
-      text: 'The server keeps your email address, profile, builds, purchases, friends, guild, parties, messages, reports and when you were last online. Your address is used only to send sign-in codes.',
+      text: 'The server keeps your email address, profile, builds, purchases, friends, guild, parties, messages, reports and when you were last online. Your address is used only to send sign-in codes and to uphold a ban or mute.',
     },
     {
       icon: Eye,
@@ -89,6 +89,11 @@ export const PRIVACY_POLICY: Policy = {
       icon: Download,
       title: 'Take it or erase it',
       text: 'In Settings you can export your data or delete your account at any time.',
+    },
+    {
+      icon: Ban,
+      title: 'Bans and mutes',
+      text: 'Deleting your account doesn’t end a ban or mute. Until it ends, the server keeps a one-way code made from your email address, only to recognize that address if it signs up again.',
     },
   ],
 }

@@ -2,34 +2,9 @@ import { randomUUID } from 'node:crypto'
 
 import { MINUTE_MS } from '../../../../core/common/time'
 import { createApiCaller } from '../../../../dev/client/http-caller'
+import { createSignInSteps, EMAIL, PROFILE } from '../../../../test/server/sign-in'
 import { describeOnEachStore, describeOnPostgres } from '../../../../test/server/suite'
 import { findOrCreateHunter } from '../hunters'
-
-const EMAIL = 'alma@example.test'
-const PROFILE = { displayName: 'Alma', region: 'EU', acceptsRules: true }
-
-function createSignInSteps(backend) {
-  async function requestCode(email = EMAIL, call = backend.call) {
-    const attemptId = randomUUID()
-    await call('signIn', { email, attemptId })
-    return { attemptId, code: /^\d{8}$/m.exec(backend.mails.at(-1).text)[0] }
-  }
-  const verifyCode = (attempt) =>
-    backend.call('verifyCode', { requestId: randomUUID(), ...attempt })
-  const verifyWrongCode = (attempt) =>
-    verifyCode({
-      ...attempt,
-      code: attempt.code.replace(/\d/, (digit) => (Number(digit) + 1) % 10),
-    }).catch((error) => error.code)
-  async function signUp(profile = {}) {
-    const { token } = await verifyCode(await requestCode())
-    return {
-      token,
-      account: await backend.call('createAccount', { ...PROFILE, ...profile, token }),
-    }
-  }
-  return { requestCode, verifyCode, verifyWrongCode, signUp }
-}
 
 describeOnEachStore('signing up', (backend) => {
   const { requestCode, verifyCode, signUp } = createSignInSteps(backend)

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { createBuild } from '../../../../test/builds/loadouts'
 import { startBackend } from '../../../../test/server/backend'
 import { createTestDatabase } from '../../../../test/server/database'
+import { createSignInSteps, EMAIL } from '../../../../test/server/sign-in'
 import { migrations } from '../../../migrations'
 import { connectDatabase, migrateDatabase } from '../connect'
 
@@ -12,7 +13,7 @@ const FIRST_RELEASE_MIGRATIONS = Object.fromEntries(
 
 describe('a database written by the first release', () => {
   const build = createBuild()
-  let database, backend, author, leaver, moderator
+  let database, backend, author, leaver, moderator, bannedHunter
 
   /** Uses SQL, because the current stores write the current schema. */
   async function insertContent(userId, roomId) {
@@ -35,6 +36,12 @@ describe('a database written by the first release', () => {
     moderator = await backend.createHunter({ role: 'mod' })
     await insertContent(author.id, 'world')
     await insertContent(leaver.id, 'EU')
+    bannedHunter = await backend.createHunter({ email: EMAIL, bannedAt: 1 })
+    await database.query(
+      `insert into moderation_actions (id, kind, actor_id, target_id, previous_state, created_at)
+        values (gen_random_uuid(), 'ban', $1, $2, '{"bannedAt":null}', 1)`,
+      [moderator.id, bannedHunter.id],
+    )
 
     const connection = connectDatabase(database.url, 1)
     await migrateDatabase(connection).finally(() => connection.destroy())
@@ -52,6 +59,11 @@ describe('a database written by the first release', () => {
     expect((await moderator.call('listMessages', { roomId: 'world' })).messages).toMatchObject([
       { sender: { id: author.id }, body: 'Hello' },
     ])
+  })
+
+  it('keeps its ban after the banned hunter deletes their account', async () => {
+    await bannedHunter.call('deleteAccount', { eraseMessages: false })
+    await expect(createSignInSteps(backend).signUp()).rejects.toMatchObject({ code: 'banned' })
   })
 
   it('erases the content of a hunter whom a first-release process deletes', async () => {
