@@ -1,4 +1,4 @@
-import { array, object } from 'yup'
+import { array, boolean, object } from 'yup'
 
 import { buildSchema } from '../builds/schema'
 import type { Build } from '../builds/types'
@@ -41,9 +41,11 @@ export const buildsRoutes = {
       deletions: array(object({ id: uuidSchema, updatedAt: timestampSchema }))
         .max(SYNC_PAGE_SIZE)
         .default([]),
+      /** At the limit, lists the new builds in `rejectedIds` instead of refusing the whole page. */
+      allowsPartial: boolean(),
     }),
     { bodyLimitBytes: SYNC_BODY_LIMIT_BYTES },
-  ).returns<{ cursor: number }>(),
+  ).returns<{ cursor: number; rejectedIds: string[] }>(),
 }
 
 export interface BuildsServerEvents {

@@ -9,6 +9,7 @@ interface SyncDevice {
   store: BuildsStore
   /** How far the device's clock is ahead of the server's. */
   clockErrorMs: number
+  rejectedIds: Set<string>
   sync(call: SyncSession['call']): Promise<void>
 }
 
@@ -26,12 +27,14 @@ export async function createSyncDevice(
       createId: randomUUID,
     }),
     clockErrorMs: 0,
+    rejectedIds: new Set(),
     sync: (call) =>
       syncBuilds({
         userId,
         call,
         buildsStore: device.store,
         clockOffsetMs: -device.clockErrorMs,
+        rejectedIds: device.rejectedIds,
         cursor: {
           read: async () => cursor,
           async write(value) {

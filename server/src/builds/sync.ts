@@ -46,7 +46,7 @@ export async function pullBuilds(
 export function pushBuilds(
   context: Context,
   userId: string,
-  { builds, deletions, cursor }: RouteInput<'pushBuilds'>,
+  { builds, deletions, cursor, allowsPartial }: RouteInput<'pushBuilds'>,
 ): Promise<RouteOutput<'pushBuilds'>> {
   const changes = new Map<string, Change>()
   for (const { id, updatedAt, ...content } of builds) changes.set(id, { id, updatedAt, content })
@@ -58,27 +58,34 @@ export function pushBuilds(
     const { latestRevision, rowCount: storedRowCount } = await getTotals(tx, userId)
     if (cursor > latestRevision) throw new ApiError('sync_cursor_unknown')
     const storedRows = await tx.stores.builds.listByIds(userId, [...changes.keys()])
-    const rowCount = storedRowCount + changes.size - storedRows.length
-    if (rowCount > MAX_SYNCED_BUILDS) throw new ApiError('build_limit_reached')
 
     const now = tx.clock.now()
     const storedById = new Map(storedRows.map((row) => [row.id, row]))
     const rows: BuildRow[] = []
+    const rejectedIds: string[] = []
     let revision = latestRevision
+    let rowCount = storedRowCount
     for (const change of changes.values()) {
       const stored = storedById.get(change.id)
       if (stored && !shouldReplace(stored, change, cursor)) continue
+      if (!stored && rowCount >= MAX_SYNCED_BUILDS) {
+        // A deletion needs no row here, because a stale copy of its build would be rejected too.
+        if (change.content) rejectedIds.push(change.id)
+        continue
+      }
+      if (!stored) rowCount++
       // Revisions follow the clock, so they stay above every phone's cursor after a restored backup.
       revision = Math.max(revision + 1, now)
       // A stored time in the future would win every conflict until that time came.
       const updatedAt = Math.max(Math.min(change.updatedAt, now), stored?.updatedAt ?? 0)
       rows.push({ ...change, userId, updatedAt, revision })
     }
+    if (rejectedIds.length > 0 && !allowsPartial) throw new ApiError('build_limit_reached')
     if (rows.length > 0) {
       await tx.stores.builds.putMany(rows)
       await tx.stores.builds.putTotals({ userId, latestRevision: revision, rowCount })
       tx.events.sendToHunters([userId], 'builds.update', null)
     }
-    return { cursor: cursor === latestRevision ? revision : cursor }
+    return { cursor: cursor === latestRevision ? revision : cursor, rejectedIds }
   })
 }

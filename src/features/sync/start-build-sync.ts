@@ -1,9 +1,10 @@
-import { hasErrorCode } from '../../../core/contract/errors'
 import { getServices } from '../../services'
 import { getStoredSyncCursor } from '../../storage/sync-cursor'
 import { useSessionStore, watchUserId } from '../account/session-store'
 import { useBuildsStore } from '../builds/builds-store'
-import { onConnected, onServerEvent, showErrorToast, useConnectionStore } from '../connection'
+import { onConnected, onServerEvent, useConnectionStore } from '../connection'
+import { showToast } from '../feedback/toasts'
+import { describeRejectedBuilds } from './error-messages'
 import { syncBuilds } from './sync-builds'
 
 const RETRY_DELAY_MS = 30_000
@@ -11,6 +12,17 @@ const RETRY_DELAY_MS = 30_000
 let isSyncing = false
 let isSyncRequested = false
 let retryTimer: ReturnType<typeof setTimeout> | undefined
+let rejectedIds = new Set<string>()
+let reportedCount = 0
+
+function reportRejectedBuilds(): void {
+  const hasNewRejections = rejectedIds.size > reportedCount
+  reportedCount = rejectedIds.size
+  if (!hasNewRejections) return
+  const builds = useBuildsStore.getState().builds.filter(({ id }) => rejectedIds.has(id))
+  if (builds.length > 0)
+    showToast({ tone: 'error', message: describeRejectedBuilds(builds.length) })
+}
 
 async function syncSignedInHunter(): Promise<void> {
   const { account, token } = useSessionStore.getState()
@@ -21,6 +33,7 @@ async function syncSignedInHunter(): Promise<void> {
     buildsStore: useBuildsStore,
     cursor: getStoredSyncCursor(account.id),
     clockOffsetMs,
+    rejectedIds,
     // Bound to this token, so that a sync which outlives its session cannot write to the next one.
     call: (name, input) => getServices().api.request(name, input, token),
   })
@@ -31,10 +44,10 @@ async function runRequestedSyncs(): Promise<void> {
   while (isSyncRequested) {
     isSyncRequested = false
     clearTimeout(retryTimer)
-    await syncSignedInHunter().catch((error: unknown) => {
-      if (hasErrorCode(error, 'build_limit_reached')) showErrorToast(error)
-      else retryTimer = setTimeout(requestSync, RETRY_DELAY_MS)
+    await syncSignedInHunter().catch(() => {
+      retryTimer = setTimeout(requestSync, RETRY_DELAY_MS)
     })
+    reportRejectedBuilds()
   }
   isSyncing = false
 }
@@ -53,5 +66,9 @@ export function startBuildSync(): void {
   })
   onConnected(requestSync)
   onServerEvent('builds.update', requestSync)
-  watchUserId((userId) => void useBuildsStore.getState().loadBuilds(userId))
+  watchUserId((userId) => {
+    rejectedIds = new Set()
+    reportedCount = 0
+    void useBuildsStore.getState().loadBuilds(userId)
+  })
 }

@@ -20,6 +20,8 @@ export interface SyncSession {
   cursor: Pick<StoredValue<number>, 'read' | 'write'>
   /** The server's clock minus the phone's. Records hold phone time, and the API server time. */
   clockOffsetMs: number
+  /** Builds that the account has no room for. A sync adds to the set, and does not upload them. */
+  rejectedIds: Set<string>
   call<Name extends RouteName>(name: Name, input: RouteInput<Name>): Promise<RouteOutput<Name>>
 }
 
@@ -82,16 +84,23 @@ async function updateRecords(
 async function pushChanges(session: SyncSession): Promise<void> {
   const { ownerId, records } = session.buildsStore.getState()
   if (ownerId !== session.userId) return
-  const dirtyRecords = [...records.values()].filter(({ isDirty }) => isDirty)
+  const isRejected = ({ id, build }: BuildRecord) => build !== null && session.rejectedIds.has(id)
+  const dirtyRecords = [...records.values()].filter(
+    (record) => record.isDirty && !isRejected(record),
+  )
   let cursor = (await session.cursor.read()) ?? 0
   let acknowledgedCount = 0
   for (let start = 0; start < dirtyRecords.length; start += SYNC_PAGE_SIZE) {
     const end = start + SYNC_PAGE_SIZE
     const changes = toChanges(dirtyRecords.slice(start, end), session.clockOffsetMs)
-    cursor = (await session.call('pushBuilds', { ...changes, cursor })).cursor
+    const reply = await session.call('pushBuilds', { ...changes, cursor, allowsPartial: true })
+    cursor = reply.cursor
+    for (const id of reply.rejectedIds) session.rejectedIds.add(id)
     if (end < dirtyRecords.length && !isWriteDue(session, end - acknowledgedCount)) continue
 
-    const sentRecords = dirtyRecords.slice(acknowledgedCount, end)
+    const sentRecords = dirtyRecords
+      .slice(acknowledgedCount, end)
+      .filter((record) => !isRejected(record))
     await updateRecords(session, (current) => acknowledgeRecords(current, sentRecords))
     await session.cursor.write(cursor)
     acknowledgedCount = end
@@ -135,6 +144,7 @@ export async function syncBuilds(measuredSession: SyncSession): Promise<void> {
       put: [...records.values()].map((record) => ({ ...record, isDirty: true })),
     }))
     await session.cursor.write(0)
+    session.rejectedIds.clear()
     await syncBuilds(session)
   }
 }

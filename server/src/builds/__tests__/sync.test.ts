@@ -76,16 +76,37 @@ describeOnEachStore('build sync routes', (backend) => {
     ])
   })
 
-  it('refuses a new build past the account’s limit, and still accepts an edit', async () => {
-    const { cursor } = await pushChanges()
-    await backend.stores.builds.putTotals({
-      userId: hunter.id,
-      latestRevision: cursor,
-      rowCount: MAX_SYNCED_BUILDS,
+  describe('with room for one more build', () => {
+    const newBuilds = ['Last', 'Excess'].map((name) => createBuild({ name }))
+    let cursor
+    beforeEach(async () => {
+      ;({ cursor } = await pushChanges())
+      await backend.stores.builds.putTotals({
+        userId: hunter.id,
+        latestRevision: cursor,
+        rowCount: MAX_SYNCED_BUILDS - 1,
+      })
     })
-    await expect(pushChanges(createBuild())).rejects.toMatchObject({ code: 'build_limit_reached' })
-    await pushChanges({ name: 'Edited' }, cursor)
-    expect(await pullNames()).toEqual(['Edited'])
+
+    it('refuses a whole page that passes the limit, without allowsPartial', async () => {
+      await expect(hunter.call('pushBuilds', { builds: newBuilds })).rejects.toMatchObject({
+        code: 'build_limit_reached',
+      })
+      expect(await pullNames()).toEqual(['Original'])
+    })
+
+    it('stores all but the excess builds, with allowsPartial', async () => {
+      const builds = [...newBuilds, { ...build, name: 'Edited' }]
+      const reply = await hunter.call('pushBuilds', { builds, cursor, allowsPartial: true })
+      expect(reply.rejectedIds).toEqual([newBuilds[1].id])
+      expect(await pullNames()).toEqual(['Last', 'Edited'])
+    })
+
+    it('accepts, without storing it, the deletion of an excess build', async () => {
+      const deletions = [{ id: newBuilds[1].id, updatedAt: 300 }]
+      await hunter.call('pushBuilds', { builds: [newBuilds[0]], deletions })
+      expect((await hunter.call('pullBuilds')).deletions).toEqual([])
+    })
   })
 
   it('refuses a malformed build', async () => {

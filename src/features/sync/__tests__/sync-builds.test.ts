@@ -2,6 +2,7 @@ import fc from 'fast-check'
 
 import { EMPTY_LOADOUT } from '../../../../core/builds'
 import { DAY_MS } from '../../../../core/common/time'
+import { MAX_SYNCED_BUILDS } from '../../../../core/contract/builds'
 import { ApiError } from '../../../../core/contract/errors'
 import { createSyncDevice } from '../../../../test/app/sync-device'
 import { createBuild } from '../../../../test/builds/loadouts'
@@ -172,6 +173,49 @@ describeOnPostgres(
       const countCleanRecords = ({ store }) =>
         [...store.getState().records.values()].filter(({ isDirty }) => !isDirty).length
       expect(devices.map(countCleanRecords)).toEqual([put.length, put.length])
+    })
+
+    describe('at the account’s build limit', () => {
+      let syncedId, excessId
+      beforeEach(async () => {
+        syncedId = (await saveNamedBuild(devices[0], undefined, 'Synced')).id
+        await syncAll()
+        const totals = await backend.stores.builds.findTotals(hunter.id)
+        await backend.stores.builds.putTotals({ ...totals, rowCount: MAX_SYNCED_BUILDS })
+        excessId = (await saveNamedBuild(devices[0], undefined, 'Excess')).id
+      })
+
+      it('keeps a new build as an unsynced change', async () => {
+        await syncAll()
+        expect(devices[0].store.getState().records.get(excessId).isDirty).toBe(true)
+        expect([...devices[0].rejectedIds]).toEqual([excessId])
+      })
+
+      it.each([
+        ['uploads', 0],
+        ['pulls', 1],
+      ])('still %s an edit', async (_title, deviceIndex) => {
+        await saveNamedBuild(devices[deviceIndex], syncedId, 'Edited')
+        await syncAll()
+        expect(devices.map(getNames)).toEqual([
+          { [syncedId]: 'Edited', [excessId]: 'Excess' },
+          { [syncedId]: 'Edited' },
+        ])
+      })
+
+      it('still syncs deletions, of a rejected build too', async () => {
+        await syncAll()
+        for (const id of [syncedId, excessId]) await devices[0].store.getState().deleteBuild(id)
+        await syncAll()
+        expect(devices.map(({ store }) => store.getState().records.size)).toEqual([0, 0])
+      })
+
+      it('does not upload a rejected build again', async () => {
+        await syncAll()
+        const call = jest.fn(hunter.call)
+        await devices[0].sync(call)
+        expect(call.mock.calls.map(([name]) => name)).toEqual(['pullBuilds'])
+      })
     })
 
     it('uploads every build again to a server that has lost them', async () => {
