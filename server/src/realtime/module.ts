@@ -3,6 +3,7 @@ import type { ServerContext } from '../kernel/context'
 import type { AnyModule } from '../kernel/module'
 import { encodeEvent } from './connection'
 import { channelFrameTopic, disconnectTopic, hunterFrameTopic } from './events'
+import { encodeFrame } from './frame-writer'
 
 /** A connected hunter's `lastSeenAt` is at most this old. */
 export const PRESENCE_REFRESH_MS = 10_000
@@ -10,13 +11,13 @@ const PRESENCE_RETENTION_MS = 7 * DAY_MS
 
 function deliverBusMessages({ hub, subscribe }: ServerContext): void {
   subscribe(hunterFrameTopic, ({ userIds, frame }) => {
-    const bytes = Buffer.from(frame)
+    const bytes = encodeFrame(frame)
     for (const userId of userIds) {
       for (const connection of hub.getHunterConnections(userId)) connection.sendFrame(bytes)
     }
   })
   subscribe(channelFrameTopic, ({ channel, frame, exceptUserIds }) => {
-    const bytes = Buffer.from(frame)
+    const bytes = encodeFrame(frame)
     const excludedIds = new Set(exceptUserIds)
     for (const connection of hub.getChannelConnections(channel)) {
       if (!excludedIds.has(connection.userId)) connection.sendFrame(bytes)

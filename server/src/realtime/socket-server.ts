@@ -33,18 +33,19 @@ export function attachSocketServer(
     noServer: true,
     path: SOCKET_PATH,
     maxPayload: MAX_FRAME_BYTES,
+    // `writeFrame` depends on this.
+    perMessageDeflate: false,
   })
 
-  server.on('connection', (socket) => {
-    const session = new SocketSession(socket, context, handlers)
-    sessions.add(session)
-    socket.on('close', () => {
-      sessions.delete(session)
-      tasks.run(() => session.handleClose())
-    })
-  })
   httpServer.on('upgrade', (request, stream, head) => {
-    server.handleUpgrade(request, stream, head, (socket) => server.emit('connection', socket))
+    server.handleUpgrade(request, stream, head, (socket) => {
+      const session = new SocketSession({ socket, stream }, context, handlers)
+      sessions.add(session)
+      socket.on('close', () => {
+        sessions.delete(session)
+        tasks.run(() => session.handleClose())
+      })
+    })
   })
 
   return {

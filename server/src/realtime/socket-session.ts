@@ -1,5 +1,3 @@
-import type { WebSocket } from 'ws'
-
 import {
   clientEvents,
   type ClientEventInput,
@@ -15,7 +13,8 @@ import type { ServerContext } from '../kernel/context'
 import { callHooks, type SocketRequest } from '../kernel/module'
 import { parseInput } from '../kernel/parse-input'
 import { toApiError } from '../kernel/to-api-error'
-import { Connection, writeFrame } from './connection'
+import { Connection } from './connection'
+import { encodeFrame, writeFrame, type Transport } from './frame-writer'
 
 const MAX_QUEUED_FRAMES = 100
 export const MAX_FRAMES_PER_HEARTBEAT = 600
@@ -37,7 +36,7 @@ function parseFrame(bytes: Buffer): ClientFrame {
 
 /** Serves one socket from `auth` to close, handling its frames one at a time and in order. */
 export class SocketSession {
-  private readonly socket: WebSocket
+  private readonly transport: Transport
   private readonly context: ServerContext
   private readonly handlers: SocketHandlers
   private connection: Connection | null = null
@@ -46,8 +45,9 @@ export class SocketSession {
   private recentFrameCount = 0
   private isResponsive = true
 
-  constructor(socket: WebSocket, context: ServerContext, handlers: SocketHandlers) {
-    this.socket = socket
+  constructor(transport: Transport, context: ServerContext, handlers: SocketHandlers) {
+    const { socket } = transport
+    this.transport = transport
     this.context = context
     this.handlers = handlers
     socket.on('message', (bytes: Buffer) => this.enqueueFrame(bytes))
@@ -58,10 +58,10 @@ export class SocketSession {
 
   /** Drops the socket unless it has authenticated and has answered the previous ping. */
   checkHeartbeat(): void {
-    if (!this.isResponsive) return this.socket.terminate()
+    if (!this.isResponsive) return this.transport.socket.terminate()
     this.isResponsive = false
     this.recentFrameCount = 0
-    this.socket.ping()
+    this.transport.socket.ping()
   }
 
   async handleClose(): Promise<void> {
@@ -73,11 +73,11 @@ export class SocketSession {
   }
 
   private enqueueFrame(bytes: Buffer): void {
-    if (this.queuedFrameCount === MAX_QUEUED_FRAMES)
-      return this.socket.close(TRY_AGAIN_LATER_CLOSE_CODE)
+    const { socket } = this.transport
+    if (this.queuedFrameCount === MAX_QUEUED_FRAMES) return socket.close(TRY_AGAIN_LATER_CLOSE_CODE)
     this.queuedFrameCount++
     this.queue = this.queue.then(async () => {
-      if (this.socket.readyState === this.socket.OPEN) await this.handleFrame(bytes)
+      if (socket.readyState === socket.OPEN) await this.handleFrame(bytes)
       this.queuedFrameCount--
     })
   }
@@ -96,7 +96,7 @@ export class SocketSession {
       this.reply({ id, error: toApiError(error, this.context.log).toBody() })
       if (this.connection) return
       const isRefused = hasErrorCode(error, 'unauthorized', 'banned')
-      this.socket.close(isRefused ? SESSION_ENDED_CLOSE_CODE : TRY_AGAIN_LATER_CLOSE_CODE)
+      this.transport.socket.close(isRefused ? SESSION_ENDED_CLOSE_CODE : TRY_AGAIN_LATER_CLOSE_CODE)
     }
   }
 
@@ -114,20 +114,20 @@ export class SocketSession {
     if (this.context.hub.getHunterConnections(hunter.id).size >= MAX_SOCKETS_PER_HUNTER) {
       throw new ApiError('rate_limited')
     }
-    const connection = new Connection(this.socket, hunter.id, sessionId)
+    const connection = new Connection(this.transport, hunter.id, sessionId)
     this.connection = connection
     this.isResponsive = true
     this.context.hub.add(connection)
     try {
       await callHooks(this.context.modules, (module) => module.onConnect?.(connection))
     } catch (error) {
-      this.socket.close(TRY_AGAIN_LATER_CLOSE_CODE)
+      this.transport.socket.close(TRY_AGAIN_LATER_CLOSE_CODE)
       throw error
     }
     return { serverTime: this.context.clock.now() }
   }
 
   private reply(frame: ReplyFrame): void {
-    writeFrame(this.socket, JSON.stringify(frame))
+    writeFrame(this.transport, encodeFrame(JSON.stringify(frame)))
   }
 }

@@ -4,6 +4,7 @@ import { SESSION_ENDED_CLOSE_CODE } from '../../../../core/contract/common'
 import { describeOnEachStore, describeOnPostgres } from '../../../../test/server/suite'
 import { connectTestSocket } from '../../../../test/server/test-hunter'
 import { waitUntil } from '../../../../test/server/wait-until'
+import { encodeFrame } from '../frame-writer'
 import { HEARTBEAT_BATCH_SIZE, MAX_FRAME_BYTES } from '../socket-server'
 import { MAX_FRAMES_PER_HEARTBEAT, MAX_SOCKETS_PER_HUNTER } from '../socket-session'
 
@@ -59,7 +60,7 @@ describeOnPostgres('a socket', (backend) => {
     const socket = await connectSocket()
     const [connection] = backend.context.hub.listConnections()
     socket.webSocket.pause()
-    const frame = Buffer.from(JSON.stringify({ id: null, data: 'x'.repeat(500_000) }))
+    const frame = encodeFrame(JSON.stringify({ id: null, data: 'x'.repeat(500_000) }))
     for (let index = 0; index < 100; index++) connection.sendFrame(frame)
     expect(connection.isOpen).toBe(false)
     socket.webSocket.terminate()
