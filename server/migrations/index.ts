@@ -10,6 +10,7 @@ import * as moderation from './0007-moderation'
 import * as card from './0008-card'
 import * as accountErasures from './0009-account-erasures'
 import * as retainedSanctions from './0010-retained-sanctions'
+import * as uploadStorage from './0011-upload-storage'
 
 /** Applied in name order. A released migration is never edited: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, Migration> = {
   '0008-card': card,
   '0009-account-erasures': accountErasures,
   '0010-retained-sanctions': retainedSanctions,
+  '0011-upload-storage': uploadStorage,
 }
