@@ -1,6 +1,8 @@
-import { anyOf } from '../database/expressions'
+import { sql } from 'kysely'
+
 import type { Database } from '../database/tables'
 import type { BuildsStores } from './stores'
+import type { BuildRow } from './tables'
 
 export function createBuildsStores(database: Database): BuildsStores {
   const selectBuilds = (userId: string) =>
@@ -14,8 +16,18 @@ export function createBuildsStores(database: Database): BuildsStores {
           .orderBy('revision')
           .limit(limit)
           .execute(),
-      listByIds: (userId, buildIds) =>
-        selectBuilds(userId).selectAll().where('id', '=', anyOf(buildIds)).execute(),
+      async listByIds(userId, buildIds) {
+        // The planner takes any hunter to own few builds, so for `id = any(...)` it reads them all.
+        // Only the primary key can serve this ordered seek.
+        const { rows } = await sql<BuildRow>`
+          select build.* from unnest(${buildIds}::uuid[]) as requested (id), lateral (
+            select * from builds where (user_id, id) >= (${userId}, requested.id)
+            order by user_id, id limit 1
+          ) as build
+          where build.user_id = ${userId} and build.id = requested.id
+        `.execute(database)
+        return rows
+      },
       async deleteByOwner(userId, limit) {
         const batch = selectBuilds(userId).select('revision').orderBy('revision').limit(limit)
         const { numDeletedRows } = await database
