@@ -1,7 +1,6 @@
 import type { HunterSummary } from '../../../core/contract/hunter'
 import type { Context } from '../kernel/context'
 import { listBlockedHunters } from './blocks'
-import { listFriends } from './friends'
 import { leaveGuild, transferOwnedGuild } from './guilds/guild-membership'
 import { findOwnGuild } from './guilds/guild-reads'
 import { listInvites } from './invites/invite-list'
@@ -40,8 +39,12 @@ export async function exportSocialData(
   const { received, sent } = await listInvites(context, userId)
   const guild = await findOwnGuild(context, userId)
   const member = guild?.members.find(({ id }) => id === userId)
+  const friendships = await context.stores.friendships.list(userId)
+  const friends = await context.stores.hunters.getSummaries(
+    friendships.map(({ friendId }) => friendId),
+  )
   return {
-    friends: (await listFriends(context, userId)).map(identifyHunter),
+    friends: Array.from(friends.values(), identifyHunter),
     blockedHunters: (await listBlockedHunters(context, userId)).map(identifyHunter),
     receivedInvites: received.map(({ kind, sender }) => ({ kind, from: identifyHunter(sender) })),
     sentInvites: sent.map(({ kind, recipient }) => ({ kind, to: identifyHunter(recipient) })),
