@@ -1,5 +1,5 @@
 import { MAX_UNREAD_COUNT } from '../../../core/contract/chat'
-import type { MessageStore } from '../../../server/src/chat/stores'
+import { UNREAD_WINDOW_LENGTH, type MessageStore } from '../../../server/src/chat/stores'
 import type { MessageRow } from '../../../server/src/chat/tables'
 import type { MemoryDatabase } from '../memory-database'
 import { blocksTable } from './accounts'
@@ -61,6 +61,7 @@ export function createMessageStore(database: MemoryDatabase): MessageStore {
         const readSequence =
           participants.get(getParticipantKey(roomId, viewerId))?.readSequence ?? null
         const unreadRows = rows
+          .filter((row) => row.sequence > lastMessage.sequence - UNREAD_WINDOW_LENGTH)
           .filter((row) => row.sequence > (readSequence ?? 0) && row.senderId !== viewerId)
           .filter((row) => row.kind === 'text' && row.status === 'visible')
         return {

@@ -1,6 +1,9 @@
 import type { MessageStatus } from '../../../core/contract/chat'
 import type { MessageRow, ParticipantRow, UploadRow } from './tables'
 
+/** Unread messages are counted among this many of a room's latest, which bounds the rows read. */
+export const UNREAD_WINDOW_LENGTH = 300
+
 export type ParticipantChanges = Partial<
   Pick<ParticipantRow, 'conversationActiveAt' | 'mutedUntil'>
 >

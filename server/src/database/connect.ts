@@ -7,6 +7,7 @@ import type { Database, Tables } from './tables'
 const DEFAULT_POOL_SIZE = 10
 export const CONNECT_TIMEOUT_MS = 5_000
 const KEEP_ALIVE_DELAY_MS = 10_000
+const IDLE_CONNECTION_TIMEOUT_MS = 300_000
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000
 
 export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE): Database {
@@ -22,8 +23,11 @@ export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZ
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    // Every query here is short, so compiling one costs more than running it.
-    onConnect: (client): unknown => client.query('set jit = off'),
+    // A new connection's first query on each table is several times slower than its later ones.
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+    // Every query here is short, so compiling one costs more than running it. The default page cost
+    // is a spinning disk's, at which 1,000 look-ups by id are planned as a scan of 100,000 hunters.
+    onConnect: (client): unknown => client.query('set jit = off; set random_page_cost = 1.1'),
   })
   // An unhandled 'error' event would end the process. The affected query rejects by itself, and the
   // pool replaces the connection.

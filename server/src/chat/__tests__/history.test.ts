@@ -1,8 +1,10 @@
+import { MAX_UNREAD_COUNT } from '../../../../core/contract/chat'
 import { createBodies, insertMessages } from '../../../../test/server/chat'
 import { describeOnEachStore } from '../../../../test/server/suite'
 import { deleteAccount } from '../../accounts/deletion'
 import { EXPORT_PAGE_SIZE } from '../account-data'
 import { MAX_CATCH_UP_COUNT, PAGE_SIZE } from '../history'
+import { UNREAD_WINDOW_LENGTH } from '../stores'
 import { setMessageStatus } from '../rooms'
 
 describeOnEachStore('room history', (backend) => {
@@ -62,6 +64,12 @@ describeOnEachStore('room history', (backend) => {
     })
     await (await reader.connect()).request('read', { roomId: 'world', messageId: first.id })
     expect(await getWorldSummary()).toMatchObject({ unreadCount: 2 })
+  })
+
+  it('counts the maximum when more is unread than the window holds', async () => {
+    const [first] = await insertHistory(UNREAD_WINDOW_LENGTH + 2)
+    await (await reader.connect()).request('read', { roomId: 'world', messageId: first.id })
+    expect(await getWorldSummary()).toMatchObject({ unreadCount: MAX_UNREAD_COUNT })
   })
 
   it.each([

@@ -3,7 +3,12 @@ import { sql, type RawBuilder } from 'kysely'
 import { MAX_UNREAD_COUNT } from '../../../../core/contract/chat'
 import { anyOf } from '../../database/expressions'
 import type { Database } from '../../database/tables'
-import type { AppendResult, MessageStore, RoomOverview } from '../stores'
+import {
+  UNREAD_WINDOW_LENGTH,
+  type AppendResult,
+  type MessageStore,
+  type RoomOverview,
+} from '../stores'
 import type { MessageRow } from '../tables'
 
 function isShownTo(viewerId: string): RawBuilder<boolean> {
@@ -69,7 +74,8 @@ export function createMessageStore(database: Database): MessageStore {
         select latest.*, participant.read_sequence, (
           select count(*) from (
             select from messages
-            where room_id = room.id and sequence > coalesce(participant.read_sequence, 0)
+            where room_id = room.id
+              and sequence > greatest(participant.read_sequence, latest.sequence - ${UNREAD_WINDOW_LENGTH})
               and kind = 'text' and status = 'visible' and sender_id is distinct from ${viewerId}
               and ${isShownTo(viewerId)}
             order by sequence desc limit ${MAX_UNREAD_COUNT}
