@@ -11,6 +11,7 @@ import * as card from './0008-card'
 import * as accountErasures from './0009-account-erasures'
 import * as retainedSanctions from './0010-retained-sanctions'
 import * as uploadStorage from './0011-upload-storage'
+import * as abandonedDirectRooms from './0012-abandoned-direct-rooms'
 
 /** Applied in name order. A released migration is never edited: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, Migration> = {
   '0009-account-erasures': accountErasures,
   '0010-retained-sanctions': retainedSanctions,
   '0011-upload-storage': uploadStorage,
+  '0012-abandoned-direct-rooms': abandonedDirectRooms,
 }

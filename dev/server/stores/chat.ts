@@ -11,11 +11,21 @@ import { getParticipantKey, participantsTable, roomsTable, uploadsTable } from '
 
 function createRoomStore(database: MemoryDatabase): RoomStore {
   const rooms = database.open(roomsTable)
+  const participants = database.open(participantsTable)
   const getLastSequence = async (roomId: string) => rooms.get(roomId)?.lastSequence ?? 0
   return {
     getLastSequence,
     lock: getLastSequence,
     close: async (roomId, now) => void rooms.update(roomId, { closedAt: now }),
+    async closeSoleConversations(userId, now) {
+      const conversations = participants.list(
+        (row) => row.userId === userId && row.conversationActiveAt !== null,
+      )
+      for (const { roomId } of conversations) {
+        const peer = participants.find((row) => row.roomId === roomId && row.userId !== userId)
+        if (!peer) rooms.update(roomId, { closedAt: now })
+      }
+    },
     deleteClosedBefore: async (time) =>
       void rooms.deleteWhere((row) => row.closedAt !== null && row.closedAt < time),
   }

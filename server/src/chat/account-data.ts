@@ -22,7 +22,9 @@ export async function anonymizeMessageBatch(
   return { hasMore: messageCount === ANONYMIZED_MESSAGES_PER_BATCH }
 }
 
+/** Tells a deleted hunter's peers, and schedules the rooms that have none left for deletion. */
 export async function leaveConversations(tx: Context, userId: string): Promise<void> {
+  await tx.stores.rooms.closeSoleConversations(userId, tx.clock.now())
   const roomIds = await tx.stores.roomParticipants.listConversationIds(
     userId,
     MAX_LISTED_CONVERSATIONS,

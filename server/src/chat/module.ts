@@ -11,7 +11,7 @@ import { listRooms } from './room-list'
 import { sendMessage } from './send'
 import { getImage, uploadImage } from './uploads'
 
-/** A disbanded group's messages are kept this long, so that reports about them can be reviewed. */
+/** A closed room's messages are kept this long, so that reports about them can be reviewed. */
 export const CLOSED_ROOM_RETENTION_MS = 30 * DAY_MS
 
 export function createChatModule(

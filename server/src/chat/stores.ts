@@ -13,6 +13,8 @@ export interface RoomStore {
   /** Locks the room until the transaction ends, and returns its last sequence. */
   lock(roomId: string): Promise<number>
   close(roomId: string, now: number): Promise<void>
+  /** Closes the direct rooms in which the hunter is the only participant. */
+  closeSoleConversations(userId: string, now: number): Promise<void>
   /** Also deletes the rooms' messages and uploads. */
   deleteClosedBefore(time: number): Promise<void>
 }

@@ -4,6 +4,7 @@ import { getDirectRoomId } from '../../../../core/chat/room-id'
 import { insertMessages, listDeliveredBodies, sendText } from '../../../../test/server/chat'
 import { makeFriends } from '../../../../test/server/social'
 import { describeOnEachStore } from '../../../../test/server/suite'
+import { CLOSED_ROOM_RETENTION_MS } from '../module'
 import { MAX_STRANGER_CONVERSATIONS_PER_HOUR } from '../send'
 
 describeOnEachStore('direct messages', (backend) => {
@@ -36,6 +37,20 @@ describeOnEachStore('direct messages', (backend) => {
     })
     expect(await findSummary(sender)).toMatchObject({ peer: { id: recipient.id }, unreadCount: 0 })
   })
+
+  it.each([
+    ['keeps', 1, true],
+    ['purges', 2, false],
+  ])(
+    '%s a conversation after %d of its hunters delete their accounts',
+    async (_verb, count, isKept) => {
+      const { id } = await sendText(senderSocket, roomId, 'Hunt?')
+      for (const hunter of [sender, recipient].slice(0, count))
+        await hunter.call('deleteAccount', { eraseMessages: false })
+      await backend.advanceTime(CLOSED_ROOM_RETENTION_MS + 1)
+      expect((await backend.stores.messages.findById(id)) !== undefined).toBe(isKept)
+    },
+  )
 
   it('notifies the recipient', async () => {
     const { id } = await sendText(senderSocket, roomId, 'Hunt?')

@@ -18,6 +18,16 @@ export function createRoomStore(database: Database): RoomStore {
     async close(roomId, now) {
       await database.updateTable('rooms').set({ closedAt: now }).where('id', '=', roomId).execute()
     },
+    async closeSoleConversations(userId, now) {
+      await sql`
+        update rooms set closed_at = ${now}
+        from room_participants as own
+        where own.user_id = ${userId} and own.conversation_active_at is not null
+          and rooms.id = own.room_id and not exists (
+            select from room_participants where room_id = own.room_id and user_id <> ${userId}
+          )
+      `.execute(database)
+    },
     async deleteClosedBefore(time) {
       await sql`
         with deleted as (delete from rooms where closed_at < ${time} returning id)

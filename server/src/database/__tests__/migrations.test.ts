@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import { getDirectRoomId } from '../../../../core/chat/room-id'
 import { createBuild } from '../../../../test/builds/loadouts'
 import { startBackend } from '../../../../test/server/backend'
 import { createTestDatabase } from '../../../../test/server/database'
@@ -13,6 +14,7 @@ const FIRST_RELEASE_MIGRATIONS = Object.fromEntries(
 
 describe('a database written by the first release', () => {
   const build = createBuild()
+  const abandonedRoomId = getDirectRoomId(randomUUID(), randomUUID())
   let database, backend, author, leaver, moderator, bannedHunter
 
   /** Uses SQL, because the current stores write the current schema. */
@@ -42,6 +44,11 @@ describe('a database written by the first release', () => {
         values (gen_random_uuid(), 'ban', $1, $2, '{"bannedAt":null}', 1)`,
       [moderator.id, bannedHunter.id],
     )
+    await database.query(
+      `with room as (insert into rooms (id, last_sequence) values ($1, 1), ($2, 1))
+        insert into room_participants (room_id, user_id, conversation_active_at) values ($2, $3, 1)`,
+      [abandonedRoomId, getDirectRoomId(author.id, randomUUID()), author.id],
+    )
 
     const connection = connectDatabase(database.url, 1)
     await migrateDatabase(connection).finally(() => connection.destroy())
@@ -58,6 +65,12 @@ describe('a database written by the first release', () => {
   it('serves its messages', async () => {
     expect((await moderator.call('listMessages', { roomId: 'world' })).messages).toMatchObject([
       { sender: { id: author.id }, body: 'Hello' },
+    ])
+  })
+
+  it('has only its direct room without hunters closed', async () => {
+    expect(await database.query('select id from rooms where closed_at is not null')).toEqual([
+      { id: abandonedRoomId },
     ])
   })
 
