@@ -93,6 +93,16 @@ async function assertOutranksSender(
     throw new ApiError('target_protected')
 }
 
+async function getRoomMuteEnd(
+  { stores, clock }: Context,
+  { message, target }: Subject,
+  muteMinutes: number,
+): Promise<number> {
+  const [participant] =
+    message && target ? await stores.roomParticipants.list(message.roomId, [target.id]) : []
+  return Math.max(participant?.mutedUntil ?? 0, clock.now() + muteMinutes * MINUTE_MS)
+}
+
 export function moderateGuildMessage(
   context: Context,
   actorId: string,
@@ -104,7 +114,7 @@ export function moderateGuildMessage(
     const subject = await lockSubject(tx, { targetId: message?.senderId ?? null, messageId })
     if (await tx.stores.moderationActions.findById(id)) return
 
-    const roomMutedUntil = muteMinutes && tx.clock.now() + muteMinutes * MINUTE_MS
+    const roomMutedUntil = muteMinutes && (await getRoomMuteEnd(tx, subject, muteMinutes))
     const kind = muteMinutes ? 'guildMute' : 'guildRemove'
     await performAction(
       tx,

@@ -95,6 +95,14 @@ describeOnEachStore('guild officers', (backend) => {
     await expect(sendText(socket, 'world', 'Hello')).resolves.toMatchObject({ sequence: 1 })
   })
 
+  it('cannot shorten a mute with a later one', async () => {
+    await moderateMessage(owner, member, { muteMinutes: 60 })
+    await moderateMessage(officer, member, { muteMinutes: 1 })
+    await expect(sendText(await member.connect(), roomId, 'Hello')).rejects.toMatchObject({
+      details: { retryAfterMs: 3_600_000 },
+    })
+  })
+
   it('cannot moderate the owner', async () => {
     await expect(moderateMessage(officer, owner)).rejects.toMatchObject({
       code: 'target_protected',
