@@ -37,6 +37,8 @@ export async function takeSnapshot(database) {
     },
     async restore() {
       await writeEveryTable('delete', (table) => `delete from ${table}`)
+      // Deleting the hunters queued their erasures.
+      await client.query('delete from account_erasures')
       await writeEveryTable(
         'insert',
         (table) => `insert into ${table} overriding system value table saved_${table}`,
