@@ -8,7 +8,7 @@ import { useConnectionStore } from '../../connection'
 import { useToastStore } from '../../feedback/toasts'
 import { startBuildSync } from '../start-build-sync'
 
-jest.mock('expo-crypto', () => require('node:crypto'))
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'))
 
 async function replyAsFullAccount(name, input) {
   return name === 'pushBuilds'
