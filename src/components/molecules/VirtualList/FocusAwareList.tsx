@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react'
 
 import { Retained } from '../../atoms'
+import { ListCell } from './ListCell'
 
 /** How far past the viewport rows are kept mounted. */
 export const DRAW_DISTANCE_DP = 250
@@ -26,7 +27,7 @@ export function FocusAwareList<Item>(
   const isLengthCommitted = useIsLengthCommitted(listProps.data?.length)
   return (
     <Retained isActive={isFocused && isLengthCommitted}>
-      <FlashList drawDistance={DRAW_DISTANCE_DP} {...listProps} />
+      <FlashList CellRendererComponent={ListCell} drawDistance={DRAW_DISTANCE_DP} {...listProps} />
     </Retained>
   )
 }
