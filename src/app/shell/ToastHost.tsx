@@ -6,7 +6,8 @@ import { Toast } from '../../components/organisms'
 import { useTabBarClearance } from '../../components/templates'
 import { dismissToast, useToastStore } from '../../features/feedback/toasts'
 
-const MAX_VISIBLE_TOASTS = 3
+/** A third would cover a dialog's buttons on a small phone. */
+const MAX_VISIBLE_TOASTS = 2
 
 export function ToastHost(): ReactElement {
   const toasts = useToastStore((state) => state.toasts)

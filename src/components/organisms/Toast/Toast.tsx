@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, {
-  FadeIn,
+  Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -15,6 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import { Icon, IconButton, Text, Touchable, useAnnouncement, WASH_CLASSES } from '../../atoms'
 
+const FADE_IN = { duration: 200, easing: Easing.out(Easing.cubic) }
 const SWIPE_DISMISS_DISTANCE = 70
 const ACTION_EXTRA_DURATION_MS = 3000
 const TOAST_STYLES = {
@@ -36,7 +37,11 @@ export function Toast({ tone, message, action, onDismiss }: ToastProps): ReactEl
   const hasAction = action !== undefined
   const handleTimeout = useEffectEvent(onDismiss)
   const offsetX = useSharedValue(0)
-  const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }))
+  const opacity = useSharedValue(0)
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [{ translateX: offsetX.get() }],
+  }))
   const swipe = Gesture.Pan()
     .activeOffsetX([-10, 10])
     .onUpdate((event) => offsetX.set(event.translationX))
@@ -46,6 +51,8 @@ export function Toast({ tone, message, action, onDismiss }: ToastProps): ReactEl
     })
 
   useAnnouncement(message)
+  // A layout animation would make the first toast load every one of Reanimated's presets.
+  useEffect(() => opacity.set(withTiming(1, FADE_IN)), [opacity])
   useEffect(() => {
     if (durationMs === null) return
     const timer = setTimeout(
@@ -57,7 +64,7 @@ export function Toast({ tone, message, action, onDismiss }: ToastProps): ReactEl
 
   return (
     <GestureDetector gesture={swipe}>
-      <Animated.View entering={FadeIn.duration(200)} style={swipeStyle}>
+      <Animated.View style={animatedStyle}>
         <View
           role={washTone === 'danger' ? 'alert' : 'status'}
           className={`flex-row items-center gap-2 rounded-card border border-border pl-3 ${WASH_CLASSES[washTone]}`}
