@@ -1,7 +1,5 @@
 import { getButton, openTab } from './browser'
 
-const LONG_PRESS_MS = 600
-
 export function getRoomLink(page, title) {
   return page.getByRole('button', { name: new RegExp(`^${title}(,|$)`) })
 }
@@ -20,6 +18,10 @@ export async function sendMessage(page, text) {
   await getButton(page, 'Send').click()
 }
 
-export function openMessageActions(page, text) {
-  return getButton(page, text).click({ delay: LONG_PRESS_MS })
+/** Holds the press until the menu opens, however late a busy page runs its timers. */
+export async function openMessageActions(page, text) {
+  await getButton(page, text).hover()
+  await page.mouse.down()
+  await page.getByRole('dialog').waitFor()
+  await page.mouse.up()
 }
