@@ -19,6 +19,8 @@ import { registerServices, type Services } from '../services'
 import { finishAppStart, startApp } from './start-app'
 import { scheduleWarmUp } from './warm-up'
 
+const START_STEP_TIMING = { delayMs: 0, timeoutMs: 1000 }
+
 /** Starts the app on the given services and returns its root component. */
 export function createApp(services: Services): ComponentType {
   registerServices(services)
@@ -35,10 +37,10 @@ export function createApp(services: Services): ComponentType {
 
     useEffect(() => {
       if (!isStarted) return
-      return scheduleSteps([
-        hideSplashScreen,
-        () => finishStartOnce().then(() => setIsStartUpComplete(true)),
-      ])
+      return scheduleSteps(
+        [hideSplashScreen, () => finishStartOnce().then(() => setIsStartUpComplete(true))],
+        START_STEP_TIMING,
+      )
     }, [isStarted])
 
     useEffect(() => (isStartUpComplete ? scheduleWarmUp() : undefined), [isStartUpComplete])

@@ -8,6 +8,7 @@ import { AfterStartUp } from './AfterStartUp'
 import { APP_AREAS, TABS } from './areas'
 import { FloatingTabBar } from './FloatingTabBar'
 import type { AreaRoutes, RootRoutes, TabRoutes } from './routes'
+import { StackScreenLayout, TabLayout } from './ScreenLayouts'
 import { TabPreloader } from './TabPreloader'
 
 const Tab = createBottomTabNavigator<TabRoutes>()
@@ -16,29 +17,13 @@ const Stack = createNativeStackNavigator<RootRoutes>()
 /** `AppArea` checks each screen against its route; `Object.entries` erases that pairing. */
 type ScreenEntry = [keyof AreaRoutes, () => ComponentType]
 
-const LANDING_ROUTE_NAMES = ['Tabs', 'Builds']
-
-function renderScreenLayout({
-  route,
-  children,
-}: {
-  route: { name: string }
-  children: ReactElement
-}): ReactElement {
-  return LANDING_ROUTE_NAMES.includes(route.name) ? (
-    children
-  ) : (
-    <AfterStartUp>{children}</AfterStartUp>
-  )
-}
-
 function Tabs(): ReactElement {
   // Welcome takes the place of the tabs, so a deep link still opens on top of it.
   if (useSessionStore((state) => state.status === 'welcome')) return <WelcomeScreen />
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={renderScreenLayout}
+      screenLayout={(props) => <TabLayout {...props} />}
       tabBar={(props) => (
         <>
           <FloatingTabBar {...props} />
@@ -59,7 +44,7 @@ export function RootStack(): ReactElement {
   const screens = APP_AREAS.flatMap((area) => Object.entries(area.screens) as ScreenEntry[])
   return (
     <Stack.Navigator
-      screenLayout={renderScreenLayout}
+      screenLayout={(props) => <StackScreenLayout {...props} />}
       screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
     >
       <Stack.Screen name="Tabs" component={Tabs} />

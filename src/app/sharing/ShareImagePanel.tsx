@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { captureRef } from 'react-native-view-shot'
 
-import { Button } from '../../components/atoms'
+import { Button, Deferred } from '../../components/atoms'
 import { exportImage, type ExportAction } from '../../features/sharing/export-image'
 
 interface ShareImagePanelProps {
@@ -42,6 +42,7 @@ export function ShareImagePanel({
           variant="outline"
           size="compact"
           isBusy={pendingAction === 'save'}
+          isDisabled={!pictureView}
           onPress={() => startExport('save')}
           className="grow"
         />
@@ -52,15 +53,18 @@ export function ShareImagePanel({
           variant="outline"
           size="compact"
           isBusy={pendingAction === 'share'}
+          isDisabled={!pictureView}
           onPress={() => startExport('share')}
           className="grow"
         />
       </View>
-      {renderActions?.(capturePng)}
-      {/* Android cannot capture a view that layout has flattened away. */}
-      <View ref={setPictureView} collapsable={false}>
-        {children}
-      </View>
+      <Deferred>
+        {renderActions?.(capturePng)}
+        {/* Android cannot capture a view that layout has flattened away. */}
+        <View ref={setPictureView} collapsable={false}>
+          {children}
+        </View>
+      </Deferred>
     </View>
   )
 }

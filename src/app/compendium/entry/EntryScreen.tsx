@@ -48,6 +48,7 @@ export function EntryScreen({ route, navigation }: ScreenProps<'CompendiumEntry'
   }
   return (
     <Page
+      hasLightBody
       title={page.title}
       actions={
         <>

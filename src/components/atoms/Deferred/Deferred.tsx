@@ -7,7 +7,7 @@ function useIsPastFirstRender(): boolean {
   return isPastFirstRender
 }
 
-/** Renders `children` in the background, once what surrounds them is on screen. */
+/** Renders `children` in the background, after their parent. For content that starts off screen. */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
   return useIsPastFirstRender() ? children : null
 }

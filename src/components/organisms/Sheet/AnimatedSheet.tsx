@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { Easing } from 'react-native-reanimated'
 
 import { useTheme } from '../../../theme'
-import { Deferred } from '../../atoms'
+import { AfterSlideStart, SlideInScope } from '../../atoms'
 import { Scrim } from '../Scrim'
 import { MIN_SHEET_HEADER_HEIGHT, SheetHeader } from './SheetHeader'
 
@@ -105,7 +105,9 @@ export function AnimatedSheet({ content, isClosing = false }: AnimatedSheetProps
               onClose={content.onClose}
               onHeightChange={setHeaderHeight}
             />
-            <Deferred>{content.renderBody(setBodyHeight)}</Deferred>
+            <SlideInScope>
+              <AfterSlideStart>{content.renderBody(setBodyHeight)}</AfterSlideStart>
+            </SlideInScope>
           </View>
         )}
       </BottomSheet>

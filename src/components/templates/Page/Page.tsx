@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from 'react'
+import { Fragment, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useTheme } from '../../../theme'
-import { Deferred } from '../../atoms'
+import { AfterSlideStart } from '../../atoms'
 import { useBottomInset } from '../tab-bar-geometry'
 import { PageHeader, type PageHeaderProps } from './PageHeader'
 
@@ -15,6 +15,12 @@ export interface PageProps extends PageHeaderProps {
   toolbar?: ReactNode
   /** Pinned at the bottom, above the keyboard: the main buttons. Not for tab pages. */
   footer?: ReactNode
+}
+
+interface PageWithBodyProps extends PageProps {
+  /** The body's first render is small, so the screen's slide can wait for it. */
+  hasLightBody?: boolean
+  children: ReactNode
 }
 
 function PageFooter({ children }: { children: ReactNode }): ReactElement {
@@ -31,29 +37,28 @@ function PageFooter({ children }: { children: ReactNode }): ReactElement {
   )
 }
 
-/**
- * The shell of every screen. Its body fills the remaining space without scrolling or gutters. A
- * screen starts to slide in at its first render, so all but the header renders during the slide.
- */
+/** The shell of every screen. Its body fills the remaining space without scrolling or gutters. */
 export function Page({
   toolbar,
   footer,
+  hasLightBody = false,
   children,
   ...headerProps
-}: PageProps & { children: ReactNode }): ReactElement {
+}: PageWithBodyProps): ReactElement {
   const { Backdrop } = useTheme()
   const insets = useSafeAreaInsets()
+  const BodyGate = hasLightBody ? Fragment : AfterSlideStart
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
       {Backdrop && (
-        <Deferred>
+        <AfterSlideStart>
           <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
             <Backdrop />
           </View>
-        </Deferred>
+        </AfterSlideStart>
       )}
       <PageHeader {...headerProps} />
-      <Deferred>
+      <BodyGate>
         {toolbar ? (
           <View className={`gap-1 px-4 pb-1 ${headerProps.subtitle ? 'pt-1.5' : ''}`}>
             {toolbar}
@@ -61,7 +66,7 @@ export function Page({
         ) : null}
         <View className="flex-1">{children}</View>
         {footer ? <PageFooter>{footer}</PageFooter> : null}
-      </Deferred>
+      </BodyGate>
     </View>
   )
 }
