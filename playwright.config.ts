@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test'
 import { availableParallelism } from 'node:os'
 
-import { findChromium } from './test/browser/chromium'
+import { CHROMIUM_ARGUMENTS, findChromium } from './test/browser/chromium'
 
 export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
@@ -18,7 +18,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
     { name: 'e2e', testDir: './e2e', testIgnore: 'screenshots/**' },

@@ -14,3 +14,23 @@ export function findChromium(): string {
   }
   return executablePath
 }
+
+const DISABLED_FEATURES = [
+  // Each context would start a renderer for the address bar, which takes a second or more of CPU.
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The flag replaces Playwright's own, which stops these from delaying input or using the network.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+]
+
+export const CHROMIUM_ARGUMENTS = [`--disable-features=${DISABLED_FEATURES.join(',')}`]
