@@ -120,6 +120,7 @@ test('failed requests', async ({ backend, openPhone }) => {
   const page = await openPhone(hunter)
   await captureScreen(page, 'card-home-themed')
   await page.route(/\/(shop\/purchases|cards\/\w+)$/, (route) => route.abort())
+  await page.reload()
   await openFromCard(page, 'Shop')
   await openTab(page, 'Banners')
   await expect(getButton(page, 'Retry')).toBeVisible()

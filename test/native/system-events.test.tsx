@@ -74,6 +74,12 @@ test('an open sheet does not cover the screen that a link opens', async () => {
   expect(await screen.findByText(ENDGAME_BUILD.name)).toBeOnTheScreen()
 })
 
+test('a preloaded sheet lets touches through to the page', async () => {
+  await launchApp()
+  const overlay = await screen.findByTestId('sheet-overlay', { hidden: true })
+  expect(overlay).toHaveStyle({ opacity: 0, pointerEvents: 'none' })
+})
+
 test('a dialog keeps its text under the screen that a link opens', async () => {
   await continueAsGuest()
   await launchApp()

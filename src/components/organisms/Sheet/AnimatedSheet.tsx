@@ -69,7 +69,11 @@ export function AnimatedSheet({ content, isClosing = false }: AnimatedSheetProps
       aria-hidden={!isOpen}
       accessibilityViewIsModal={isOpen}
       onAccessibilityEscape={onClose}
-      className={`absolute inset-0 ${isOpen ? '' : 'pointer-events-none'} ${content ? '' : 'opacity-0'}`}
+      testID="sheet-overlay"
+      style={[
+        StyleSheet.absoluteFill,
+        { opacity: content ? 1 : 0, pointerEvents: isOpen ? 'auto' : 'none' },
+      ]}
     >
       <Animated.View
         style={[
