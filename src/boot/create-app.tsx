@@ -19,7 +19,7 @@ import { registerServices, type Services } from '../services'
 import { finishAppStart, startApp } from './start-app'
 import { scheduleWarmUp } from './warm-up'
 
-const START_STEP_TIMING = { delayMs: 0, timeoutMs: 1000 }
+const FINISH_START_TIMING = { delayMs: 0, timeoutMs: 1000 }
 
 /** Starts the app on the given services and returns its root component. */
 export function createApp(services: Services): ComponentType {
@@ -35,15 +35,14 @@ export function createApp(services: Services): ComponentType {
 
     useEffect(() => void started.then(() => setIsStarted(true)), [])
 
-    useEffect(() => {
-      if (!isStarted) return
-      return scheduleSteps(
-        [hideSplashScreen, () => finishStartOnce().then(() => setIsStartUpComplete(true))],
-        START_STEP_TIMING,
-      )
-    }, [isStarted])
-
     useEffect(() => (isStartUpComplete ? scheduleWarmUp() : undefined), [isStartUpComplete])
+
+    function handleFirstScreenReady(): void {
+      hideSplashScreen()
+      const finishStart = (): Promise<void> =>
+        finishStartOnce().then(() => setIsStartUpComplete(true))
+      scheduleSteps([finishStart], FINISH_START_TIMING)
+    }
 
     if (!isStarted) return null
     return (
@@ -51,10 +50,10 @@ export function createApp(services: Services): ComponentType {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <AppTheme>
-              <ErrorBoundary FallbackComponent={CrashScreen}>
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={() => hideSplashScreen()}>
                 <QueryClientProvider client={queryClient}>
                   <IsStartUpCompleteContext value={isStartUpComplete}>
-                    <NavigationRoot />
+                    <NavigationRoot onReady={handleFirstScreenReady} />
                   </IsStartUpCompleteContext>
                 </QueryClientProvider>
               </ErrorBoundary>

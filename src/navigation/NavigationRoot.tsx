@@ -10,7 +10,7 @@ import { APP_AREAS } from './areas'
 import { linking } from './linking'
 import { RootStack } from './RootStack'
 
-export function NavigationRoot(): ReactElement {
+export function NavigationRoot({ onReady }: { onReady: () => void }): ReactElement {
   const { colors, mode } = useTheme()
   const navigationTheme = useMemo(
     () => ({
@@ -24,6 +24,7 @@ export function NavigationRoot(): ReactElement {
     <NavigationContainer
       theme={navigationTheme}
       linking={linking}
+      onReady={onReady}
       documentTitle={{ enabled: false }}
     >
       <ModalHost>
