@@ -8,7 +8,7 @@ interface StepTiming {
 /** Runs one of `steps` each time nothing is left to render. Returns a function that cancels. */
 export function scheduleSteps(
   steps: readonly (() => unknown)[],
-  { delayMs = 50, timeoutMs = 10_000 }: StepTiming = {},
+  { delayMs = 50, timeoutMs }: StepTiming = {},
 ): () => void {
   let isCanceled = false
 

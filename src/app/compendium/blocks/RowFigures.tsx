@@ -1,5 +1,6 @@
+import { dequal } from 'dequal'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { ELEMENT_LABELS, type HornNote, type IconColor } from '../../../../core/catalog'
@@ -36,7 +37,10 @@ function SongNotes({ notes }: { notes: readonly HornNote[] }): ReactElement {
 }
 
 /** One piece's sockets are one strip. Those of a whole set must be able to wrap. */
-function Sockets({ type, sizes }: NonNullable<RowModel['sockets']>): ReactElement {
+const Sockets = memo(function Sockets({
+  type,
+  sizes,
+}: NonNullable<RowModel['sockets']>): ReactElement {
   const sockets = sizes.map((size) => ({ kind: type, size, label: `Size ${size} slot` }))
   if (sockets.length <= MAX_STRIP_SOCKET_COUNT) {
     const label = sockets.map((socket) => socket.label).join(', ')
@@ -49,7 +53,7 @@ function Sockets({ type, sizes }: NonNullable<RowModel['sockets']>): ReactElemen
       ))}
     </View>
   )
-}
+}, dequal)
 
 /** The end of a row: its figures on one line and its sockets or pips below, or else a chevron. */
 export function RowFigures({ row }: { row: RowModel }): ReactElement | null {
