@@ -6,6 +6,8 @@ export interface DefenseTotals {
   equipmentDefense: number
   /** Includes the unconditional skills, as `resistances` does. */
   defense: number
+  /** A percentage applies, whose order and rounding in the game have no published source. */
+  isDefenseApproximate: boolean
   resistances: Record<Element, number>
 }
 
@@ -22,13 +24,15 @@ export function computeDefense(
   }
 
   let defense = equipmentDefense
+  let isDefenseApproximate = false
   for (const { skill, level } of skills) {
     const defenseSkill = DEFENSE_SKILLS[skill.name]
     const effect = defenseSkill?.levels[level - 1]
     if (!effect) continue
+    if (effect.defensePercent) isDefenseApproximate = true
     defense += Math.floor((equipmentDefense * (effect.defensePercent ?? 0)) / 100)
     defense += effect.defense ?? 0
     for (const element of defenseSkill.elements) resistances[element] += effect.resistance ?? 0
   }
-  return { equipmentDefense, defense, resistances }
+  return { equipmentDefense, defense, isDefenseApproximate, resistances }
 }

@@ -26,6 +26,13 @@ test.each([
   })
 })
 
+test.each([
+  [2, false],
+  [3, true],
+])('Defense Boost %d sets isDefenseApproximate to %s', (level, expected) => {
+  expect(computeWithSkills({ 'Defense Boost': level }).isDefenseApproximate).toBe(expected)
+})
+
 test('a resistance skill adds to its own element, and Defense Boost to all five', () => {
   expect(computeWithSkills({ 'Defense Boost': 4, 'Fire Resistance': 2 }).resistances).toEqual({
     fire: 10,

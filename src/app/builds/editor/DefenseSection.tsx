@@ -35,7 +35,7 @@ export function DefenseSection({ totals }: { totals: LoadoutTotals }): ReactElem
         </View>
         {skillDefense > 0 && (
           <Row
-            title={`${totals.defense} defense`}
+            title={`${totals.isDefenseApproximate ? 'About ' : ''}${totals.defense} defense`}
             subtitle={`${totals.equipmentDefense} from gear, ${skillDefense} from skills`}
           />
         )}
